@@ -1,0 +1,44 @@
+import type { DeselectedEvent, ImportedEventLink, ImportRecord } from '@/types/history'
+import type { PlanItem } from '@/types/plan'
+
+export interface RecordListing {
+  /** Newest first. */
+  records: ImportRecord[]
+  unreadableCount: number
+}
+
+export interface RecordContent {
+  items: PlanItem[]
+  links: ImportedEventLink[]
+  deselectedEvents: DeselectedEvent[]
+}
+
+export interface ScheduleQuery {
+  uids: ReadonlySet<string>
+  fingerprints: ReadonlySet<string>
+}
+
+/** What the imports of one schedule have left in the calendar. */
+export interface StoredSchedule {
+  id: string
+  /** Records that are not undone, newest first. */
+  records: ImportRecord[]
+  /** For each device event that was not deleted: its latest written link, with its current id. */
+  links: ImportedEventLink[]
+  /** The deselections of each element of `records`, in the same order. */
+  deselectedEvents: DeselectedEvent[][]
+}
+
+/** Durable import history. Each method rejects when storage fails. */
+export interface HistoryStore {
+  /** Reads no links. */
+  listRecords: () => Promise<RecordListing>
+  readRecordContent: (recordId: string) => Promise<RecordContent>
+  /** Returns the schedules that have a link with one of the given uids or fingerprints. */
+  findSchedules: (query: ScheduleQuery) => Promise<StoredSchedule[]>
+
+  createRecord: (record: ImportRecord, content: RecordContent) => Promise<void>
+  /** Stores the record and the changed links in one transaction. */
+  saveRecord: (record: ImportRecord, changedLinks?: ImportedEventLink[]) => Promise<void>
+  deleteRecord: (recordId: string) => Promise<void>
+}

@@ -1,0 +1,34 @@
+import type { IsoDate } from './event'
+import type { EventSnapshot } from './snapshot'
+
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined'
+
+export interface DeviceCalendar {
+  id: string
+  title: string
+  /** `#RRGGBB`. */
+  color: string
+  /** Account name. */
+  source: string
+  isWritable: boolean
+}
+
+export interface DeviceEvent {
+  id: string
+  calendarId: string
+  snapshot: EventSnapshot
+}
+
+/** One visible instance of a device event. All instances of a series share `eventId`. */
+export interface DeviceOccurrence {
+  eventId: string
+  calendarId: string
+  calendarColor: string
+  title: string
+  start: IsoDate
+  end: IsoDate
+  allDay: boolean
+  location: string | null
+  isRecurring: boolean
+  isBusy: boolean
+}

@@ -1,0 +1,114 @@
+import type { IsoDate } from './event'
+import type { EventSnapshot, SnapshotField } from './snapshot'
+
+export type WriteAction = 'created' | 'updated' | 'deleted'
+
+/** Why one write, or its undo, did not happen. */
+export type WriteError = 'rejected' | 'missing' | 'readOnly' | 'edited'
+
+/** Why a run ended before its last operation, other than by Cancel. */
+export type StopReason = 'interrupted' | 'permissionDenied' | 'calendarMissing' | 'storageFailed'
+
+export type SkipReason = 'duplicate' | 'changeSkipped' | 'alreadyInCalendar' | 'noOccurrences'
+
+/** Counts of file events. A series written as several device events counts once. */
+export interface ImportCounts {
+  created: number
+  updated: number
+  removed: number
+  skipped: number
+  failed: number
+}
+
+/** State of a record's undo, in file events. */
+export interface UndoCounts {
+  removed: number
+  restored: number
+  missing: number
+  /** Edited, read-only or rejected: still in the calendar, so the undo can be finished later. */
+  kept: number
+}
+
+export interface ImportRecord {
+  id: string
+  /** Shared by all imports of one schedule: the id of its first record. */
+  scheduleId: string
+  fileName: string
+  createdAt: string
+  calendarId: string
+  calendarTitle: string
+  calendarColor: string
+  kind: 'import' | 'update'
+  status: 'complete' | 'partial' | 'cancelled' | 'undone'
+  needsAttention: boolean
+  counts: ImportCounts
+  /** Number of file events that the plan creates, updates or removes. */
+  plannedCount: number
+  /** Applies to the latest run: the undo when `undoCounts` is set, otherwise the import. */
+  stopReason: StopReason | null
+  /** Null until an undo starts. */
+  undoCounts: UndoCounts | null
+}
+
+export interface EventIdentity {
+  uid: string
+  recurrenceId: IsoDate | null
+  fingerprint: string
+}
+
+export interface DeselectedEvent extends EventIdentity {
+  title: string
+  start: IsoDate
+}
+
+/** One planned write to one device event. */
+export interface PlanOperation extends EventIdentity {
+  action: WriteAction
+  /** Index into the plan's `items`. The operations of an expanded series share it. */
+  itemIndex: number
+  /** Identity of the device event across updates and id changes. Null for a create. */
+  eventKey: string | null
+  sequence: number
+  calendarId: string
+  /** Null for a create that has not succeeded. */
+  calendarEventId: string | null
+  /** The event as the file states it: the base for the next comparison with a newer file. */
+  fileSnapshot: EventSnapshot
+  /** Device content before the write. Null for a create. */
+  previousSnapshot: EventSnapshot | null
+  /** Device content after the write, with kept user edits and the reminder choice. Null for a delete. */
+  writtenSnapshot: EventSnapshot | null
+}
+
+/** A stored operation and its outcome. `writing` and `undoing` mark a write in flight. */
+export interface ImportedEventLink extends PlanOperation {
+  recordId: string
+  /** Index into the record's links. */
+  index: number
+  eventKey: string
+  state: 'pending' | 'writing' | 'written' | 'failed' | 'undoing' | 'undone'
+  /** The failure of the write (state `failed`) or of its undo (any later state). */
+  error: WriteError | null
+}
+
+/** What a list row shows of one file event. */
+export interface EventSummary {
+  title: string
+  start: IsoDate
+  allDay: boolean
+  rrule: string | null
+}
+
+export type OutcomeStatus = WriteAction | 'skipped' | 'failed' | 'pending' | 'undone' | 'kept'
+
+/** One row of Result or History detail. */
+export interface EventOutcome extends EventSummary {
+  status: OutcomeStatus
+  /** The planned action. Null for a skipped event. */
+  action: WriteAction | null
+  changedFields: SnapshotField[]
+  skipReason: SkipReason | null
+  error: WriteError | null
+}
+
+export type HistoryFilter = 'all' | 'imports' | 'updates' | 'undone' | 'needsAttention'
