@@ -22,7 +22,9 @@ export interface SessionSlice {
 
 export interface MatchSlice {
   overlaps: OverlapMap
-  /** Matches the session again, keeping the user's choices, and then finds overlaps. */
+  /** Marks the matches as stale and refreshes them: the device calendar may have changed. */
+  invalidateMatches: () => Promise<void>
+  /** Matches a stale session again, keeping the user's choices, and then finds overlaps. */
   refreshMatches: () => Promise<void>
   refreshOverlaps: () => Promise<void>
 }

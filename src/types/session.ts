@@ -15,10 +15,18 @@ export interface ImportSession {
   events: ParsedEvent[]
   /** The same rows with default choices. Its identity changes only when matching runs again. */
   defaultEvents: ParsedEvent[]
+  /** The file's rows before matching. */
+  unmatchedEvents: ParsedEvent[]
   eventIndexById: ReadonlyMap<string, number>
   calendarName: string | null
   droppedEvents: DroppedEvent[]
   hasUndecodableText: boolean
   schedule: RecognizedSchedule | null
   targetCalendarId: string | null
+  /** Matching ran without calendar permission, or the app has been in the background since. */
+  isMatchStale: boolean
+  /** Matching could not read the history, so earlier imports were not recognised. */
+  isHistoryUnreadable: boolean
+  /** Aborted when the session is closed or replaced. */
+  abortController: AbortController
 }
