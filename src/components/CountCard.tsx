@@ -1,0 +1,69 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { formatNumber } from '@/features/formatting/countFormat'
+import type { Tone } from '@/theme/colors'
+import { MAX_CONTENT_WIDTH, SPACE } from '@/theme/metrics'
+import { useTheme } from '@/theme/useTheme'
+import { AppText } from './AppText'
+import { Card } from './Card'
+
+const MIN_COLUMN_WIDTH = 68
+/** Width of a four-digit count in the `title` style. */
+const WIDE_COUNT_WIDTH = 88
+
+export interface CountItem {
+  label: string
+  count: number
+  tone: Tone
+}
+
+interface CountCardProps {
+  items: CountItem[]
+}
+
+export const CountCard = ({ items }: CountCardProps) => {
+  const { colors } = useTheme()
+  const { width, fontScale } = useWindowDimensions()
+
+  const availableWidth = (Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACE.lg) / fontScale
+  const rowCount = Math.ceil((items.length * MIN_COLUMN_WIDTH) / availableWidth)
+  const columnCount = Math.ceil(items.length / rowCount)
+  const isCrowded =
+    availableWidth / columnCount < WIDE_COUNT_WIDTH && items.some(({ count }) => count >= 1000)
+
+  return (
+    <Card style={styles.card}>
+      {items.map(({ label, count, tone }, index) => (
+        <View
+          key={label}
+          accessible
+          aria-label={`${formatNumber(count)} ${label}`}
+          style={[
+            { width: `${Math.floor(100 / columnCount)}%`, borderColor: colors.separator },
+            index % columnCount > 0 && styles.divided,
+          ]}>
+          <AppText
+            variant={isCrowded ? 'heading' : 'title'}
+            color={count > 0 ? tone : 'neutral'}
+            align="center">
+            {formatNumber(count)}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" align="center">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    rowGap: SPACE.md,
+    paddingHorizontal: 0,
+    paddingVertical: 14,
+  },
+  divided: { borderStartWidth: StyleSheet.hairlineWidth },
+})

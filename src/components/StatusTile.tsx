@@ -1,0 +1,41 @@
+import { ActivityIndicator, StyleSheet } from 'react-native'
+import Animated, { ZoomIn } from 'react-native-reanimated'
+import type { Tone } from '@/theme/colors'
+import { MOTION_DURATION_MS, RADIUS } from '@/theme/metrics'
+import { useTheme } from '@/theme/useTheme'
+import { Icon, type IconName } from './Icon'
+
+// Reanimated skips layout animations when the system's reduced motion setting is on.
+const ENTERING_ANIMATION = ZoomIn.duration(MOTION_DURATION_MS)
+
+export interface StatusTileProps {
+  icon: IconName | 'spinner'
+  tone?: Tone
+}
+
+export const StatusTile = ({ icon, tone = 'accent' }: StatusTileProps) => {
+  const { colors } = useTheme()
+  // The light neutral tint equals the screen background.
+  const backgroundColor = tone === 'neutral' ? colors.controlFill : colors[`${tone}Tint`]
+
+  return (
+    <Animated.View entering={ENTERING_ANIMATION} style={[styles.tile, { backgroundColor }]}>
+      {icon === 'spinner' ? (
+        <ActivityIndicator aria-label="Loading" size="large" color={colors[tone]} />
+      ) : (
+        <Icon name={icon} size={38} color={tone} />
+      )}
+    </Animated.View>
+  )
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: 72,
+    height: 72,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.largeTile,
+  },
+})
