@@ -1,0 +1,63 @@
+import { formatIsoDay, formatIsoInstant, parseIsoDate } from '@/features/timeZone/isoDate'
+import type { EventSchedule, IsoDate, Occurrence } from '@/types/event'
+
+import { iterateSeriesStarts, parseSeries } from './seriesStarts'
+
+interface ExpansionOptions {
+  /** Epoch milliseconds. An occurrence is listed when its start is in `[from, to)`. */
+  from?: number
+  to?: number
+  limit: number
+}
+
+export interface Expansion {
+  /** In start order. */
+  occurrences: Occurrence[]
+  /** The range has more than `limit` occurrences. */
+  isTruncated: boolean
+}
+
+/** RFC 5545 §3.8.5.3: every instance has the exact duration of the first. */
+export const createOccurrenceBuilder = ({ start, end, allDay }: EventSchedule) => {
+  const formatValue = allDay ? formatIsoDay : formatIsoInstant
+  const duration = end === null ? null : parseIsoDate(end) - parseIsoDate(start)
+  return (instant: number): Occurrence => ({
+    start: formatValue(instant),
+    end: duration === null ? null : formatValue(instant + duration),
+  })
+}
+
+/**
+ * Returns the first `limit` occurrences of DTSTART, RRULE and RDATE, without those in EXDATE. An
+ * all-day date is compared with the range as UTC midnight.
+ */
+export const expandOccurrences = (
+  schedule: EventSchedule,
+  { from = -Infinity, to = Infinity, limit }: ExpansionOptions,
+): Expansion => {
+  const occurrences: Occurrence[] = []
+  const omittedStarts = new Set<IsoDate>(schedule.exDates)
+  const addOccurrence = (occurrence: Occurrence) => {
+    if (!omittedStarts.has(occurrence.start)) occurrences.push(occurrence)
+    omittedStarts.add(occurrence.start)
+  }
+  const addIfInRange = ({ start, end }: Occurrence) => {
+    const instant = parseIsoDate(start)
+    if (instant >= from && instant < to) addOccurrence({ start, end })
+  }
+
+  const series = parseSeries(schedule)
+  if (series) {
+    const buildOccurrence = createOccurrenceBuilder(schedule)
+    for (const instant of iterateSeriesStarts(series, { from, to })) {
+      addOccurrence(buildOccurrence(instant))
+      if (occurrences.length > limit) break
+    }
+  } else {
+    addIfInRange(schedule)
+  }
+  schedule.rDates?.forEach(addIfInRange)
+
+  occurrences.sort((left, right) => (left.start < right.start ? -1 : 1))
+  return { occurrences: occurrences.slice(0, limit), isTruncated: occurrences.length > limit }
+}

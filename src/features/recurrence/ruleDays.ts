@@ -1,0 +1,120 @@
+import { RRule, type Options } from 'rrule'
+
+import { DAY_MS } from '@/features/timeZone/isoDate'
+
+import { WEEKDAYS, type RuleParts } from './recurrenceRule'
+
+/** The rule parts that select days, in the form of a YEARLY rule. */
+interface DayFilter extends Pick<RuleParts, 'byMonth' | 'byWeekNo' | 'byYearDay' | 'byMonthDay'> {
+  /** Indexes into `WEEKDAYS`. */
+  weekdays: number[]
+  ordinalWeekdays: RuleParts['byDay']
+  weekStart: number
+}
+
+const ALL_MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
+const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
+// rrule checks UNTIL only on the dates that it produces, and otherwise iterates to the year 9999.
+// With this interval, its second period is past that year.
+const SINGLE_YEAR_INTERVAL = 10_000
+const MAX_CACHED_FILTER_COUNT = 1000
+
+const dayIndexCache = new Map<string, Map<number, number[]>>()
+
+export const getWeekStartIndex = (parts: RuleParts) => WEEKDAYS.indexOf(parts.weekStart ?? 'MO')
+
+// RFC 5545 §3.3.10: what the rule does not state is taken from DTSTART.
+const getImpliedFilter = (parts: RuleParts, start: Date): Partial<DayFilter> => {
+  const { frequency, byDay, byMonthDay, byYearDay, byWeekNo, byMonth } = parts
+  if (byDay.length + byMonthDay.length + byYearDay.length > 0) return {}
+  if (frequency === 'WEEKLY' || byWeekNo.length > 0) {
+    return { weekdays: [(start.getUTCDay() + 6) % 7] }
+  }
+  if (frequency === 'YEARLY' && byMonth.length === 0) {
+    return { byMonth: [start.getUTCMonth() + 1], byMonthDay: [start.getUTCDate()] }
+  }
+  if (frequency === 'YEARLY' || frequency === 'MONTHLY') return { byMonthDay: [start.getUTCDate()] }
+  return { weekdays: ALL_WEEKDAYS }
+}
+
+const buildDayFilter = (parts: RuleParts, localStart: number): DayFilter => {
+  const { frequency, byDay, byMonth } = parts
+  const allowsOrdinals = frequency === 'MONTHLY' || frequency === 'YEARLY'
+  return {
+    // In a YEARLY rule, BYMONTH makes weekday ordinals relative to the month.
+    byMonth: frequency === 'MONTHLY' && byMonth.length === 0 ? ALL_MONTHS : byMonth,
+    byWeekNo: parts.byWeekNo,
+    byYearDay: parts.byYearDay,
+    byMonthDay: parts.byMonthDay,
+    weekdays: byDay
+      .filter(({ ordinal }) => !allowsOrdinals || ordinal === null)
+      .map(({ weekday }) => WEEKDAYS.indexOf(weekday)),
+    ordinalWeekdays: byDay.filter(({ ordinal }) => allowsOrdinals && ordinal !== null),
+    weekStart: getWeekStartIndex(parts),
+    ...getImpliedFilter(parts, new Date(localStart)),
+  }
+}
+
+const omitIfEmpty = <Value>(values: Value[]) => (values.length > 0 ? values : null)
+
+/** Returns the sorted zero-based indexes of the days of `year` that pass `filter`. */
+const computeDayIndexes = (filter: DayFilter, year: number): number[] => {
+  // The calendar repeats every 400 years, and rrule reads the years 0 to 99 as 1900 to 1999.
+  const yearStart = Date.UTC(2000 + (year % 400), 0, 1)
+  const listDates = (byweekday: Options['byweekday']) =>
+    new RRule(
+      {
+        freq: RRule.YEARLY,
+        interval: SINGLE_YEAR_INTERVAL,
+        dtstart: new Date(yearStart),
+        wkst: filter.weekStart,
+        bymonth: omitIfEmpty(filter.byMonth),
+        byweekno: omitIfEmpty(filter.byWeekNo),
+        byyearday: omitIfEmpty(filter.byYearDay),
+        bymonthday: omitIfEmpty(filter.byMonthDay),
+        byweekday,
+      },
+      true,
+    ).all()
+
+  // rrule intersects plain and ordinal weekdays (`MO,1FR`), where RFC 5545 takes their union.
+  const weekdayGroups = [
+    filter.weekdays,
+    filter.ordinalWeekdays.map(({ weekday, ordinal }) => RRule[weekday].nth(Number(ordinal))),
+  ].filter(group => group.length > 0)
+  const dates = weekdayGroups.length > 0 ? weekdayGroups.flatMap(listDates) : listDates(null)
+  const dayIndexes = new Set(dates.map(date => (date.getTime() - yearStart) / DAY_MS))
+  return [...dayIndexes].sort((left, right) => left - right)
+}
+
+const isLeapYear = (year: number) => year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0)
+
+// Years with equal keys have the same weekdays and week numbers on every date.
+const getYearKey = (year: number, firstWeekday: number) =>
+  firstWeekday + (isLeapYear(year) ? 7 : 0) + (isLeapYear(year - 1) ? 14 : 0)
+
+const getFilterCache = (filter: DayFilter) => {
+  const filterKey = JSON.stringify(filter)
+  const filterCache = dayIndexCache.get(filterKey) ?? new Map<number, number[]>()
+  if (dayIndexCache.size >= MAX_CACHED_FILTER_COUNT) dayIndexCache.clear()
+  dayIndexCache.set(filterKey, filterCache)
+  return filterCache
+}
+
+/**
+ * Returns a function that lists the local midnights in a year that satisfy BYMONTH, BYWEEKNO,
+ * BYYEARDAY, BYMONTHDAY and BYDAY. Series with equal values of these parts share cached results.
+ */
+export const createDayLister = (parts: RuleParts, localStart: number) => {
+  const filter = buildDayFilter(parts, localStart)
+  const filterCache = getFilterCache(filter)
+
+  return (year: number): number[] => {
+    const firstDate = new Date(0)
+    const yearStart = firstDate.setUTCFullYear(year)
+    const yearKey = getYearKey(year, firstDate.getUTCDay())
+    const dayIndexes = filterCache.get(yearKey) ?? computeDayIndexes(filter, year)
+    filterCache.set(yearKey, dayIndexes)
+    return dayIndexes.map(dayIndex => yearStart + dayIndex * DAY_MS)
+  }
+}
