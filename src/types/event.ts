@@ -1,4 +1,4 @@
-import type { EventMatch } from './match'
+import type { EventMatch, OverrideContext, SeriesContext } from './match'
 
 /**
  * A timed value is a UTC instant, `YYYY-MM-DDTHH:mm:ssZ`. An all-day value is `YYYY-MM-DD`, and an
@@ -86,6 +86,8 @@ export interface ParsedEvent extends FileEvent {
   match: EventMatch | null
   /** The user left this event out of the previous import of its schedule. */
   wasDeselected: boolean
+  seriesContext?: SeriesContext
+  overrideContext?: OverrideContext
 }
 
 export interface DroppedEvent {

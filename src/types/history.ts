@@ -68,6 +68,15 @@ export interface PlanOperation extends EventIdentity {
   itemIndex: number
   /** Identity of the device event across updates and id changes. Null for a create. */
   eventKey: string | null
+  /**
+   * Identity of the file event across versions, shared by its occurrences and copies. Null in its
+   * first import, where the record and `itemIndex` identify it.
+   */
+  groupKey: string | null
+  /** The recurring file event of which this single device event is one occurrence. */
+  parentSeries: Pick<EventSnapshot, 'start' | 'end' | 'rrule'> | null
+  /** The alarms were chosen on Summary, so a newer file does not change them. */
+  hasChosenReminder: boolean
   sequence: number
   calendarId: string
   /** Null for a create that has not succeeded. */

@@ -1,4 +1,5 @@
 import type { DeviceEvent, DeviceOccurrence } from './device'
+import type { IsoDate, Occurrence } from './event'
 import type { ImportedEventLink } from './history'
 import type { EventSnapshot, SnapshotField } from './snapshot'
 
@@ -18,13 +19,38 @@ export interface EventMatch {
   before: EventSnapshot
   /** New values of the diff. */
   after: EventSnapshot
-  /** What the device shows now. Equals `before` when it could not be read. */
+  /** What the device shows now. What was last written when it could not be read. */
   current: EventSnapshot
   changedFields: SnapshotField[]
   /** Fields that the user edited and that applying this row would overwrite or delete. */
   conflictingFields: SnapshotField[]
   /** The file's SEQUENCE is lower than the imported one. */
   isOlder: boolean
+  /**
+   * Another reason why the row is not applied by default: the device event's title or start is not
+   * what was written, or it has only its title and time in common with an unrelated import.
+   */
+  reviewReason?: 'renamedOrMoved' | 'otherSchedule'
+}
+
+/** The occurrences of a series row that are, or were, separate events. */
+export interface SeriesContext {
+  /** Occurrences that override rows of the same file decide. */
+  overriddenStarts: IsoDate[]
+  /** Occurrences that have an imported override which stays, or that the user deleted. */
+  detachedStarts: IsoDate[]
+  /** Imported overrides that the file has dropped. Updating the series deletes them. */
+  revertedOverrides: LinkedEvent[]
+}
+
+/** The series of an override row. */
+export interface OverrideContext {
+  /** Id of the series' row; null when the file does not contain the series. */
+  seriesRowId: string | null
+  /** The device events of the imported series. */
+  seriesEvents: LinkedEvent[]
+  /** The occurrence that returns to the series when this `missing` row is removed. */
+  restoredOccurrence: Occurrence | null
 }
 
 /** The earlier import of which the open file is another version. */
