@@ -9,7 +9,9 @@ export type WriteError = 'rejected' | 'missing' | 'readOnly' | 'edited'
 /** Why a run ended before its last operation, other than by Cancel. */
 export type StopReason = 'interrupted' | 'permissionDenied' | 'calendarMissing' | 'storageFailed'
 
-export type SkipReason = 'duplicate' | 'changeSkipped' | 'alreadyInCalendar' | 'noOccurrences'
+/** `superseded`: a later import or the user added, changed or removed the event before the write. */
+export type SkipReason =
+  'duplicate' | 'changeSkipped' | 'alreadyInCalendar' | 'noOccurrences' | 'superseded'
 
 /** Counts of file events. A series written as several device events counts once. */
 export interface ImportCounts {
@@ -89,15 +91,28 @@ export interface PlanOperation extends EventIdentity {
   writtenSnapshot: EventSnapshot | null
 }
 
+/** Content of one device event before and after a write. Null means that it does not exist. */
+export interface EventChange {
+  before: EventSnapshot | null
+  after: EventSnapshot | null
+}
+
+/** A write that has started and whose effect is not known yet. */
+export interface WriteAttempt extends EventChange {
+  /** Events that already had the title and start of `after`. The write did not create them. */
+  existingEventIds: string[]
+}
+
 /** A stored operation and its outcome. `writing` and `undoing` mark a write in flight. */
 export interface ImportedEventLink extends PlanOperation {
   recordId: string
   /** Index into the record's links. */
   index: number
   eventKey: string
-  state: 'pending' | 'writing' | 'written' | 'failed' | 'undoing' | 'undone'
+  state: 'pending' | 'writing' | 'written' | 'failed' | 'undoing' | 'undone' | 'superseded'
   /** The failure of the write (state `failed`) or of its undo (any later state). */
   error: WriteError | null
+  attempt?: WriteAttempt
 }
 
 /** What a list row shows of one file event. */

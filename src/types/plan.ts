@@ -59,6 +59,8 @@ export interface UndoPlan {
   links: ImportedEventLink[]
   /** File events changed since the import, by the user or by a later import. */
   editedEvents: EventSummary[]
+  /** The `itemIndex` of each element of `editedEvents`. */
+  editedItemIndexes: number[]
 }
 
 /** Progress of an import, retry or undo, in device events. */
