@@ -14,6 +14,7 @@ export interface CountItem {
   label: string
   count: number
   tone: Tone
+  isHiddenAtZero?: boolean
 }
 
 interface CountCardProps {
@@ -24,15 +25,16 @@ export const CountCard = ({ items }: CountCardProps) => {
   const { colors } = useTheme()
   const { width, fontScale } = useWindowDimensions()
 
+  const visibleItems = items.filter(item => item.count > 0 || !item.isHiddenAtZero)
   const availableWidth = (Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACE.lg) / fontScale
-  const rowCount = Math.ceil((items.length * MIN_COLUMN_WIDTH) / availableWidth)
-  const columnCount = Math.ceil(items.length / rowCount)
+  const rowCount = Math.ceil((visibleItems.length * MIN_COLUMN_WIDTH) / availableWidth)
+  const columnCount = Math.ceil(visibleItems.length / rowCount)
   const isCrowded =
     availableWidth / columnCount < WIDE_COUNT_WIDTH && items.some(({ count }) => count >= 1000)
 
   return (
     <Card style={styles.card}>
-      {items.map(({ label, count, tone }, index) => (
+      {visibleItems.map(({ label, count, tone }, index) => (
         <View
           key={label}
           accessible

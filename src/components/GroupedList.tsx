@@ -23,6 +23,21 @@ interface GroupedListProps<Item> {
 // FlashList otherwise anchors the first visible row, which scrolls a growing header out of view.
 const NO_SCROLL_ANCHOR = { disabled: true }
 
+/** Returns one section per distinct title, in order of first appearance. */
+export const groupIntoSections = <Item,>(
+  items: readonly Item[],
+  getTitle: (item: Item) => string,
+): ListSection<Item>[] => {
+  const sectionByTitle = new Map<string, { title: string; items: Item[] }>()
+  for (const item of items) {
+    const title = getTitle(item)
+    const section = sectionByTitle.get(title)
+    if (section) section.items.push(item)
+    else sectionByTitle.set(title, { title, items: [item] })
+  }
+  return [...sectionByTitle.values()]
+}
+
 const listCells = <Item,>({ title, items }: ListSection<Item>): Cell<Item>[] => {
   const rows = items.map<Cell<Item>>((item, index) => ({
     type: 'row',

@@ -4,7 +4,7 @@ import { RADIUS } from '@/theme/metrics'
 import { useTheme } from '@/theme/useTheme'
 import { Icon, type IconName } from './Icon'
 
-interface IconTileProps {
+export interface IconTileProps {
   icon: IconName
   tone?: Tone
 }

@@ -7,6 +7,8 @@ export const FONTS = {
 }
 
 export const TEXT_STYLES = {
+  counter: { fontFamily: FONTS.bold, fontSize: 44, lineHeight: 52, letterSpacing: -1 },
+  counterTotal: { fontFamily: FONTS.medium, fontSize: 22, lineHeight: 52, letterSpacing: -0.4 },
   largeTitle: { fontFamily: FONTS.bold, fontSize: 34, lineHeight: 41, letterSpacing: -0.8 },
   title: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   heading: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },

@@ -1,0 +1,16 @@
+import type { NoticeAction } from '@/components/NoticeBanner'
+import { useAppStore } from '@/store/StoreProvider'
+import type { ImportRecord } from '@/types/history'
+import { useRunLauncher } from './useRunLauncher'
+
+/** Returns the action that writes the record's failed and pending events, or null if it has none. */
+export const useRetryAction = (record: ImportRecord): NoticeAction | null => {
+  const startRetry = useAppStore(state => state.startRetry)
+  const { launchRun } = useRunLauncher()
+
+  if (record.status === 'complete' || record.undoCounts) return null
+  return {
+    label: record.status === 'cancelled' ? 'Continue' : 'Try again',
+    onPress: () => launchRun(() => startRetry(record)),
+  }
+}

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { useAppStore } from '@/store/StoreProvider'
+import { SPACE } from '@/theme/metrics'
+import { PreviewIllustration } from './PreviewIllustration'
+
+export const ChooseFileCard = () => {
+  const chooseFile = useAppStore(state => state.chooseFile)
+
+  return (
+    <Card style={styles.card}>
+      <PreviewIllustration />
+      <AppText variant="subheading" style={styles.title}>
+        Add only the events you want
+      </AppText>
+      <AppText variant="detail" color="secondaryText" style={styles.message}>
+        See what is in a calendar file before anything reaches your calendar.
+      </AppText>
+      <Button label="Choose a file" icon="file-plus-outline" onPress={chooseFile} />
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACE.xs },
+  title: { marginTop: SPACE.lg },
+  message: { marginTop: SPACE.xs, marginBottom: SPACE.lg },
+})

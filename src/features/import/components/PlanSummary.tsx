@@ -1,0 +1,40 @@
+import { useMemo } from 'react'
+import { GroupedList } from '@/components/GroupedList'
+import { useAppStore } from '@/store/StoreProvider'
+import type { ImportPlan } from '@/types/plan'
+import { listCheckItems } from './checkItems'
+import { CheckRow } from './CheckRow'
+import { PlanOverview } from './PlanOverview'
+import { PlanSettings } from './PlanSettings'
+
+interface PlanSummaryProps {
+  plan: ImportPlan
+  onChangeCalendar: () => void
+  onOpenEvent: (eventId: string) => void
+}
+
+export const PlanSummary = ({ plan, onChangeCalendar, onOpenEvent }: PlanSummaryProps) => {
+  const session = useAppStore(state => state.session)
+  const overlaps = useAppStore(state => state.overlaps)
+  const calendars = useAppStore(state => state.calendars)
+
+  const sections = useMemo(() => {
+    const items = session ? listCheckItems({ plan, session, overlaps, calendars }) : []
+    return [{ title: 'Check before you import', items }]
+  }, [calendars, overlaps, plan, session])
+
+  return (
+    <GroupedList
+      sections={sections}
+      renderRow={(item, position) => (
+        <CheckRow item={item} onOpenEvent={onOpenEvent} {...position} />
+      )}
+      header={
+        <>
+          <PlanOverview plan={plan} />
+          <PlanSettings plan={plan} onChangeCalendar={onChangeCalendar} />
+        </>
+      }
+    />
+  )
+}

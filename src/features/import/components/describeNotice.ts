@@ -1,0 +1,64 @@
+import type { IconTileProps } from '@/components/IconTile'
+import { formatCount } from '@/features/formatting/countFormat'
+import { formatDayAndMonth } from '@/features/formatting/dateFormat'
+import type { DeviceCalendar } from '@/types/device'
+import type { PlanNotice } from '@/types/plan'
+
+const REMOVAL_MESSAGES = {
+  cancelled: 'Cancelled. It will be removed from your calendar.',
+  missing: 'No longer in the file. It will be removed from your calendar.',
+}
+
+export const describeNotice = (
+  notice: PlanNotice,
+  targetCalendar: DeviceCalendar,
+  calendars: DeviceCalendar[],
+): IconTileProps & { message: string } => {
+  switch (notice.type) {
+    case 'flagged':
+      return { icon: 'alert', tone: 'warning', message: notice.warnings.join(' ') }
+    case 'removal':
+      return {
+        icon: 'calendar-remove-outline',
+        tone: 'error',
+        message: REMOVAL_MESSAGES[notice.reason],
+      }
+    case 'expanded': {
+      const events = formatCount(notice.eventCount, 'single event')
+      const lastDay = formatDayAndMonth(notice.lastStart)
+      const ending = notice.isTruncated ? ' Later dates are left out.' : ''
+      return {
+        icon: 'repeat',
+        tone: notice.isTruncated ? 'warning' : 'accent',
+        message: `Your calendar cannot repeat it this way, so it is added as ${events}, up to ${lastDay}.${ending}`,
+      }
+    }
+    case 'privacyNotKept':
+      return {
+        icon: 'eye-outline',
+        tone: 'warning',
+        message: 'Its private marking cannot be kept. Anyone who shares this calendar can see it.',
+      }
+    case 'otherCalendar': {
+      const title =
+        calendars.find(({ id }) => id === notice.calendarId)?.title ?? 'its own calendar'
+      return {
+        icon: 'swap-horizontal',
+        tone: 'changed',
+        message: `Stays in ${title} and is changed there, not in ${targetCalendar.title}.`,
+      }
+    }
+    case 'alreadyInCalendar':
+      return {
+        icon: 'content-copy',
+        tone: 'neutral',
+        message: `Already in ${targetCalendar.title}, so it will be skipped.`,
+      }
+    case 'noOccurrences':
+      return {
+        icon: 'calendar-blank-outline',
+        tone: 'neutral',
+        message: 'It has no dates to add, so it will be skipped.',
+      }
+  }
+}
