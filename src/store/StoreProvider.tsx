@@ -3,6 +3,7 @@ import { useStore, type StoreApi } from 'zustand'
 import type { Services } from '@/services/Services'
 import { createAppStore } from './createAppStore'
 import type { StoreState } from './StoreState'
+import { useStoreLifecycle } from './useStoreLifecycle'
 
 interface StoreContextValue {
   services: Services
@@ -18,6 +19,7 @@ interface StoreProviderProps {
 
 export const StoreProvider = ({ services, children }: StoreProviderProps) => {
   const [value] = useState(() => ({ services, store: createAppStore(services) }))
+  useStoreLifecycle(value.store)
   return <StoreContext value={value}>{children}</StoreContext>
 }
 

@@ -1,0 +1,84 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter-Medium;
+  src: url('/fonts/Inter-Medium.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url('/fonts/Inter-Bold.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('/fonts/MaterialDesignIcons.ttf');
+}
+
+:root {
+  color-scheme: light dark;
+  scrollbar-width: none;
+}
+* {
+  scrollbar-width: none;
+}
+html,
+body,
+#app {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: light-dark(#f2f2f6, #000);
+}
+#app {
+  display: flex;
+}
+input:focus {
+  outline: none;
+}
+.build-message {
+  margin: auto;
+  font: 15px Inter-Regular;
+  opacity: 0.6;
+}
+
+dialog {
+  width: 270px;
+  padding: 0;
+  border: 0;
+  border-radius: 14px;
+  background: light-dark(#f6f6f8, #2c2c2e);
+  font: 13px/18px Inter-Regular;
+  text-align: center;
+  overflow-wrap: anywhere;
+}
+dialog::backdrop {
+  background: rgb(0 0 0 / 35%);
+}
+dialog h2 {
+  margin: 20px 16px 4px;
+  font: 17px/22px Inter-SemiBold;
+}
+dialog p {
+  margin: 0 16px 18px;
+  white-space: pre-line;
+}
+dialog button {
+  display: block;
+  width: 100%;
+  min-height: 44px;
+  border: 0;
+  border-top: 1px solid light-dark(#d8d8dc, #48484a);
+  outline: none;
+  background: none;
+  color: light-dark(#0068d9, #4da3ff);
+  font: 17px Inter-Regular;
+  cursor: pointer;
+}
+dialog button.destructive {
+  color: light-dark(#c9261c, #ff6b62);
+}
