@@ -1,0 +1,33 @@
+import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
+import type { DataServices } from '@/services/Services'
+import type { ImportRecord } from '@/types/history'
+import type { UndoPlan } from '@/types/plan'
+import { findLinkedEvents } from './findLinkedEvents'
+import { isEditedSinceWrite } from './isEditedSinceWrite'
+import { isApplied } from './linkState'
+import { createOccurrenceIndex } from './occurrenceIndex'
+
+/** Writes nothing. Rejects when the history or the calendar cannot be read. */
+export const buildUndoPlan = async (
+  record: ImportRecord,
+  { calendar, history }: DataServices,
+): Promise<UndoPlan> => {
+  const { items, links } = await history.readRecordContent(record.id)
+  const appliedLinks = links.filter(isApplied)
+  const events = await findLinkedEvents(appliedLinks, calendar)
+
+  const slicer = createTimeSlicer()
+  const occurrences = createOccurrenceIndex(calendar)
+  const editedIndexes = new Set<number>()
+  for (const [index, link] of appliedLinks.entries()) {
+    const event = events[index]
+    if (event && (await isEditedSinceWrite(link, event, occurrences))) {
+      editedIndexes.add(link.itemIndex)
+    }
+    if (slicer.isExpired()) await slicer.yieldControl()
+  }
+
+  const editedItemIndexes = [...editedIndexes]
+  const editedEvents = editedItemIndexes.flatMap(itemIndex => items[itemIndex] ?? [])
+  return { record, links, editedEvents, editedItemIndexes }
+}

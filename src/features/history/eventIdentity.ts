@@ -1,0 +1,42 @@
+import type { CalendarGateway } from '@/services/calendar/CalendarGateway'
+import type { DeviceEvent, DeviceOccurrence } from '@/types/device'
+import type { OccurrenceIndex } from './occurrenceIndex'
+
+/**
+ * Android can reuse the id of a deleted event. `found` is still the `known` event when two of its
+ * calendar, title and start are unchanged.
+ */
+export const isSameEvent = (known: DeviceEvent, found: DeviceEvent) =>
+  [
+    found.calendarId === known.calendarId,
+    found.snapshot.title === known.snapshot.title,
+    found.snapshot.start === known.snapshot.start,
+  ].filter(Boolean).length >= 2
+
+interface SearchOptions {
+  calendar: CalendarGateway
+  occurrences: OccurrenceIndex
+  isCandidate: (occurrence: DeviceOccurrence) => boolean | Promise<boolean>
+}
+
+/** Finds an event whose id is unknown by its calendar, title and start. */
+export const searchEvent = async (
+  { calendarId, snapshot }: Omit<DeviceEvent, 'id'>,
+  { calendar, occurrences, isCandidate }: SearchOptions,
+): Promise<DeviceEvent | null> => {
+  for (const occurrence of await occurrences.findByTitleAndStart(calendarId, snapshot)) {
+    if (occurrence.isRecurring !== (snapshot.rrule !== null)) continue
+    if (!(await isCandidate(occurrence))) continue
+    const event = await calendar.findEvent({ id: occurrence.eventId, calendarId, snapshot })
+    if (event) return event
+  }
+  return null
+}
+
+/** Finds the `known` event after an iOS sync has given it another id. */
+export const searchReidentifiedEvent = (known: DeviceEvent, options: SearchOptions) =>
+  searchEvent(known, {
+    ...options,
+    isCandidate: occurrence =>
+      occurrence.location === known.snapshot.location && options.isCandidate(occurrence),
+  })

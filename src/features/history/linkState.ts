@@ -1,0 +1,56 @@
+import type { EventChange, ImportedEventLink, WriteAttempt, WriteError } from '@/types/history'
+
+/** Whether the link's write is in the calendar. Its next write is then the undo. */
+export const isApplied = ({ state }: ImportedEventLink) =>
+  state === 'written' || state === 'undoing'
+
+export const getNextChange = (link: ImportedEventLink): EventChange =>
+  isApplied(link)
+    ? { before: link.writtenSnapshot, after: link.previousSnapshot }
+    : { before: link.previousSnapshot, after: link.writtenSnapshot }
+
+export const markStarted = (link: ImportedEventLink, attempt: WriteAttempt): ImportedEventLink =>
+  isApplied(link)
+    ? { ...link, state: 'undoing', error: null, attempt }
+    : {
+        ...link,
+        state: 'writing',
+        error: null,
+        attempt,
+        previousSnapshot: attempt.before,
+        writtenSnapshot: attempt.after,
+      }
+
+/** `calendarEventId` is null after a delete. */
+export const markSucceeded = (
+  link: ImportedEventLink,
+  calendarEventId: string | null,
+): ImportedEventLink => ({
+  ...link,
+  state: isApplied(link) ? 'undone' : 'written',
+  error: null,
+  attempt: undefined,
+  calendarEventId,
+})
+
+/** For an attempt that is known to have had no effect. */
+export const markNotStarted = (link: ImportedEventLink): ImportedEventLink => ({
+  ...link,
+  state: isApplied(link) ? 'written' : 'pending',
+  error: null,
+  attempt: undefined,
+})
+
+/** For a write that a later import or the user has made unnecessary. */
+export const markSuperseded = (link: ImportedEventLink): ImportedEventLink => ({
+  ...link,
+  state: isApplied(link) ? 'undone' : 'superseded',
+  error: null,
+})
+
+/** Keeps `attempt`, so that a write with an unknown effect is looked up by the next run. */
+export const markFailed = (link: ImportedEventLink, error: WriteError): ImportedEventLink => {
+  if (!isApplied(link)) return { ...link, state: 'failed', error }
+  if (error === 'missing') return { ...link, state: 'undone', error, attempt: undefined }
+  return { ...link, error }
+}

@@ -1,0 +1,71 @@
+import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
+import { DAY_MS, formatIsoInstant } from '@/features/timeZone/isoDate'
+import type { CalendarGateway } from '@/services/calendar/CalendarGateway'
+import type { DeviceEvent, DeviceOccurrence } from '@/types/device'
+import type { IsoDate } from '@/types/event'
+import type { EventSnapshot } from '@/types/snapshot'
+import { groupByKey } from './groupByKey'
+
+/** Lists each period of a calendar once, on first use, and does not see later writes. */
+export interface OccurrenceIndex {
+  /** Returns the occurrences with the title and the first start of `snapshot`. */
+  findByTitleAndStart: (calendarId: string, snapshot: EventSnapshot) => Promise<DeviceOccurrence[]>
+  /** Returns the occurrences of `event` that start in the same period as `date`. */
+  findByEvent: (event: DeviceEvent, date: IsoDate) => Promise<DeviceOccurrence[]>
+}
+
+/** The dates of one period share their first `prefixLength` characters. */
+const PERIODS = {
+  year: { prefixLength: 'YYYY'.length, durationMs: 366 * DAY_MS },
+  day: { prefixLength: 'YYYY-MM-DD'.length, durationMs: DAY_MS },
+}
+
+const getFirstStart = (snapshot: EventSnapshot) =>
+  snapshot.rrule === null
+    ? snapshot.start
+    : (expandOccurrences(snapshot, { limit: 1 }).occurrences[0]?.start ?? snapshot.start)
+
+const getSearchKey = (title: string, start: IsoDate) => `${start} ${title.trim()}`
+
+const indexOccurrences = (occurrences: DeviceOccurrence[]) => ({
+  bySearchKey: groupByKey(occurrences, ({ title, start }) => getSearchKey(title, start)),
+  byEventId: groupByKey(occurrences, occurrence => occurrence.eventId),
+})
+
+/** Use the `year` period for many lookups and `day` for a few. */
+export const createOccurrenceIndex = (
+  calendar: CalendarGateway,
+  period: keyof typeof PERIODS = 'year',
+): OccurrenceIndex => {
+  const { prefixLength, durationMs } = PERIODS[period]
+  const periodIndexes = new Map<string, ReturnType<typeof indexOccurrences>>()
+
+  const listPeriod = async (calendarId: string, prefix: string) => {
+    const periodStart = Date.parse(prefix)
+    // The margin covers all-day events, which start at midnight in the device zone.
+    const occurrences = await calendar.listOccurrences({
+      start: formatIsoInstant(periodStart - DAY_MS),
+      end: formatIsoInstant(periodStart + durationMs + DAY_MS),
+      calendarIds: [calendarId],
+    })
+    return occurrences.filter(({ start }) => start.startsWith(prefix))
+  }
+
+  const loadPeriod = async (calendarId: string, date: IsoDate) => {
+    const prefix = date.slice(0, prefixLength)
+    const key = `${prefix} ${calendarId}`
+    const index = periodIndexes.get(key) ?? indexOccurrences(await listPeriod(calendarId, prefix))
+    periodIndexes.set(key, index)
+    return index
+  }
+
+  return {
+    findByTitleAndStart: async (calendarId, snapshot) => {
+      const start = getFirstStart(snapshot)
+      const { bySearchKey } = await loadPeriod(calendarId, start)
+      return bySearchKey.get(getSearchKey(snapshot.title, start)) ?? []
+    },
+    findByEvent: async ({ id, calendarId }, date) =>
+      (await loadPeriod(calendarId, date)).byEventId.get(id) ?? [],
+  }
+}

@@ -1,0 +1,35 @@
+import type { HistoryStore } from '@/services/history/HistoryStore'
+import type { ImportedEventLink, ImportRecord } from '@/types/history'
+
+/** What other records have written for the same file events as one record. */
+export interface OtherImports {
+  eventKeyById: ReadonlyMap<string | null, string>
+  earlierLinks: ImportedEventLink[]
+  laterLinks: ImportedEventLink[]
+  /** The device events that a later import has written. */
+  laterEventKeys: ReadonlySet<string>
+}
+
+export const readOtherImports = async (
+  record: ImportRecord,
+  links: ImportedEventLink[],
+  history: HistoryStore,
+): Promise<OtherImports> => {
+  const schedules = await history.findSchedules({
+    uids: new Set(links.map(link => link.uid)),
+    fingerprints: new Set(links.map(link => link.fingerprint)),
+  })
+  const recordIds = (await history.listRecords()).records.map(({ id }) => id)
+  const laterRecordIds = new Set(recordIds.slice(0, recordIds.indexOf(record.id)))
+
+  const otherLinks = schedules
+    .flatMap(schedule => schedule.links)
+    .filter(link => link.recordId !== record.id)
+  const laterLinks = otherLinks.filter(link => laterRecordIds.has(link.recordId))
+  return {
+    eventKeyById: new Map(otherLinks.map(link => [link.calendarEventId, link.eventKey])),
+    earlierLinks: otherLinks.filter(link => !laterRecordIds.has(link.recordId)),
+    laterLinks,
+    laterEventKeys: new Set(laterLinks.map(link => link.eventKey)),
+  }
+}

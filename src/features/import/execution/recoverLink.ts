@@ -1,0 +1,128 @@
+import { searchEvent } from '@/features/history/eventIdentity'
+import { isApplied, markNotStarted, markSucceeded } from '@/features/history/linkState'
+import { createOccurrenceIndex } from '@/features/history/occurrenceIndex'
+import { copyFields, findChangedFields } from '@/features/snapshot/snapshotFields'
+import type { DeviceEvent } from '@/types/device'
+import type { IsoDate } from '@/types/event'
+import type { ImportedEventLink, WriteAttempt } from '@/types/history'
+import type { EventSnapshot } from '@/types/snapshot'
+import type { Run } from './createRun'
+import { findCurrentEvent, findEventById, isEventLinked } from './eventLookup'
+import { LinkError } from './runErrors'
+
+/** The id of the event after a completed write, or null when the write had no effect. */
+type Recovery = { eventId: string | null } | null
+
+const hasContent = (event: DeviceEvent, snapshot: EventSnapshot) =>
+  findChangedFields(event.snapshot, snapshot).length === 0
+
+/** iOS writes each exclusion in its own call and cannot read exclusions back. */
+const listVisibleStarts = async (run: Run, event: DeviceEvent, starts: IsoDate[]) => {
+  const visibleStarts = new Set<IsoDate>()
+  for (const start of starts) {
+    const occurrences = await run.occurrences.findByEvent(event, start)
+    if (occurrences.some(occurrence => occurrence.start === start)) visibleStarts.add(start)
+  }
+  return visibleStarts
+}
+
+const excludeStarts = async (run: Run, event: DeviceEvent, starts: Set<IsoDate>) => {
+  if (starts.size === 0) return
+  const exDates = event.snapshot.exDates.filter(start => !starts.has(start))
+  await run.calendar.updateEvent(
+    { ...event, snapshot: { ...event.snapshot, exDates } },
+    { ...event.snapshot, exDates: [...exDates, ...starts].sort() },
+  )
+}
+
+/** Whether the link's operation is outdated: a later import has written or deleted its event. */
+const hasLaterWrite = async (run: Run, link: ImportedEventLink) =>
+  link.calendarEventId === null ||
+  (!isApplied(link) && (await run.loadOtherImports()).laterEventKeys.has(link.eventKey))
+
+const recoverUpdate = async (
+  run: Run,
+  link: ImportedEventLink,
+  before: EventSnapshot,
+  after: EventSnapshot,
+): Promise<Recovery> => {
+  const event = await findCurrentEvent(run, link, copyFields(after, before, ['exDates']))
+  if (!event || (await hasLaterWrite(run, link))) return null
+
+  const newExDates = after.exDates.filter(start => !before.exDates.includes(start))
+  const visibleStarts = await listVisibleStarts(run, event, newExDates)
+  const unwrittenFields = findChangedFields(event.snapshot, after)
+  const hasWrittenField = findChangedFields(before, after).some(
+    field => !unwrittenFields.includes(field),
+  )
+  const hasWrittenExclusion =
+    unwrittenFields.every(field => field === 'exDates') && visibleStarts.size < newExDates.length
+  if (!hasWrittenField && !hasWrittenExclusion) return null
+
+  const unconfirmedStarts = newExDates.filter(start => !event.snapshot.exDates.includes(start))
+  await excludeStarts(run, event, new Set(unconfirmedStarts))
+  return { eventId: event.id }
+}
+
+/** Recovers a create or, when `attempt.before` is set, a replacement. */
+const recoverCreate = async (
+  run: Run,
+  link: ImportedEventLink,
+  { before, existingEventIds }: WriteAttempt,
+  after: EventSnapshot,
+): Promise<Recovery> => {
+  const { calendar, occurrences } = run
+  const isCandidate = async ({ eventId }: { eventId: string }) =>
+    !existingEventIds.includes(eventId) && !(await isEventLinked(run, eventId))
+  const created = await searchEvent(
+    { calendarId: link.calendarId, snapshot: after },
+    { calendar, occurrences, isCandidate },
+  )
+  if (!created) return null
+
+  const original = before && (await findEventById(run, link, before))
+  if (before && ((original && !hasContent(original, before)) || (await hasLaterWrite(run, link)))) {
+    // The original has changed since, so the replacement is outdated.
+    if (!hasContent(created, after)) {
+      throw new LinkError('edited', `Both event id ${created.id} and its original were edited`)
+    }
+    await calendar.deleteEvent(created.id)
+    return null
+  }
+
+  await excludeStarts(run, created, await listVisibleStarts(run, created, after.exDates))
+  if (original) await calendar.deleteEvent(original.id)
+  return { eventId: created.id }
+}
+
+const recoverAttempt = async (
+  run: Run,
+  link: ImportedEventLink,
+  attempt: WriteAttempt,
+): Promise<Recovery> => {
+  const { before, after } = attempt
+  if (before && after && run.calendar.canUpdateInPlace(before, after)) {
+    return recoverUpdate(run, link, before, after)
+  }
+  if (after) return recoverCreate(run, link, attempt, after)
+  const remainingEvent = before && (await findCurrentEvent(run, link, before))
+  return remainingEvent || (await hasLaterWrite(run, link)) ? null : { eventId: null }
+}
+
+/**
+ * Looks up the effect of a write that was in flight or rejected, completes a write that is partly
+ * done, and stores the result. Resolves to false when the write had no effect.
+ */
+export const recoverLink = async (
+  run: Run,
+  link: ImportedEventLink,
+  attempt: WriteAttempt,
+): Promise<boolean> => {
+  // The run's own index may be older than the write.
+  const occurrences = createOccurrenceIndex(run.calendar, 'day')
+  const recovery = await recoverAttempt({ ...run, occurrences }, link, attempt)
+  await run.journal.saveLinks([
+    recovery ? markSucceeded(link, recovery.eventId) : markNotStarted(link),
+  ])
+  return recovery !== null
+}

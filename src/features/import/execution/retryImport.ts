@@ -1,0 +1,27 @@
+import type { DataServices } from '@/services/Services'
+import type { ImportedEventLink, ImportRecord } from '@/types/history'
+import type { RunOptions } from './createRun'
+import { executeRun, type RunResult } from './executeRun'
+import { recoverLinks, writeLinks } from './processLinks'
+import { skipSupersededLinks } from './skipSupersededLinks'
+
+const isOpen = ({ state, attempt }: ImportedEventLink) =>
+  (state === 'pending' || state === 'failed') && !attempt
+
+/** Finishes the pending and failed links of an import whose undo has not started. */
+export const retryImport = async (
+  record: ImportRecord,
+  services: DataServices,
+  options: RunOptions,
+): Promise<RunResult> => {
+  if (record.undoCounts) throw new Error(`The undo of record.id ${record.id} has started`)
+  const content = await services.history.readRecordContent(record.id)
+
+  return executeRun({ direction: 'import', record, content, services, options }, async run => {
+    const { journal } = run
+    await journal.saveLinks([])
+    await recoverLinks(run)
+    await skipSupersededLinks(run, journal.links.filter(isOpen))
+    await writeLinks(run, journal.links.filter(isOpen))
+  })
+}

@@ -1,0 +1,132 @@
+import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
+import type { ImportRecord } from '@/types/history'
+import type { HistoryStore, RecordContent } from '../HistoryStore'
+import { createDatabase, type KeyValueStorage, splitIntoBatches } from './createDatabase'
+import { buildLinkEntries, buildLinkIndex, readLinkIndex, readLinks } from './linkStorage'
+import { purgeRecord } from './purgeRecord'
+import { readSchedules } from './readSchedules'
+import { deselectedEventsSchema, itemsSchema, ordinalSchema, recordSchema } from './schemas'
+import { getRecordKey } from './storageKeys'
+
+interface HistoryStorage {
+  /** One key per record, so that listing records never lists link keys. */
+  catalog: KeyValueStorage
+  content: KeyValueStorage
+}
+
+/**
+ * A record exists while its header does: a create writes the header last and a delete removes it
+ * first. A catalog entry without a header therefore marks values that are left to purge.
+ */
+export const createHistoryStore = (storage: HistoryStorage): HistoryStore => {
+  const catalog = createDatabase(storage.catalog)
+  const content = createDatabase(storage.content)
+  /** Records that this process is creating, has created or has verified to be readable. */
+  const writableIds = new Set<string>()
+
+  /** `records` are in reverse order of creation. */
+  const readHeaders = async () => {
+    const ids = await catalog.listKeys()
+    const ordinals = await catalog.readValues(ids, ordinalSchema)
+    const headerKeys = ids.map(id => getRecordKey(id, 'header'))
+    const headers = await content.readValues(headerKeys, recordSchema)
+
+    const entries: { ordinal: number; record: ImportRecord }[] = []
+    const headerlessIds: string[] = []
+    ids.forEach((id, index) => {
+      const ordinal = ordinals[index]?.data
+      const header = headers[index]
+      if (ordinal === undefined) return
+      if (header?.status === 'valid') entries.push({ ordinal, record: header.data })
+      if (header?.status === 'absent') headerlessIds.push(id)
+    })
+    entries.sort((left, right) => right.ordinal - left.ordinal)
+    return {
+      records: entries.map(entry => entry.record),
+      headerlessIds,
+      unreadableCount: ids.length - entries.length - headerlessIds.length,
+    }
+  }
+
+  const readNextOrdinal = async () => {
+    const ordinals = await catalog.readValues(await catalog.listKeys(), ordinalSchema)
+    return ordinals.reduce((maximum, { data = 0 }) => Math.max(maximum, data), 0) + 1
+  }
+
+  const writeRecord = async (record: ImportRecord, recordContent: RecordContent) => {
+    const { items, links, deselectedEvents } = recordContent
+    const slicer = createTimeSlicer()
+    await catalog.writeValues([[record.id, await readNextOrdinal()]])
+    for (const batch of splitIntoBatches(links)) {
+      await content.writeValues(batch.flatMap(buildLinkEntries))
+      if (slicer.isExpired()) await slicer.yieldControl()
+    }
+    await content.writeValues([
+      [getRecordKey(record.id, 'items'), items],
+      [getRecordKey(record.id, 'deselected'), deselectedEvents],
+      [getRecordKey(record.id, 'index'), buildLinkIndex(links)],
+      [getRecordKey(record.id, 'header'), record],
+    ])
+  }
+
+  const verifyRecord = async (recordId: string) => {
+    const header = await content.readValue(getRecordKey(recordId, 'header'), recordSchema)
+    if (!header) throw new Error(`The header of recordId ${recordId} is absent or unreadable`)
+    writableIds.add(recordId)
+  }
+
+  return {
+    listRecords: async () => {
+      const { records, headerlessIds, unreadableCount } = await readHeaders()
+      for (const id of headerlessIds) {
+        // A failed purge must not hide the records. The next listing repeats it.
+        if (!writableIds.has(id)) await purgeRecord(catalog, content, id).catch(() => {})
+      }
+      records.sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt))
+      return { records, unreadableCount }
+    },
+
+    readRecordContent: async recordId => {
+      const [items, deselectedEvents, index] = await Promise.all([
+        content.readValue(getRecordKey(recordId, 'items'), itemsSchema),
+        content.readValue(getRecordKey(recordId, 'deselected'), deselectedEventsSchema),
+        readLinkIndex(content, recordId),
+      ])
+      const links = index ? await readLinks(content, recordId, [...index.eventKeys.keys()]) : []
+      if (!items || !deselectedEvents || links.length !== index?.eventKeys.length) {
+        throw new Error(`A value of recordId ${recordId} is absent or unreadable`)
+      }
+      return { items, links, deselectedEvents }
+    },
+
+    findSchedules: async query => {
+      const { records } = await readHeaders()
+      const activeRecords = records.filter(record => record.status !== 'undone')
+      return readSchedules(content, activeRecords, query)
+    },
+
+    createRecord: async (record, recordContent) => {
+      writableIds.add(record.id)
+      try {
+        await writeRecord(record, recordContent)
+      } catch (error) {
+        writableIds.delete(record.id)
+        throw error
+      }
+    },
+
+    saveRecord: async (record, changedLinks = []) => {
+      if (!writableIds.has(record.id)) await verifyRecord(record.id)
+      await content.writeValues([
+        [getRecordKey(record.id, 'header'), record],
+        ...changedLinks.flatMap(buildLinkEntries),
+      ])
+    },
+
+    deleteRecord: async recordId => {
+      writableIds.delete(recordId)
+      await content.removeKeys([getRecordKey(recordId, 'header')])
+      await purgeRecord(catalog, content, recordId)
+    },
+  }
+}

@@ -1,0 +1,73 @@
+import { isApplied } from '@/features/history/linkState'
+import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
+import type { DeselectedEvent, ImportedEventLink, ImportRecord } from '@/types/history'
+import type { ScheduleQuery, StoredSchedule } from '../HistoryStore'
+import type { Database } from './createDatabase'
+import { getFingerprintPrefix, readLinkIndex, readLinks } from './linkStorage'
+import { deselectedEventsSchema } from './schemas'
+import { getRecordKey } from './storageKeys'
+
+interface IndexedRecord {
+  record: ImportRecord
+  eventKeys: string[]
+}
+
+/** Reads a link of an older record only when no newer record has written its event. */
+const readLatestLinks = async (database: Database, records: IndexedRecord[]) => {
+  const latestLinks = new Map<string, ImportedEventLink>()
+  for (const { record, eventKeys } of records) {
+    const indexes: number[] = []
+    eventKeys.forEach((eventKey, index) => {
+      if (!latestLinks.has(eventKey)) indexes.push(index)
+    })
+    for (const link of await readLinks(database, record.id, indexes)) {
+      if (isApplied(link)) latestLinks.set(link.eventKey, link)
+    }
+  }
+  return [...latestLinks.values()].filter(
+    link => link.action !== 'deleted' && link.calendarEventId !== null,
+  )
+}
+
+const readDeselectedEvents = async (
+  database: Database,
+  records: ImportRecord[],
+): Promise<DeselectedEvent[][]> => {
+  const keys = records.map(record => getRecordKey(record.id, 'deselected'))
+  return (await database.readValues(keys, deselectedEventsSchema)).map(({ data }) => data ?? [])
+}
+
+/** `activeRecords` are newest first. An unreadable index or link is left out. */
+export const readSchedules = async (
+  database: Database,
+  activeRecords: ImportRecord[],
+  query: ScheduleQuery,
+): Promise<StoredSchedule[]> => {
+  const slicer = createTimeSlicer()
+  const prefixes = new Set(Array.from(query.fingerprints, getFingerprintPrefix))
+  const indexedRecords: IndexedRecord[] = []
+  const scheduleIds = new Set<string>()
+  for (const record of activeRecords) {
+    const index = await readLinkIndex(database, record.id)
+    if (!index) continue
+    indexedRecords.push({ record, eventKeys: index.eventKeys })
+    const isMatch =
+      index.uids.some(uid => query.uids.has(uid)) ||
+      index.fingerprintPrefixes.some(prefix => prefixes.has(prefix))
+    if (isMatch) scheduleIds.add(record.scheduleId)
+    if (slicer.isExpired()) await slicer.yieldControl()
+  }
+
+  const schedules: StoredSchedule[] = []
+  for (const id of scheduleIds) {
+    const scheduleRecords = indexedRecords.filter(({ record }) => record.scheduleId === id)
+    const records = scheduleRecords.map(({ record }) => record)
+    schedules.push({
+      id,
+      records,
+      links: await readLatestLinks(database, scheduleRecords),
+      deselectedEvents: await readDeselectedEvents(database, records),
+    })
+  }
+  return schedules
+}
