@@ -21,7 +21,7 @@ const findAbbreviation = (timeZone: string, instant: number) => {
     formatsByZone.get(timeZone) ??
     new Intl.DateTimeFormat(undefined, { timeZone, hour: 'numeric', timeZoneName: 'short' })
   formatsByZone.set(timeZone, format)
-  return format.formatToParts(instant).find(part => part.type === 'timeZoneName')?.value
+  return format.formatToParts(instant).find(part => part.type === 'timeZoneName')?.value ?? ''
 }
 
 /** "London (GMT)", for the IANA zone `name` at `value`. A zone without a city gives its offset. */
@@ -32,8 +32,9 @@ export const describeTimeZone = (name: string, value: IsoDate): string => {
 
   const city = name.slice(name.lastIndexOf('/') + 1).replace(/_/g, ' ')
   const abbreviation = findAbbreviation(name, instant)
-  // Hermes on iOS splits parts at punctuation, which reduces "GMT+1" to "GMT".
-  const isNamed = abbreviation !== undefined && (offset === 0 || !/GMT|UTC/.test(abbreviation))
+  // Hermes on iOS can split parts at punctuation, which reduces "GMT+1" to "GMT".
+  const isNamed =
+    /^[A-Z]{3,5}$/.test(abbreviation) && (offset === 0 || !/GMT|UTC/.test(abbreviation))
   return `${city} (${isNamed ? abbreviation : formatOffset(offset)})`
 }
 

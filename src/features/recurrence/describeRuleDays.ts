@@ -97,9 +97,21 @@ const describeWeekdayPositions = ({ bySetPos, byDay }: RuleParts) => {
   return `the ${describePositions(bySetPos)} ${noun}`
 }
 
-/** Returns phrases such as "on the last Sunday" and "in March". */
+const describeMonths = (parts: RuleParts): string[] => {
+  const { frequency, byDay, byMonth, byMonthDay } = parts
+  const followsPosition =
+    selectsWeekdayPositions(parts) ||
+    (byDay.length + byMonthDay.length > 0 && byDay.every(({ ordinal }) => ordinal !== null))
+  const preposition = followsPosition ? 'of' : 'in'
+  if (byMonth.length > 0) {
+    return [`${preposition} ${formatList(byMonth.flatMap(month => MONTH_NAMES[month - 1] ?? []))}`]
+  }
+  return frequency === 'YEARLY' && byMonthDay.length > 0 ? [`${preposition} every month`] : []
+}
+
+/** Returns phrases such as "on the last Sunday" and "of March". */
 export const describeRuleDays = (parts: RuleParts): string[] => {
-  const { frequency, byWeekNo, byMonth, byMonthDay } = parts
+  const { byWeekNo } = parts
   const dates = selectsWeekdayPositions(parts)
     ? describeWeekdayPositions(parts)
     : describeDates(parts)
@@ -108,10 +120,5 @@ export const describeRuleDays = (parts: RuleParts): string[] => {
   if (byWeekNo.length > 0) {
     phrases.push(`in the ${describePositions(byWeekNo, formatOrdinalNumber)} week of the year`)
   }
-  if (byMonth.length > 0) {
-    phrases.push(`in ${formatList(byMonth.flatMap(month => MONTH_NAMES[month - 1] ?? []))}`)
-  } else if (frequency === 'YEARLY' && byMonthDay.length > 0) {
-    phrases.push('in every month')
-  }
-  return phrases
+  return [...phrases, ...describeMonths(parts)]
 }

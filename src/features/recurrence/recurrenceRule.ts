@@ -142,6 +142,11 @@ export const parseRecurrenceRule = (text: string): RuleParts | null => {
     Object.assign(parts, part)
   }
   if (!parts.frequency) return null
+  // RFC 5545 §3.3.10: a weekday ordinal has a meaning only within a month or year.
+  if (parts.byDay && parts.frequency !== 'MONTHLY' && parts.frequency !== 'YEARLY') {
+    const weekdays = new Set(parts.byDay.map(({ weekday }) => weekday))
+    parts.byDay = [...weekdays].map(weekday => ({ weekday, ordinal: null }))
+  }
 
   return {
     frequency: parts.frequency,

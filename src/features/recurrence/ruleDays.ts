@@ -39,7 +39,6 @@ const getImpliedFilter = (parts: RuleParts, start: Date): Partial<DayFilter> => 
 
 const buildDayFilter = (parts: RuleParts, localStart: number): DayFilter => {
   const { frequency, byDay, byMonth } = parts
-  const allowsOrdinals = frequency === 'MONTHLY' || frequency === 'YEARLY'
   return {
     // In a YEARLY rule, BYMONTH makes weekday ordinals relative to the month.
     byMonth: frequency === 'MONTHLY' && byMonth.length === 0 ? ALL_MONTHS : byMonth,
@@ -47,9 +46,9 @@ const buildDayFilter = (parts: RuleParts, localStart: number): DayFilter => {
     byYearDay: parts.byYearDay,
     byMonthDay: parts.byMonthDay,
     weekdays: byDay
-      .filter(({ ordinal }) => !allowsOrdinals || ordinal === null)
+      .filter(({ ordinal }) => ordinal === null)
       .map(({ weekday }) => WEEKDAYS.indexOf(weekday)),
-    ordinalWeekdays: byDay.filter(({ ordinal }) => allowsOrdinals && ordinal !== null),
+    ordinalWeekdays: byDay.filter(({ ordinal }) => ordinal !== null),
     weekStart: getWeekStartIndex(parts),
     ...getImpliedFilter(parts, new Date(localStart)),
   }
