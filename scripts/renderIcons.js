@@ -2,7 +2,8 @@
 const fs = require('node:fs')
 const path = require('node:path')
 const { XMLParser } = require('fast-xml-parser')
-const { chromium } = require('playwright-core')
+
+const { launchBrowser } = require('../dev/browser/launchBrowser')
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..')
 const ANDROID_RESOURCES = path.join(ROOT_DIRECTORY, 'android/app/src/main/res')
@@ -92,9 +93,7 @@ const renderIcons = async () => {
   writeVectorDrawable('foreground')
   writeVectorDrawable('monochrome')
 
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-  })
+  const browser = await launchBrowser()
   try {
     const page = await browser.newPage()
     for (const bitmap of BITMAPS) await writeBitmap(page, bitmap)
