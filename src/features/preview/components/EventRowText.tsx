@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { Icon, type IconName } from '@/components/Icon'
+import { SPACE } from '@/theme/metrics'
+import type { ParsedEvent } from '@/types/event'
+import type { RowText } from '../describeRow'
+import { isSeries } from '../eventTiming'
+
+interface CaptionLineProps {
+  icon: IconName
+  text: string
+  numberOfLines?: number
+}
+
+const CaptionLine = ({ icon, text, numberOfLines }: CaptionLineProps) => (
+  <View style={styles.line}>
+    <Icon name={icon} size={13} />
+    <AppText
+      variant="caption"
+      color="secondaryText"
+      numberOfLines={numberOfLines}
+      style={styles.lineText}>
+      {text}
+    </AppText>
+  </View>
+)
+
+interface EventRowTextProps {
+  event: ParsedEvent
+  text: RowText
+}
+
+export const EventRowText = ({ event, text }: EventRowTextProps) => {
+  const isLeftOut = event.status === 'confirmed' && !event.selected
+  const isStruckOut = event.status === 'cancelled' || (event.status === 'missing' && event.selected)
+  const isMoved = text.previousTime !== null
+
+  return (
+    <>
+      <AppText
+        variant="bodyStrong"
+        color={isLeftOut || isStruckOut ? 'secondaryText' : 'text'}
+        numberOfLines={2}
+        style={isStruckOut && styles.struckOut}>
+        {text.title}
+      </AppText>
+      {isMoved && (
+        <AppText variant="detail" color="secondaryText" style={styles.struckOut}>
+          {text.previousTime}
+        </AppText>
+      )}
+      <View style={styles.line}>
+        <AppText
+          variant={isMoved ? 'detailMedium' : 'detail'}
+          color={isMoved ? 'changed' : 'secondaryText'}
+          style={styles.lineText}>
+          {text.time}
+        </AppText>
+        {isSeries(event) && <Icon name="repeat" size={15} color="accent" />}
+      </View>
+      {text.location !== null && (
+        <CaptionLine icon="map-marker-outline" text={text.location} numberOfLines={1} />
+      )}
+      {text.reason !== null && <CaptionLine icon="information-outline" text={text.reason} />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  lineText: { flexShrink: 1 },
+  struckOut: { textDecorationLine: 'line-through' },
+})

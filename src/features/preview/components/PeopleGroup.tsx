@@ -1,0 +1,27 @@
+import type { Attendee, ParsedEvent } from '@/types/event'
+import { ExpandableGroup } from './ExpandableGroup'
+import type { LabelValue } from './LabelValueRow'
+
+const REPLIES = new Map<string, Pick<LabelValue, 'value' | 'valueColor'>>([
+  ['ACCEPTED', { value: 'Accepted', valueColor: 'success' }],
+  ['DECLINED', { value: 'Declined', valueColor: 'error' }],
+  ['TENTATIVE', { value: 'Maybe', valueColor: 'warning' }],
+  ['DELEGATED', { value: 'Delegated' }],
+])
+
+const describeAttendee = ({ name, email, status }: Attendee): LabelValue => ({
+  label: name || email || 'Unnamed guest',
+  caption: name && email && name !== email ? email : undefined,
+  // RFC 5545 §3.2.12: an unknown PARTSTAT is treated as NEEDS-ACTION.
+  ...(REPLIES.get(status) ?? { value: 'No reply' }),
+})
+
+interface PeopleGroupProps {
+  event: ParsedEvent
+}
+
+export const PeopleGroup = ({ event: { organizer, attendees } }: PeopleGroupProps) => {
+  const rows = attendees.map(describeAttendee)
+  if (organizer) rows.unshift({ label: organizer, value: 'Organizer' })
+  return <ExpandableGroup title="People" rows={rows} />
+}

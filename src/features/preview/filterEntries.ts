@@ -1,0 +1,44 @@
+import type { ParsedEvent } from '@/types/event'
+import { getEventCategory } from './eventCategory'
+import type { PreviewEntry } from './previewEntry'
+
+const FILTERS = ['all', 'new', 'changed', 'duplicate', 'warning', 'cancelled', 'past'] as const
+
+export type PreviewFilter = (typeof FILTERS)[number]
+
+const matchesFilter = (event: ParsedEvent, filter: PreviewFilter, pastIds: ReadonlySet<string>) => {
+  switch (filter) {
+    case 'all':
+      return true
+    case 'warning':
+      return event.warnings.length > 0
+    case 'past':
+      return pastIds.has(event.id)
+    default:
+      return getEventCategory(event) === filter
+  }
+}
+
+export const filterEntries = (
+  entries: readonly PreviewEntry[],
+  filter: PreviewFilter,
+  pastIds: ReadonlySet<string>,
+): PreviewEntry[] => entries.filter(entry => matchesFilter(entry.event, filter, pastIds))
+
+export const countEntriesByFilter = (
+  entries: readonly PreviewEntry[],
+  pastIds: ReadonlySet<string>,
+): Record<PreviewFilter, number> => {
+  const counts = { new: 0, changed: 0, duplicate: 0, warning: 0, cancelled: 0, past: 0 }
+  for (const { event } of entries) {
+    const category = getEventCategory(event)
+    if (category !== 'missing') counts[category] += 1
+    if (matchesFilter(event, 'warning', pastIds)) counts.warning += 1
+    if (matchesFilter(event, 'past', pastIds)) counts.past += 1
+  }
+  return { all: entries.length, ...counts }
+}
+
+/** Returns `all` and each filter that shows some of the rows, but not all of them. */
+export const listUsefulFilters = (counts: Record<PreviewFilter, number>): PreviewFilter[] =>
+  FILTERS.filter(filter => filter === 'all' || (counts[filter] > 0 && counts[filter] < counts.all))

@@ -1,0 +1,57 @@
+import { test as isLinkable } from 'linkifyjs'
+
+/** Text shaped like a host name with an optional path. `isLink` decides whether it is a link. */
+export interface LinkCandidate {
+  host: string
+  /** Lower-case host without `www.`, followed by the path: equal for two spellings of one URL. */
+  address: string
+  hasScheme: boolean
+}
+
+// The range covers the alphabets of international domain names, and excludes CJK text, which
+// touches a link without a space.
+const LABEL = '[\\w\\u00c0-\\u1fff-]{1,63}'
+const PATH = '[/?#:][^\\s<>"\\u2000-\\uffff]{0,2048}'
+// Applied at the first dot of a host: the lookbehind captures the label before that dot.
+const CANDIDATE_PATTERN = new RegExp(`(?<=(${LABEL}))((?:\\.${LABEL}){1,16})(${PATH})?`, 'y')
+const TRAILING_PUNCTUATION = ".,;:!?)]'/"
+const CAPITALIZED_SUFFIX_PATTERN = /\.[A-Z][a-z]+$/
+
+const trimPunctuation = (path: string) => {
+  let length = path.length
+  while (length > 0 && TRAILING_PUNCTUATION.includes(path.charAt(length - 1))) length -= 1
+  return path.slice(0, length)
+}
+
+export const normalizeHost = (host: string): string => {
+  const lowerCaseHost = host.toLowerCase()
+  return lowerCaseHost.startsWith('www.') ? lowerCaseHost.slice('www.'.length) : lowerCaseHost
+}
+
+/** Visits only the dots of `text`: linkifyjs is too slow to tokenize megabytes of descriptions. */
+export const findLinkCandidates = (text: string): LinkCandidate[] => {
+  const candidates: LinkCandidate[] = []
+
+  for (let index = text.indexOf('.'); index !== -1; index = text.indexOf('.', index + 1)) {
+    if (text[index + 1] === ' ') continue
+    CANDIDATE_PATTERN.lastIndex = index
+    const match = CANDIDATE_PATTERN.exec(text)
+    if (!match) continue
+
+    const firstLabel = match[1] ?? ''
+    const host = firstLabel + match[2]
+    const path = trimPunctuation(match[3] ?? '')
+    const startIndex = index - firstLabel.length
+    index = CANDIDATE_PATTERN.lastIndex
+
+    const isEmailAddress = path === '' && (text[startIndex - 1] === '@' || text[index] === '@')
+    if (isEmailAddress) continue
+    const hasScheme = text.endsWith('://', startIndex)
+    candidates.push({ host, address: normalizeHost(host) + path, hasScheme })
+  }
+  return candidates
+}
+
+/** A capitalized suffix is an abbreviation or a missing space, as in "M.Sc" or "Dr.Li". */
+export const isLink = ({ host, hasScheme }: LinkCandidate): boolean =>
+  hasScheme || (!CAPITALIZED_SUFFIX_PATTERN.test(host) && isLinkable(host, 'url'))
