@@ -22,7 +22,7 @@ export const createDeviceState = ({
     calendars: new Map(calendars.map(calendar => [calendar.id, calendar])),
     permission,
     promptAnswer: 'granted' as 'granted' | 'denied',
-    shouldFailWrite: (() => false) as WritePredicate,
+    shouldFailWrite: null as WritePredicate | null,
     writeDelayMs: 0,
     listeners: new Set<() => void>(),
 

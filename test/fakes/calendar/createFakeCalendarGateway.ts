@@ -25,7 +25,7 @@ export const createMemoryDevice = (options: DeviceOptions) => {
     if (!calendar.isWritable) {
       throw new CalendarError('readOnly', `calendarId ${calendarId} is read-only`)
     }
-    if (state.shouldFailWrite(snapshot, kind)) {
+    if (state.shouldFailWrite?.(snapshot, kind)) {
       throw new CalendarError('rejected', `injected ${kind} failure`)
     }
   }
