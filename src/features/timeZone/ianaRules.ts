@@ -1,5 +1,6 @@
 import { format } from 'date-fns-tz/format'
 
+import { getOrCreate } from '@/features/collections/maps'
 import type { TimeZoneRules } from '@/types/event'
 
 import { clampInstant, DAY_MS, MINUTE_MS } from './isoDate'
@@ -19,7 +20,7 @@ interface OffsetInterval {
 
 // `format` is the only date-fns-tz function that returns the offset at an instant: the others
 // pass through the device's local time and are wrong near a transition of either zone.
-const queryOffset = (timeZone: string, instant: number): number =>
+export const queryOffset = (timeZone: string, instant: number): number =>
   parseUtcOffset(format(instant, 'xx', { timeZone })) ?? 0
 
 const findTransition = (timeZone: string, start: number, startOffset: number): number => {
@@ -33,15 +34,18 @@ const findTransition = (timeZone: string, start: number, startOffset: number): n
   return high
 }
 
+const supportByName = new Map<string, boolean>()
+
 /** Returns whether the platform's zone database knows `timeZone`. */
-export const isSupportedZone = (timeZone: string): boolean => {
-  try {
-    queryOffset(timeZone, DAY_MS)
-    return true
-  } catch {
-    return false
-  }
-}
+export const isSupportedZone = (timeZone: string): boolean =>
+  getOrCreate(supportByName, timeZone, () => {
+    try {
+      queryOffset(timeZone, DAY_MS)
+      return true
+    } catch {
+      return false
+    }
+  })
 
 /** Each Intl call crosses into platform code, so offsets are queried once per interval. */
 export const createIanaRules = (timeZone: string): TimeZoneRules => {

@@ -1,3 +1,4 @@
+import { getOrCreate } from '@/features/collections/maps'
 import type { EventSchedule, TimeZoneRules } from '@/types/event'
 
 import { createIanaRules } from './ianaRules'
@@ -15,15 +16,8 @@ const rulesByName = new Map([['UTC', UTC_RULES]])
 let deviceZone: { offsetKey: string; name: string } | null = null
 
 /** Returns the rules of the IANA zone `name`, or of the device zone for null. */
-export const getZoneRules = (name: string | null): TimeZoneRules => {
-  if (name === null) return DEVICE_RULES
-  let rules = rulesByName.get(name)
-  if (!rules) {
-    rules = createIanaRules(name)
-    rulesByName.set(name, rules)
-  }
-  return rules
-}
+export const getZoneRules = (name: string | null): TimeZoneRules =>
+  name === null ? DEVICE_RULES : getOrCreate(rulesByName, name, createIanaRules)
 
 /** Returns the IANA name of the device zone. It is cached until the device's offsets change. */
 export const getDeviceTimeZone = (): string => {

@@ -1,0 +1,28 @@
+/** Returns the value of `key`, after storing the result of `createValue` if there is none. */
+export const getOrCreate = <Key, Value>(
+  map: Map<Key, Value>,
+  key: Key,
+  createValue: (key: Key) => Value,
+): Value => {
+  let value = map.get(key)
+  if (value === undefined) {
+    value = createValue(key)
+    map.set(key, value)
+  }
+  return value
+}
+
+/** `Map.groupBy`, which Hermes lacks. */
+export const groupByKey = <Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> => {
+  const groups = new Map<Key, Item[]>()
+  for (const item of items) {
+    const key = getKey(item)
+    const group = groups.get(key)
+    if (group) group.push(item)
+    else groups.set(key, [item])
+  }
+  return groups
+}

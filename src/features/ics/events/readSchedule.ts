@@ -1,0 +1,111 @@
+import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
+import {
+  formatRecurrenceRule,
+  parseRecurrenceRule,
+  type RuleParts,
+} from '@/features/recurrence/recurrenceRule'
+import { isSubDaily } from '@/features/recurrence/ruleTimes'
+import { convertToLocalTime } from '@/features/timeZone/localTime'
+import type { EventSchedule, Occurrence } from '@/types/event'
+
+import { WARNINGS } from '../messages'
+import { MAX_EXPANDED_COUNT } from '../series/sliceSchedule'
+import { getProperties, type Component } from '../syntax/component'
+import { formatDateTimeValue, parseDateTime } from '../values/dateTime'
+import { unescapeText } from '../values/text'
+import type { Zone } from '../zones/zone'
+import { readExcludedDates, readExtraDates } from './dateLists'
+import type { EventContext } from './eventDraft'
+import { formatInStartForm, type EventTimes } from './eventTimes'
+import { applyExclusionRules } from './exclusionRules'
+import { alignUntil } from './seriesDates'
+
+type Schedule = Required<EventSchedule>
+
+/** Each rule after the first is expanded while parsing, so their number is bounded. */
+const MAX_RULE_COUNT = 10
+
+/** A DTSTART in a DST gap moves forward, but the later occurrences keep the time as written. */
+const keepSkippedStartTime = (parts: RuleParts, times: EventTimes): RuleParts => {
+  if (convertToLocalTime(times.start, times.rules) === times.localStart) return parts
+  if (isSubDaily(parts) || parts.byHour.length + parts.byMinute.length > 0) return parts
+  const localStart = new Date(times.localStart)
+  return { ...parts, byHour: [localStart.getUTCHours()], byMinute: [localStart.getUTCMinutes()] }
+}
+
+const normalizeRule = (text: string, times: EventTimes): string | null => {
+  // Some producers escape the separators of a rule as if it were text.
+  const parts = parseRecurrenceRule(unescapeText(text))
+  if (!parts) return null
+  if (parts.until !== null) {
+    const until = parseDateTime(parts.until)
+    if (!until) return null
+    parts.until = formatDateTimeValue(formatInStartForm(alignUntil(until, times), times))
+  }
+  return formatRecurrenceRule(keepSkippedStartTime(parts, times))
+}
+
+/** Returns the distinct canonical rules of RRULE or EXRULE, those without an end first. */
+const readRules = (
+  component: Component,
+  name: 'RRULE' | 'EXRULE',
+  times: EventTimes,
+  context: EventContext,
+): string[] => {
+  const rules: string[] = []
+  for (const line of getProperties(component, name)) {
+    const rule = rules.length < MAX_RULE_COUNT ? normalizeRule(line.value, times) : null
+    if (!rule)
+      context.addWarning(name === 'RRULE' ? WARNINGS.invalidRule : WARNINGS.invalidExclusion)
+    else if (!rules.includes(rule)) rules.push(rule)
+  }
+  if (rules.length < 2) return rules
+  const hasEnd = (rule: string) => /COUNT=|UNTIL=/.test(rule)
+  return [...rules.filter(rule => !hasEnd(rule)).sort(), ...rules.filter(hasEnd).sort()]
+}
+
+const sortDistinctOccurrences = (occurrences: Occurrence[]): Occurrence[] =>
+  [...new Map(occurrences.map(occurrence => [occurrence.start, occurrence])).values()].sort(
+    (left, right) => (left.start < right.start ? -1 : 1),
+  )
+
+export const createSingleSchedule = (times: EventTimes, zone: Zone | null): Schedule => ({
+  start: formatInStartForm(times.start, times),
+  end: times.end === null ? null : formatInStartForm(times.end, times),
+  allDay: times.allDay,
+  timeZone: zone?.ianaName ?? null,
+  customTimeZone: zone?.findEquivalentZone ? zone.rules : null,
+  rrule: null,
+  exDates: [],
+  rDates: [],
+})
+
+/** Reads the recurrence set (RFC 5545 §3.8.5) as one rule with extra and excluded dates. */
+export const readSchedule = (
+  component: Component,
+  times: EventTimes,
+  zone: Zone | null,
+  context: EventContext,
+): Schedule => {
+  const schedule = createSingleSchedule(times, zone)
+  if (!component.properties.has('RRULE') && !component.properties.has('RDATE')) return schedule
+
+  const rules = readRules(component, 'RRULE', times, context)
+  schedule.rrule = rules.shift() ?? null
+
+  // RFC 2445 §4.8.5.4 allowed several RRULEs, whose dates are united. A device stores only one.
+  const rDates = readExtraDates(component, times, context)
+  for (const rrule of rules) {
+    const expansion = expandOccurrences({ ...schedule, rrule }, { limit: MAX_EXPANDED_COUNT })
+    if (expansion.isTruncated) context.addWarning(WARNINGS.shortenedSeries)
+    rDates.push(...expansion.occurrences.slice(1))
+  }
+  if (rDates.length > 0) schedule.rDates = sortDistinctOccurrences(rDates)
+  else if (schedule.rrule === null) return schedule
+
+  schedule.exDates = readExcludedDates(component, schedule, context)
+  const exclusionRules = readRules(component, 'EXRULE', times, context)
+  return exclusionRules.length > 0
+    ? applyExclusionRules(schedule, exclusionRules, context)
+    : schedule
+}

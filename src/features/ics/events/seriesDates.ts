@@ -1,0 +1,79 @@
+// Converts EXDATE, RDATE, UNTIL and RECURRENCE-ID values to the type and zone of DTSTART.
+
+import { groupByKey } from '@/features/collections/maps'
+import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
+import { DAY_MS, HOUR_MS, MINUTE_MS, parseIsoDate, SECOND_MS } from '@/features/timeZone/isoDate'
+import {
+  convertToInstant,
+  convertToLocalTime,
+  getLocalMidnight,
+} from '@/features/timeZone/localTime'
+import { getScheduleRules } from '@/features/timeZone/zoneRules'
+import type { EventSchedule, IsoDate } from '@/types/event'
+
+import type { DateTime } from '../values/dateTime'
+import { getInstant, type DateValue } from '../values/dateValue'
+import { UTC_ZONE } from '../zones/zone'
+import { formatInStartForm, type StartForm } from './eventTimes'
+
+/** Every UTC offset in use is a multiple of this. */
+const OFFSET_STEP_MS = 15 * MINUTE_MS
+const MAX_DAILY_OCCURRENCE_COUNT = 24 * 60
+const TIME_OF_DAY_PART = /HOUR|MINUTE|SECOND/
+
+/** Exchange writes a date as its local midnight in UTC, which east of Greenwich is a day early. */
+const isEasternMidnightInUtc = (utcTime: number): boolean =>
+  utcTime - getLocalMidnight(utcTime) > 12 * HOUR_MS && utcTime % OFFSET_STEP_MS === 0
+
+const getDay = (localTime: number, isUtc: boolean): number =>
+  getLocalMidnight(localTime) + (isUtc && isEasternMidnightInUtc(localTime) ? DAY_MS : 0)
+
+/** Returns the last instant at which the series may start. A date includes its whole day. */
+export const alignUntil = (until: DateTime, { allDay, rules }: StartForm): number => {
+  if (allDay) return getDay(until.localTime, until.isUtc)
+  if (until.isUtc) return until.localTime
+  return convertToInstant(until.localTime + (until.isDate ? DAY_MS - SECOND_MS : 0), rules)
+}
+
+/** Returns the start that `value` denotes. In a timed series a date takes the time of DTSTART. */
+export const alignStart = (value: DateValue, form: StartForm & { localStart: number }): number => {
+  if (form.allDay) return getDay(value.localTime, value.zone === UTC_ZONE)
+  if (!value.isDate) return getInstant(value, form.rules)
+  const timeOfDay = form.localStart - getLocalMidnight(form.localStart)
+  return convertToInstant(value.localTime + timeOfDay, form.rules)
+}
+
+/**
+ * Returns a function that lists the occurrence starts of `schedule` that an EXDATE or a
+ * RECURRENCE-ID refers to. A date refers to every occurrence on that local day.
+ */
+export const createStartFinder = (
+  schedule: Required<EventSchedule>,
+): ((value: DateValue) => IsoDate[]) => {
+  const rules = getScheduleRules(schedule)
+  const getLocalTime = (value: IsoDate) => convertToLocalTime(parseIsoDate(value), rules)
+  const form = { allDay: schedule.allDay, rules, localStart: getLocalTime(schedule.start) }
+  const rDatesByDay = groupByKey(schedule.rDates, ({ start }) =>
+    getLocalMidnight(getLocalTime(start)),
+  )
+
+  const listRuleOccurrences = (day: number) =>
+    expandOccurrences(
+      { ...schedule, exDates: [], rDates: [] },
+      {
+        from: convertToInstant(day, rules),
+        to: convertToInstant(day + DAY_MS, rules),
+        limit: MAX_DAILY_OCCURRENCE_COUNT,
+      },
+    ).occurrences
+
+  return value => {
+    const alignedStart = formatInStartForm(alignStart(value, form), form)
+    if (form.allDay || !value.isDate) return [alignedStart]
+    const rDates = rDatesByDay.get(value.localTime) ?? []
+    if (rDates.length === 0 && !TIME_OF_DAY_PART.test(schedule.rrule ?? '')) return [alignedStart]
+    return [...listRuleOccurrences(value.localTime), ...rDates].map(({ start }) => start)
+  }
+}
+
+export const sortDistinctDates = (dates: IsoDate[]): IsoDate[] => [...new Set(dates)].sort()

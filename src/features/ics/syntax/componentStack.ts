@@ -1,0 +1,75 @@
+import { createComponent, type Component } from './component'
+import type { ContentLine } from './contentLine'
+
+/** RFC 5545 §3.6: these are always children of VCALENDAR. */
+const CALENDAR_CHILD_NAMES = new Set(['VEVENT', 'VTODO', 'VJOURNAL', 'VFREEBUSY', 'VTIMEZONE'])
+const SUBCOMPONENT_NAMES = new Set(['VALARM', 'STANDARD', 'DAYLIGHT'])
+/** Bounds the search for the component that an END line closes. */
+const MAX_DEPTH = 16
+
+/** Builds the component tree from content lines in file order. */
+export interface ComponentStack {
+  /** Unnamed parent of every VCALENDAR, and of components outside one. */
+  root: Component
+  beginComponent: (name: string) => void
+  endComponent: (name: string) => void
+  addProperty: (line: ContentLine) => void
+  isOpen: (name: string) => boolean
+}
+
+const isMisspelledName = (name: string): boolean =>
+  name !== 'VCALENDAR' && !CALENDAR_CHILD_NAMES.has(name) && !SUBCOMPONENT_NAMES.has(name)
+
+/** Files that are concatenated without a line break give `END:VCALENDARBEGIN:VCALENDAR`. */
+const isJoinedToNextCalendar = (name: string): boolean => name.endsWith('BEGIN:VCALENDAR')
+
+export const createComponentStack = (): ComponentStack => {
+  const root = createComponent('')
+  const parents: Component[] = []
+  let current = root
+
+  const closeCurrent = () => {
+    current = parents.pop() ?? root
+  }
+
+  const isOpen = (name: string) =>
+    current.name === name || parents.some(parent => parent.name === name)
+
+  const canContain = (name: string): boolean => {
+    if (current === root) return true
+    if (CALENDAR_CHILD_NAMES.has(name)) return current.name === 'VCALENDAR'
+    if (SUBCOMPONENT_NAMES.has(name) && SUBCOMPONENT_NAMES.has(current.name)) return false
+    return name !== 'VCALENDAR' && parents.length < MAX_DEPTH
+  }
+
+  const closeComponentsWithoutEnd = (nextName: string) => {
+    while (!canContain(nextName)) closeCurrent()
+  }
+
+  const beginComponent = (name: string) => {
+    closeComponentsWithoutEnd(name)
+    const component = createComponent(name)
+    current.children.push(component)
+    parents.push(current)
+    current = component
+  }
+
+  const endComponent = (name: string) => {
+    if (isOpen(name)) {
+      while (current.name !== name) closeCurrent()
+      closeCurrent()
+    } else if (isJoinedToNextCalendar(name)) {
+      beginComponent('VCALENDAR')
+    } else if (isMisspelledName(name)) {
+      closeCurrent()
+    }
+  }
+
+  const addProperty = (line: ContentLine) => {
+    const lines = current.properties.get(line.name)
+    if (lines) lines.push(line)
+    else current.properties.set(line.name, [line])
+  }
+
+  return { root, beginComponent, endComponent, addProperty, isOpen }
+}
