@@ -1,3 +1,4 @@
+import { groupByKey } from '@/features/collections/maps'
 import type { IsoDate } from '@/types/event'
 
 export interface VisibleOccurrence {
@@ -14,11 +15,7 @@ const getOccurrenceKey = ({ title, start, end, allDay }: VisibleOccurrence) =>
 
 /** Compares the lists as multisets: each actual occurrence satisfies at most one expected one. */
 export const compareOccurrences = (expected: VisibleOccurrence[], actual: VisibleOccurrence[]) => {
-  const unmatchedByKey = new Map<string, VisibleOccurrence[]>()
-  for (const occurrence of actual) {
-    const key = getOccurrenceKey(occurrence)
-    unmatchedByKey.set(key, [...(unmatchedByKey.get(key) ?? []), occurrence])
-  }
+  const unmatchedByKey = groupByKey(actual, getOccurrenceKey)
 
   // Those with a location go first, so that one without cannot take their only match.
   const orderedExpected = [

@@ -1,6 +1,7 @@
 // Formats local times (see timeZone/localTime.ts) in the device locale. The formatters use UTC, so
 // one set serves every zone and stays valid when the device zone changes.
 
+import { getOrCreate } from '@/features/collections/maps'
 import { DAY_MS, MINUTE_MS } from '@/features/timeZone/isoDate'
 import { getLocalMidnight } from '@/features/timeZone/localTime'
 
@@ -14,13 +15,11 @@ const createFormatter = (
   const textByTime = new Map<number, string>()
   let dateTimeFormat: Intl.DateTimeFormat | undefined
 
-  return localTime => {
+  const formatUncached = (time: number) => {
     dateTimeFormat ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' })
-    const time = normalizeTime(localTime)
-    const text = textByTime.get(time) ?? dateTimeFormat.format(time)
-    textByTime.set(time, text)
-    return text
+    return dateTimeFormat.format(time)
   }
+  return localTime => getOrCreate(textByTime, normalizeTime(localTime), formatUncached)
 }
 
 /** The formatter adds the year to a day outside the current year. */

@@ -1,3 +1,4 @@
+import { getOrCreate } from '@/features/collections/maps'
 import { MINUTE_MS, parseIsoDate } from '@/features/timeZone/isoDate'
 import { convertToLocalTime } from '@/features/timeZone/localTime'
 import { getScheduleRules, getZoneRules } from '@/features/timeZone/zoneRules'
@@ -17,10 +18,11 @@ const formatOffset = (offset: number) => {
 }
 
 const findAbbreviation = (timeZone: string, instant: number) => {
-  const format =
-    formatsByZone.get(timeZone) ??
-    new Intl.DateTimeFormat(undefined, { timeZone, hour: 'numeric', timeZoneName: 'short' })
-  formatsByZone.set(timeZone, format)
+  const format = getOrCreate(
+    formatsByZone,
+    timeZone,
+    () => new Intl.DateTimeFormat(undefined, { timeZone, hour: 'numeric', timeZoneName: 'short' }),
+  )
   return format.formatToParts(instant).find(part => part.type === 'timeZoneName')?.value ?? ''
 }
 

@@ -6,7 +6,7 @@ import type { EventSchedule } from '@/types/event'
 
 import { describePositions, describeRuleDays, selectsWeekdayPositions } from './describeRuleDays'
 import { parseRecurrenceRule, type Frequency, type RuleParts } from './recurrenceRule'
-import { createTimeLister, isSubDaily } from './ruleTimes'
+import { createTimeLister, hasTimeParts, isSubDaily } from './ruleTimes'
 import { parseSeries, type Series } from './seriesStarts'
 
 const FREQUENCY_NAMES: Record<Frequency, { adverb: string; unit: string }> = {
@@ -32,7 +32,7 @@ const describeTimeValues = (values: number[], preposition: string, unit: string)
 
 const describeTimes = ({ parts, localStart }: Series): string[] => {
   const { byHour, byMinute, bySecond } = parts
-  if (byHour.length + byMinute.length + bySecond.length === 0) return []
+  if (!hasTimeParts(parts)) return []
   if (isSubDaily(parts)) {
     return [
       ...describeTimeValues(bySecond, 'at', 'second'),

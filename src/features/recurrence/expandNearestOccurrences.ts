@@ -1,34 +1,26 @@
-import { formatIsoInstant, parseIsoDate, SECOND_MS } from '@/features/timeZone/isoDate'
+import { formatIsoInstant, parseIsoDate } from '@/features/timeZone/isoDate'
 import { getDeviceDay } from '@/features/timeZone/localTime'
 import type { EventSchedule } from '@/types/event'
 
-import { expandOccurrences, type Expansion } from './expandOccurrences'
+import { expandOccurrences, MAX_SEARCHED_INSTANCE_COUNT, type Expansion } from './expandOccurrences'
 
 /**
- * Returns all occurrences when there are at most `limit`. Otherwise returns `limit` consecutive
- * ones: those from `now` on, preceded by as many of the latest past ones as fit.
+ * Returns all occurrences when there are at most `limit`. Otherwise returns up to `limit`
+ * consecutive ones: those from `now` on, preceded by as many of the latest past ones as fit.
  */
 export const expandNearestOccurrences = (
   schedule: EventSchedule,
   { now, limit }: { now: number; limit: number },
 ): Expansion => {
-  const wholeExpansion = expandOccurrences(schedule, { limit })
-  const [firstOccurrence] = wholeExpansion.occurrences
-  if (!wholeExpansion.isTruncated || !firstOccurrence) return wholeExpansion
+  const whole = expandOccurrences(schedule, { limit })
+  if (!whole.isTruncated) return whole
 
-  // Binary search for the earliest `from` whose expansion reaches the last occurrence.
-  let lowerBound = parseIsoDate(firstOccurrence.start)
-  let upperBound = schedule.allDay ? parseIsoDate(getDeviceDay(formatIsoInstant(now))) : now
-  let { occurrences } = expandOccurrences(schedule, { from: upperBound, limit })
-  while (occurrences.length < limit && upperBound - lowerBound > SECOND_MS) {
-    const from = Math.floor((lowerBound + upperBound) / 2)
-    const expansion = expandOccurrences(schedule, { from, limit })
-    if (expansion.isTruncated) {
-      lowerBound = from
-    } else {
-      upperBound = from
-      occurrences = expansion.occurrences
-    }
-  }
+  const present = schedule.allDay ? parseIsoDate(getDeviceDay(formatIsoInstant(now))) : now
+  const upcoming = expandOccurrences(schedule, { from: present, limit }).occurrences
+  if (upcoming.length === limit) return { occurrences: upcoming, isTruncated: true }
+
+  const past = expandOccurrences(schedule, { to: present, limit: MAX_SEARCHED_INSTANCE_COUNT })
+  const hasGap = past.isTruncated && upcoming.length > 0
+  const occurrences = hasGap ? upcoming : [...past.occurrences, ...upcoming].slice(-limit)
   return { occurrences, isTruncated: true }
 }

@@ -17,6 +17,9 @@ export interface Expansion {
   isTruncated: boolean
 }
 
+/** Bounds a search through the instances of a series: over 50 years of a daily rule. */
+export const MAX_SEARCHED_INSTANCE_COUNT = 20_000
+
 /** RFC 5545 §3.8.5.3: every instance has the exact duration of the first. */
 export const createOccurrenceBuilder = ({ start, end, allDay }: EventSchedule) => {
   const formatValue = allDay ? formatIsoDay : formatIsoInstant

@@ -3,6 +3,7 @@
  * applied here, because its iterator cannot be stopped between two results, never returns when
  * INTERVAL misses BYHOUR, and gives wrong dates for a BYSETPOS outside the set.
  */
+import { getOrCreate, groupByKey } from '@/features/collections/maps'
 import { DAY_MS } from '@/features/timeZone/isoDate'
 
 import type { RuleParts } from './recurrenceRule'
@@ -45,21 +46,18 @@ const getPeriodIndex = (parts: RuleParts, localTime: number): number => {
 
 /** Returns the times that BYSETPOS keeps on each day. `days` must cover whole periods. */
 const selectSetPositions = (parts: RuleParts, days: number[], times: number[]) => {
-  const daysByPeriod = new Map<number, number[]>()
-  for (const day of days) {
-    const periodIndex = getPeriodIndex(parts, day)
-    const periodDays = daysByPeriod.get(periodIndex) ?? []
-    periodDays.push(day)
-    daysByPeriod.set(periodIndex, periodDays)
-  }
-
+  const daysByPeriod = groupByKey(days, day => getPeriodIndex(parts, day))
   const timesByDay = new Map<number, number[]>()
+  const indexesBySetSize = new Map<number, number[]>()
   for (const periodDays of daysByPeriod.values()) {
-    for (const index of resolveSetPositions(parts.bySetPos, periodDays.length * times.length)) {
+    const indexes = getOrCreate(indexesBySetSize, periodDays.length * times.length, setSize =>
+      resolveSetPositions(parts.bySetPos, setSize),
+    )
+    for (const index of indexes) {
       const day = periodDays[Math.floor(index / times.length)]
       const time = times[index % times.length]
       if (day === undefined || time === undefined) continue
-      timesByDay.set(day, [...(timesByDay.get(day) ?? []), time])
+      getOrCreate(timesByDay, day, () => []).push(time)
     }
   }
   return timesByDay

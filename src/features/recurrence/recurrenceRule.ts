@@ -38,7 +38,7 @@ export interface RuleParts {
   weekStart: Weekday | null
 }
 
-const NUMBER_LIST_PARTS = [
+export const NUMBER_LIST_PARTS = [
   { name: 'BYMONTH', key: 'byMonth', min: 1, max: 12 },
   { name: 'BYWEEKNO', key: 'byWeekNo', min: -53, max: 53 },
   { name: 'BYYEARDAY', key: 'byYearDay', min: -366, max: 366 },

@@ -1,5 +1,6 @@
 import { RRule, type Options } from 'rrule'
 
+import { getOrCreate } from '@/features/collections/maps'
 import { DAY_MS } from '@/features/timeZone/isoDate'
 
 import { WEEKDAYS, type RuleParts } from './recurrenceRule'
@@ -21,6 +22,9 @@ const MAX_CACHED_FILTER_COUNT = 1000
 
 const dayIndexCache = new Map<string, Map<number, number[]>>()
 
+/** Returns the index in `WEEKDAYS` of the local date `date`. */
+export const getWeekdayIndex = (date: Date) => (date.getUTCDay() + 6) % 7
+
 export const getWeekStartIndex = (parts: RuleParts) => WEEKDAYS.indexOf(parts.weekStart ?? 'MO')
 
 // RFC 5545 §3.3.10: what the rule does not state is taken from DTSTART.
@@ -28,7 +32,7 @@ const getImpliedFilter = (parts: RuleParts, start: Date): Partial<DayFilter> => 
   const { frequency, byDay, byMonthDay, byYearDay, byWeekNo, byMonth } = parts
   if (byDay.length + byMonthDay.length + byYearDay.length > 0) return {}
   if (frequency === 'WEEKLY' || byWeekNo.length > 0) {
-    return { weekdays: [(start.getUTCDay() + 6) % 7] }
+    return { weekdays: [getWeekdayIndex(start)] }
   }
   if (frequency === 'YEARLY' && byMonth.length === 0) {
     return { byMonth: [start.getUTCMonth() + 1], byMonthDay: [start.getUTCDate()] }
@@ -93,11 +97,8 @@ const getYearKey = (year: number, firstWeekday: number) =>
   firstWeekday + (isLeapYear(year) ? 7 : 0) + (isLeapYear(year - 1) ? 14 : 0)
 
 const getFilterCache = (filter: DayFilter) => {
-  const filterKey = JSON.stringify(filter)
-  const filterCache = dayIndexCache.get(filterKey) ?? new Map<number, number[]>()
   if (dayIndexCache.size >= MAX_CACHED_FILTER_COUNT) dayIndexCache.clear()
-  dayIndexCache.set(filterKey, filterCache)
-  return filterCache
+  return getOrCreate(dayIndexCache, JSON.stringify(filter), () => new Map<number, number[]>())
 }
 
 /**
@@ -112,8 +113,7 @@ export const createDayLister = (parts: RuleParts, localStart: number) => {
     const firstDate = new Date(0)
     const yearStart = firstDate.setUTCFullYear(year)
     const yearKey = getYearKey(year, firstDate.getUTCDay())
-    const dayIndexes = filterCache.get(yearKey) ?? computeDayIndexes(filter, year)
-    filterCache.set(yearKey, dayIndexes)
+    const dayIndexes = getOrCreate(filterCache, yearKey, () => computeDayIndexes(filter, year))
     return dayIndexes.map(dayIndex => yearStart + dayIndex * DAY_MS)
   }
 }

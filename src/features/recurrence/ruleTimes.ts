@@ -1,3 +1,4 @@
+import { getOrCreate } from '@/features/collections/maps'
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/features/timeZone/isoDate'
 
 import type { Frequency, RuleParts } from './recurrenceRule'
@@ -17,6 +18,9 @@ const SUB_DAILY_PERIOD_MS: Partial<Record<Frequency, number>> = {
 }
 
 export const isSubDaily = (parts: RuleParts) => parts.frequency in SUB_DAILY_PERIOD_MS
+
+export const hasTimeParts = ({ byHour, byMinute, bySecond }: RuleParts) =>
+  byHour.length + byMinute.length + bySecond.length > 0
 
 const computeModulo = (value: number, divisor: number) => ((value % divisor) + divisor) % divisor
 
@@ -71,12 +75,8 @@ const createSubDailyTimeLister = (parts: RuleParts, localStart: number, periodMs
   // The phase is the time from midnight to the next period. With this cache, each time of day is
   // tested at most once, however many days are listed.
   const timesByPhase = new Map<number, number[]>()
-  return (day: number) => {
-    const phase = computeModulo(firstPeriodStart - day, stepMs)
-    const times = timesByPhase.get(phase) ?? computeTimes(phase)
-    timesByPhase.set(phase, times)
-    return times
-  }
+  return (day: number) =>
+    getOrCreate(timesByPhase, computeModulo(firstPeriodStart - day, stepMs), computeTimes)
 }
 
 /**
@@ -90,6 +90,8 @@ export const createTimeLister = (
   const periodMs = SUB_DAILY_PERIOD_MS[parts.frequency]
   if (periodMs) return createSubDailyTimeLister(parts, localStart, periodMs)
 
-  const times = listPeriodOffsets(parts, localStart, DAY_MS)
+  const times = hasTimeParts(parts)
+    ? listPeriodOffsets(parts, localStart, DAY_MS)
+    : [computeModulo(localStart, DAY_MS)]
   return () => times
 }

@@ -4,7 +4,8 @@ import { getScheduleRules } from '@/features/timeZone/zoneRules'
 import type { EventSchedule, TimeZoneRules } from '@/types/event'
 
 import { expandRule, iterateRule } from './expandRule'
-import { parseRecurrenceRule, type RuleParts } from './recurrenceRule'
+import { NUMBER_LIST_PARTS, parseRecurrenceRule, WEEKDAYS, type RuleParts } from './recurrenceRule'
+import { getWeekdayIndex } from './ruleDays'
 import { isSubDaily } from './ruleTimes'
 
 /** A rule with the DTSTART and zone in which it is evaluated. */
@@ -54,12 +55,20 @@ export const parseSeries = (schedule: EventSchedule): Series | null => {
   }
 }
 
-const hasByPart = (parts: RuleParts) =>
-  Object.values(parts).some(value => Array.isArray(value) && value.length > 0)
+// Decides the common rules without an expansion. False means that one is needed.
+const hasOnlyMatchingWeekdays = (parts: RuleParts, localStart: number) => {
+  const startWeekday = WEEKDAYS[getWeekdayIndex(new Date(localStart))]
+  return (
+    NUMBER_LIST_PARTS.every(({ key }) => parts[key].length === 0) &&
+    (parts.byDay.length === 0 ||
+      parts.byDay.some(({ weekday, ordinal }) => weekday === startWeekday && ordinal === null))
+  )
+}
 
 /** Whether the rule generates DTSTART, as RFC 5545 §3.8.5.3 recommends. */
 export const isStartSynchronized = ({ parts, localStart }: Series): boolean =>
-  !hasByPart(parts) || expandRule(parts, localStart, { to: localStart + 1, limit: 1 }).length > 0
+  hasOnlyMatchingWeekdays(parts, localStart) ||
+  expandRule(parts, localStart, { to: localStart + 1, limit: 1 }).length > 0
 
 /** Returns the offsets on both sides of any transition near `instant`. */
 export const listNearbyOffsets = (instant: number, zoneRules: TimeZoneRules): number[] =>

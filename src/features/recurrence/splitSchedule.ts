@@ -2,7 +2,7 @@ import { parseIsoDate } from '@/features/timeZone/isoDate'
 import { convertToInstant, convertToLocalTime } from '@/features/timeZone/localTime'
 import type { EventSchedule, IsoDate, Occurrence } from '@/types/event'
 
-import { createOccurrenceBuilder } from './expandOccurrences'
+import { createOccurrenceBuilder, MAX_SEARCHED_INSTANCE_COUNT } from './expandOccurrences'
 import { expandRule } from './expandRule'
 import { formatRecurrenceRule, type RuleParts } from './recurrenceRule'
 import {
@@ -22,9 +22,6 @@ export interface ScheduleParts {
   /** DTSTART and the RDATEs that the rule does not generate. */
   extraOccurrences: Occurrence[]
 }
-
-/** Bounds the search for EXDATE and RDATE values: over 50 years of a daily rule. */
-const MAX_SEARCHED_INSTANCE_COUNT = 20_000
 
 /** Moves DTSTART to the rule's first instance. Null when there is none, or it is in a DST gap. */
 const synchronizeStart = (series: Series): Series | null => {
