@@ -71,8 +71,8 @@ export interface PlanOperation extends EventIdentity {
   /** Identity of the device event across updates and id changes. Null for a create. */
   eventKey: string | null
   /**
-   * Identity of the file event across versions, shared by its occurrences and copies. Null in its
-   * first import, where the record and `itemIndex` identify it.
+   * Identity of the file event across versions, shared by its occurrences. A copy in another
+   * calendar appends a suffix. Null in the first import, where the record and `itemIndex` identify it.
    */
   groupKey: string | null
   /** The recurring file event of which this single device event is one occurrence. */
@@ -113,6 +113,8 @@ export interface ImportedEventLink extends PlanOperation {
   /** The failure of the write (state `failed`) or of its undo (any later state). */
   error: WriteError | null
   attempt?: WriteAttempt
+  /** Start of the device event after the latest write by any record. */
+  latestStart?: IsoDate
 }
 
 /** What a list row shows of one file event. */

@@ -1,0 +1,74 @@
+import type { ParsedEvent } from '@/types/event'
+import type { EventMatch, LinkedEvent } from '@/types/match'
+
+import { diffEvent, type DiffOptions } from './diffEvent'
+import { getVersions } from './linkedEvent'
+import { summarizeChanges, summarizeEdits, type MatchedEvents } from './summarizeChanges'
+
+/** A row and what matching has found for it. */
+export interface RowEvidence {
+  row: ParsedEvent
+  /** Empty for a new row. */
+  linkedEvents: LinkedEvent[]
+  importedAt: string
+  isOlder: boolean
+}
+
+interface RowFlags {
+  wasDeselected: boolean
+  isFromOtherSchedule: boolean
+}
+
+export const isOlderThanImport = (row: ParsedEvent, linkedEvents: LinkedEvent[]): boolean =>
+  // A SEQUENCE counts the revisions of one UID.
+  linkedEvents.some(({ link }) => link.uid === row.uid && row.sequence < link.sequence)
+
+const isMatched = (linkedEvents: LinkedEvent[]): linkedEvents is MatchedEvents =>
+  linkedEvents.length > 0
+
+const isRenamedOrMoved = (linked: LinkedEvent) => {
+  const { written, current } = getVersions(linked)
+  return current.title !== written.title || current.start !== written.start
+}
+
+/** RFC 5546 §3.2.5: a cancellation may state nothing but the UID of its event. */
+const completeCancellation = (row: ParsedEvent, { before }: EventMatch): ParsedEvent => {
+  const { title, start, end, allDay, timeZone, location } = before
+  return row.title === '' ? { ...row, title, start, end, allDay, timeZone, location } : row
+}
+
+/** Returns the row with its duplicate state, diff and default choices. */
+export const buildMatchedRow = (
+  { row, linkedEvents, importedAt, isOlder }: RowEvidence,
+  flags: RowFlags,
+  options: DiffOptions,
+): ParsedEvent => {
+  const isRemoval = row.status !== 'confirmed'
+  if (!isMatched(linkedEvents)) {
+    return flags.wasDeselected && !isRemoval
+      ? { ...row, selected: false, wasDeselected: true }
+      : row
+  }
+
+  const summary = isRemoval
+    ? summarizeEdits(row, linkedEvents)
+    : summarizeChanges(row, linkedEvents, diffEvent(row, linkedEvents, options))
+  const match: EventMatch = { linkedEvents, importedAt, isOlder: false, ...summary }
+  if (!isRemoval && summary.changedFields.length === 0) {
+    return { ...row, dupState: 'duplicate', match }
+  }
+
+  match.isOlder = isOlder
+  if (flags.isFromOtherSchedule) match.reviewReason = 'otherSchedule'
+  else if (linkedEvents.some(isRenamedOrMoved)) match.reviewReason = 'renamedOrMoved'
+  const isSafe = !isOlder && !match.reviewReason && summary.conflictingFields.length === 0
+  const wasDeselected = flags.wasDeselected && !isRemoval
+  return {
+    ...(isRemoval ? completeCancellation(row, match) : row),
+    selected: isRemoval ? isSafe && row.status === 'cancelled' : !wasDeselected,
+    dupState: 'changed',
+    dupAction: isSafe ? 'update' : 'skip',
+    match,
+    wasDeselected,
+  }
+}
