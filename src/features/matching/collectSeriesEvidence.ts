@@ -8,9 +8,9 @@ import { buildAbsentRow } from './buildAbsentRow'
 import { isOlderThanImport, type RowEvidence } from './buildMatchedRow'
 import { isOnDevice, type ImportedEvent } from './importedEvents'
 import { getVersions } from './linkedEvent'
-import type { Pairing } from './pairing'
+import { getOriginalStart, type Pairing } from './pairing'
 import { showsOccurrence } from './seriesOccurrences'
-import { getOriginalStart, type SeriesRelation } from './seriesRelations'
+import type { SeriesRelation } from './seriesRelations'
 
 export const getRowEvidence = (row: ParsedEvent, importedEvent?: ImportedEvent): RowEvidence => {
   const linkedEvents = importedEvent?.linkedEvents ?? []
@@ -45,16 +45,11 @@ const getOverrideEvidence = (
 }
 
 /** Whether the override came from a file that also contained its series. */
-const isFromFullFile = ({ linkedEvents }: ImportedEvent) =>
-  linkedEvents.some(({ link }) => link.parentSeries)
+const isFromFullFile = ({ kind, linkedEvents }: ImportedEvent) =>
+  kind === 'series' || linkedEvents.some(({ link }) => link.parentSeries)
 
-const canRevert = (override: ImportedEvent, { linkedEvents: seriesEvents }: RowEvidence) =>
-  isFromFullFile(override) &&
-  override.linkedEvents.every(
-    linked =>
-      findEditedFields(getVersions(linked)).length === 0 &&
-      seriesEvents.some(({ link }) => link.calendarId === linked.link.calendarId),
-  )
+const isUnedited = ({ linkedEvents }: ImportedEvent) =>
+  linkedEvents.every(linked => findEditedFields(getVersions(linked)).length === 0)
 
 /** Returns the series row, followed by rows for the imported overrides that the file has dropped. */
 const getSeriesEvidence = (
@@ -80,7 +75,7 @@ const getSeriesEvidence = (
       absentRows.push({ ...buildAbsentRow(override, 'cancelled'), isOlder: evidence.isOlder })
     } else if (!occurrence) {
       if (importedSeries) absentRows.push(buildAbsentRow(override, 'missing'))
-    } else if (canRevert(override, evidence)) {
+    } else if (importedSeries && isFromFullFile(override) && isUnedited(override)) {
       seriesContext.revertedOverrides.push(...override.linkedEvents)
     } else {
       seriesContext.detachedStarts.push(occurrence.start)

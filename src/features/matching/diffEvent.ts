@@ -13,6 +13,7 @@ import type { EventSnapshot } from '@/types/snapshot'
 import { buildCreation, buildDeletion, buildEmptyUpdate, type DeviceChange } from './deviceChange'
 import { getEventKind } from './eventKind'
 import { getCalendarId, getCopyKey, getVersions, isOverriddenSeries } from './linkedEvent'
+import { getOriginalStart } from './pairing'
 import { pairSnapshots } from './pairSnapshots'
 import {
   excludeOccurrence,
@@ -20,7 +21,6 @@ import {
   restoreOccurrence,
   showsOccurrence,
 } from './seriesOccurrences'
-import { getOriginalStart } from './seriesRelations'
 
 export interface DiffOptions {
   canStoreSeries: CalendarGateway['canStoreSeries']

@@ -15,6 +15,7 @@ import { isOnDevice, listImportedEvents, type ImportedEvent } from './importedEv
 import { loadDeviceContent } from './loadDeviceContent'
 import { pairByIdentity } from './pairByIdentity'
 import { addPair, createPairing, removePair, type Pairing } from './pairing'
+import { protectEditedOccurrences } from './protectEditedOccurrences'
 import { recognizeSchedule } from './recognizeSchedule'
 import { findOverriddenSeries, listSeriesRelations, pairOverrides } from './seriesRelations'
 
@@ -126,8 +127,9 @@ export const matchEvents = async (
     const isFromOtherSchedule = uncertainRowIds.has(evidence.row.id)
     return buildMatchedRow(evidence, { wasDeselected, isFromOtherSchedule }, options)
   }
+  const events = await mapInSlices(await collectEvidence(rows, historyPairing), buildRow, slicer)
   return {
-    events: await mapInSlices(await collectEvidence(rows, historyPairing), buildRow, slicer),
+    events: await protectEditedOccurrences(events, calendar, slicer),
     schedule: describeSchedule(recognition?.schedule),
     isHistoryUnreadable: false,
   }

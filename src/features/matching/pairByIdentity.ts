@@ -7,6 +7,7 @@ import { normalizeTitle } from './fingerprint'
 import type { ImportedEvent } from './importedEvents'
 import {
   getDistance,
+  getOriginalStart,
   getUidKey,
   pairByKey,
   selectInOrder,
@@ -51,6 +52,13 @@ const selectCancellations = (rows: ParsedEvent[], candidates: ImportedEvent[]) =
     ([row, candidate]) => row.status === 'cancelled' && areTitlesRelated(row, candidate),
   )
 
+const selectSelfOverrides = (rows: ParsedEvent[], candidates: ImportedEvent[]) =>
+  selectInOrder(rows, candidates).filter(
+    ([row, candidate]) =>
+      row.recurrenceId !== candidate.recurrenceId &&
+      (classifyUid(row) !== 'counter' || areTitlesRelated(row, candidate)),
+  )
+
 /** Pairs rows with imported events by UID and fingerprint, best match first. */
 export const pairByIdentity = async (pairing: Pairing<ImportedEvent>): Promise<void> => {
   const getFingerprintKey = (event: ParsedEvent | ImportedEvent) =>
@@ -70,4 +78,10 @@ export const pairByIdentity = async (pairing: Pairing<ImportedEvent>): Promise<v
     selectSoleNeighbors(rows, candidates, WEAK_UID_DISTANCE_MS),
   )
   await pairByKey(pairing, event => `${event.start}\n${getUidKey(event)}`, selectCancellations)
+  // Some producers send a changed single event as an override of its own start.
+  await pairByKey(
+    pairing,
+    event => (getKind(event) === 'series' ? null : `${getOriginalStart(event)}\n${event.uid}`),
+    selectSelfOverrides,
+  )
 }

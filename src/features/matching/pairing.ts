@@ -57,7 +57,9 @@ export const removePair = <Candidate>(
 export const getUidKey = ({ uid, recurrenceId }: EventIdentity): string => `${recurrenceId}\n${uid}`
 
 /** An override is located by the occurrence that it replaces, however far it has moved. */
-const getOriginalInstant = (event: Pairable) => parseIsoDate(event.recurrenceId ?? event.start)
+export const getOriginalStart = (event: Pairable): IsoDate => event.recurrenceId ?? event.start
+
+const getOriginalInstant = (event: Pairable) => parseIsoDate(getOriginalStart(event))
 
 export const getDistance = (left: Pairable, right: Pairable): number =>
   Math.abs(getOriginalInstant(left) - getOriginalInstant(right))

@@ -1,13 +1,13 @@
 import { groupByKey } from '@/features/collections/maps'
 import { mapInSlices } from '@/features/scheduling/timeSlicer'
 import { findOccurrence } from '@/features/snapshot/findOccurrence'
-import type { IsoDate, ParsedEvent } from '@/types/event'
+import type { ParsedEvent } from '@/types/event'
 
 import { classifyUid } from './classifyUid'
 import { getEventKind } from './eventKind'
 import { isOnDevice, type ImportedEvent } from './importedEvents'
 import { areTitlesRelated } from './pairByIdentity'
-import { addPair, type Pairable, type Pairing } from './pairing'
+import { addPair, getOriginalStart, type Pairing } from './pairing'
 import { findReferencedOccurrence } from './seriesOccurrences'
 
 /** One series with its overrides, in the open file and in earlier imports. */
@@ -17,8 +17,6 @@ export interface SeriesRelation {
   importedSeries: ImportedEvent | undefined
   importedOverrides: ImportedEvent[]
 }
-
-export const getOriginalStart = (event: Pairable): IsoDate => event.recurrenceId ?? event.start
 
 /** Returns a function that finds, among `rows`, the series of an override row. */
 export const createSeriesRowFinder = (rows: ParsedEvent[]) => {

@@ -5,8 +5,8 @@ import {
   type DeviceChange,
 } from '@/features/matching/deviceChange'
 import { excludeOccurrence, restoreOccurrence } from '@/features/matching/seriesOccurrences'
-import { getOriginalStart } from '@/features/matching/seriesRelations'
-import type { TimeSlicer } from '@/features/scheduling/timeSlicer'
+import { getOriginalStart } from '@/features/matching/pairing'
+import { mapInSlices, type TimeSlicer } from '@/features/scheduling/timeSlicer'
 import type { Occurrence, ParsedEvent } from '@/types/event'
 import type { LinkedEvent } from '@/types/match'
 
@@ -69,7 +69,7 @@ const restoreInCopies = (entries: SeriesEntry[], owner: RowPlan, occurrence: Occ
     const sibling = copy.find(({ change }) => change.fileSnapshot.rrule === null)?.change
     if (!sibling) return []
     const alarms = sibling.hasChosenReminder ? (sibling.writtenSnapshot?.alarms ?? null) : null
-    const change = buildCreation(calendarId, { ...sibling.fileSnapshot, ...occurrence }, alarms)
+    const change = buildCreation(sibling, { ...sibling.fileSnapshot, ...occurrence }, alarms)
     return [{ change, owner }]
   })
 }
