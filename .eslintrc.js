@@ -51,7 +51,7 @@ const TEST_FILES = ['**/*.test.*']
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['android/', 'ios/', 'coverage/', '!.*.js'],
+  ignorePatterns: ['/android/', '/ios/', 'coverage/', '!.*.js'],
   rules: { curly: ['error', 'multi-line'], 'react/react-in-jsx-scope': 'off' },
   // For a file that several entries match, the last `no-restricted-imports` applies.
   overrides: [
