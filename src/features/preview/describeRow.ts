@@ -8,7 +8,7 @@ import { formatComparedTime, formatDayAndTimeSpan } from './fieldDiffs'
 /** More than a row can show. Text layout and screen readers would process the whole value. */
 const MAX_ROW_TEXT_LENGTH = 300
 
-export interface RowText {
+export interface RowDescription {
   title: string
   /** The imported time of an event that the file moves. */
   previousTime: string | null
@@ -52,7 +52,7 @@ export const describeRow = (
   event: ParsedEvent,
   { start, end }: Occurrence,
   showsDate: boolean,
-): RowText => {
+): RowDescription => {
   const span = { start, end, allDay: event.allDay }
   return {
     title: formatTitle(event.title).slice(0, MAX_ROW_TEXT_LENGTH),

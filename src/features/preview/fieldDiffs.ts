@@ -8,7 +8,7 @@ import { getDeviceTimeZone } from '@/features/timeZone/zoneRules'
 import type { EventSchedule } from '@/types/event'
 import type { EventMatch } from '@/types/match'
 import type { EventSnapshot, SnapshotField } from '@/types/snapshot'
-import { getCoveredDayRange } from './eventTiming'
+import { getCoveredDayRange, getDuration } from './eventTiming'
 
 const MAX_EXCERPT_LENGTH = 240
 const EXCERPT_CONTEXT_LENGTH = 40
@@ -25,7 +25,8 @@ export interface FieldDiff {
 export const formatDayAndTimeSpan = (span: Pick<EventSchedule, 'start' | 'end' | 'allDay'>) => {
   const { from, to } = getCoveredDayRange(span)
   const timeSpan = formatTimeSpan(span)
-  return to - from > DAY_MS ? timeSpan : `${formatShortDay(span.start)} · ${timeSpan}`
+  const namesDays = to - from > DAY_MS || (!span.allDay && getDuration(span) === DAY_MS)
+  return namesDays ? timeSpan : `${formatShortDay(span.start)} · ${timeSpan}`
 }
 
 /** Formats the time of `snapshot`, with its day or zone where they set it apart from `other`. */

@@ -1,10 +1,12 @@
 import { getDeviceDay, getDeviceInstant } from '@/features/timeZone/localTime'
+import type { DeviceOccurrence } from '@/types/device'
 import type { Occurrence, ParsedEvent } from '@/types/event'
 
 /** One occurrence of an event, with the device-zone values that sorting and grouping read. */
 export interface PreviewEntry {
   /** The event with its default choices. */
   event: ParsedEvent
+  /** `event` itself when the entry stands for all of its occurrences. */
   occurrence: Occurrence
   startInstant: number
   /** `YYYY-MM-DD`. */
@@ -21,3 +23,13 @@ export const createEntry = (event: ParsedEvent, occurrence: Occurrence): Preview
 /** Returns one entry for each event; a series is listed at its start. */
 export const createEntries = (events: readonly ParsedEvent[]): PreviewEntry[] =>
   events.map(event => createEntry(event, event))
+
+/** Whether one of the event's `overlaps` concerns this entry. */
+export const hasEntryOverlap = (
+  { event, occurrence }: PreviewEntry,
+  overlaps: readonly DeviceOccurrence[] = [],
+): boolean => {
+  if (occurrence === event) return overlaps.length > 0
+  const { start, end } = occurrence
+  return overlaps.some(overlap => overlap.start < (end ?? start) && overlap.end > start)
+}

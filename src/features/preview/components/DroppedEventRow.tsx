@@ -1,19 +1,16 @@
-import type { RowPosition } from '@/components/GroupedRow'
+import { GroupedRow, type RowPosition } from '@/components/GroupedRow'
+import { IconTile } from '@/components/IconTile'
+import { RowText } from '@/components/RowText'
 import { formatTitle } from '@/features/formatting/eventFormat'
 import type { DroppedEvent } from '@/types/event'
-import { DetailRow } from './DetailRow'
 
 interface DroppedEventRowProps extends RowPosition {
   event: DroppedEvent
 }
 
 export const DroppedEventRow = ({ event, ...position }: DroppedEventRowProps) => (
-  <DetailRow
-    icon="calendar-alert"
-    tone="warning"
-    title={formatTitle(event.title)}
-    titleVariant="bodyStrong"
-    lines={[event.reason]}
-    {...position}
-  />
+  <GroupedRow accessible {...position}>
+    <IconTile icon="calendar-alert" tone="warning" />
+    <RowText title={formatTitle(event.title)} detail={event.reason} />
+  </GroupedRow>
 )

@@ -8,9 +8,9 @@ import { selectEvent } from '@/store/selectors'
 import { useAppStore } from '@/store/StoreProvider'
 import { SPACE } from '@/theme/metrics'
 import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout'
-import { describeRow, type RowText } from '../describeRow'
+import { describeRow, type RowDescription } from '../describeRow'
 import { isSeries } from '../eventTiming'
-import type { PreviewEntry } from '../previewEntry'
+import { hasEntryOverlap, type PreviewEntry } from '../previewEntry'
 import { listRowBadges } from './eventBadges'
 import { EventRowText } from './EventRowText'
 import { RowCheckbox } from './RowCheckbox'
@@ -19,10 +19,10 @@ const CHECKBOX_WIDTH = 54
 /** The longest line that leaves room for a badge beside it. */
 const MAX_SHORT_LINE_LENGTH = 20
 
-const hasOnlyShortLines = ({ title, previousTime, time, reason }: RowText) =>
+const hasOnlyShortLines = ({ title, previousTime, time, reason }: RowDescription) =>
   [title, previousTime, time, reason].every(line => (line?.length ?? 0) <= MAX_SHORT_LINE_LENGTH)
 
-const buildAccessibleName = (text: RowText, badges: BadgeProps[], isRepeating: boolean) =>
+const buildAccessibleName = (text: RowDescription, badges: BadgeProps[], isRepeating: boolean) =>
   [
     text.title,
     text.time,
@@ -45,7 +45,7 @@ interface EventRowProps extends RowPosition {
 /** Subscribes to its own event, so that a choice renders only the row that it changes. */
 export const EventRow = memo(({ entry, showsDate, isFirst, isLast, onOpen }: EventRowProps) => {
   const event = useAppStore(state => selectEvent(state, entry.event.id) ?? entry.event)
-  const hasOverlap = useAppStore(state => state.overlaps.has(entry.event.id))
+  const hasOverlap = useAppStore(state => hasEntryOverlap(entry, state.overlaps.get(event.id)))
   const isNarrow = useIsNarrowLayout()
 
   const text = describeRow(event, entry.occurrence, showsDate)

@@ -3,7 +3,7 @@ import { AppText } from '@/components/AppText'
 import { Icon, type IconName } from '@/components/Icon'
 import { SPACE } from '@/theme/metrics'
 import type { ParsedEvent } from '@/types/event'
-import type { RowText } from '../describeRow'
+import type { RowDescription } from '../describeRow'
 import { isSeries } from '../eventTiming'
 
 interface CaptionLineProps {
@@ -27,7 +27,7 @@ const CaptionLine = ({ icon, text, numberOfLines }: CaptionLineProps) => (
 
 interface EventRowTextProps {
   event: ParsedEvent
-  text: RowText
+  text: RowDescription
 }
 
 export const EventRowText = ({ event, text }: EventRowTextProps) => {

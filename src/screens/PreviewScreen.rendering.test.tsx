@@ -1,0 +1,38 @@
+import { createHourEventText } from '@test/factories/preview'
+import { previewEvents } from '@test/support/previewActions'
+import { toggleEvent } from '@test/support/userActions'
+import * as describeRowModule from '@/features/preview/describeRow'
+import * as previewListModule from '@/features/preview/hooks/usePreviewList'
+
+// Each render of a row calls describeRow once, and each render of the screen calls usePreviewList.
+const rowRenderSpy = jest.spyOn(describeRowModule, 'describeRow')
+const screenRenderSpy = jest.spyOn(previewListModule, 'usePreviewList')
+
+const EVENT_COUNT = 500
+const EVENTS = Array.from({ length: EVENT_COUNT }, (_, index) =>
+  createHourEventText(`Lecture ${index}`, '20270306T100000'),
+)
+
+const listRenderedTitles = () => rowRenderSpy.mock.calls.map(([event]) => event.title)
+
+beforeEach(() => previewEvents(EVENTS))
+
+it('renders only the rows near the viewport', () => {
+  expect(new Set(listRenderedTitles()).size).toBeLessThan(EVENT_COUNT / 10)
+})
+
+it('renders only the toggled row, once', async () => {
+  rowRenderSpy.mockClear()
+
+  await toggleEvent('Lecture 2')
+
+  expect(listRenderedTitles()).toEqual(['Lecture 2'])
+})
+
+it('does not render the screen when a row is toggled', async () => {
+  screenRenderSpy.mockClear()
+
+  await toggleEvent('Lecture 2')
+
+  expect(screenRenderSpy).not.toHaveBeenCalled()
+})
