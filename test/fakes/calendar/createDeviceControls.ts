@@ -35,7 +35,7 @@ const createUserControls = (state: DeviceState, database: EventDatabase) => {
     deleteOccurrence: (id: string, start: IsoDate) =>
       applyChange(() => database.deleteOccurrence(id, start)),
 
-    /** Returns the id of the edited occurrence. `findEvent` reports `start` in `exDates`. */
+    /** Returns the occurrence's own id. Except on iOS, `findEvent` lists `start` in `exDates`. */
     editOccurrence: (id: string, start: IsoDate, changes: Partial<EventSnapshot>) => {
       const { snapshot } = database.getEvent(id)
       const span = getOccurrenceSpan(snapshot, parseIsoDate(start))

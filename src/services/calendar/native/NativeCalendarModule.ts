@@ -88,6 +88,8 @@ export interface NativeEvent {
   recurrenceRule?: IosRecurrenceRule
   /** The event is an edited occurrence. */
   isDetached?: boolean
+  /** The same for all occurrences of a series, apart from a `/RID=` suffix on an edited one. */
+  externalId?: string
 }
 
 export interface NativeCalendarModule {

@@ -5,9 +5,10 @@ import type { DeviceEvent, DeviceOccurrence } from '@/types/device'
 
 import type { OccurrenceQuery } from '../CalendarGateway'
 import type { NativeCalendarModule, NativeEvent } from './NativeCalendarModule'
-import { formatNativeDate, isSeriesInstance, normalizeStoredText } from './nativeValues'
+import { formatNativeDate, normalizeStoredText } from './nativeValues'
 import type { PlatformMapping } from './PlatformMapping'
 import { readDeviceEvent } from './readDeviceEvent'
+import { createEventIdResolver, isSeriesInstance } from './seriesIdentity'
 
 /** EventKit returns only the first four years of a range. */
 const FETCH_WINDOW_MS = 4 * 365 * DAY_MS
@@ -53,10 +54,10 @@ export const createEventReader = (nativeModule: NativeCalendarModule, mapping: P
     return [...instances.values()]
   }
 
-  const readOccurrence = (event: NativeEvent): DeviceOccurrence | null =>
+  const readOccurrence = (event: NativeEvent, eventId: string): DeviceOccurrence | null =>
     event.calendar
       ? {
-          eventId: event.originalId ?? event.id,
+          eventId,
           calendarId: event.calendar.id,
           calendarColor: event.calendar.color,
           title: normalizeStoredText(event.title) ?? '',
@@ -76,12 +77,14 @@ export const createEventReader = (nativeModule: NativeCalendarModule, mapping: P
       (calendarIds?.includes(occurrence.calendarId) ?? true) &&
       getDeviceInstant(occurrence.start) <= to &&
       getDeviceInstant(occurrence.end) >= from
+
+    const instances = await fetchInstances(from, to, calendarIds ?? [])
+    const resolveEventId = createEventIdResolver(instances)
     const readMatchingOccurrence = (event: NativeEvent) => {
-      const occurrence = readOccurrence(event)
+      const occurrence = readOccurrence(event, resolveEventId(event))
       return occurrence && matchesQuery(occurrence) ? occurrence : null
     }
 
-    const instances = await fetchInstances(from, to, calendarIds ?? [])
     const occurrences = await mapInSlices(instances, readMatchingOccurrence, createTimeSlicer())
     return occurrences.filter(occurrence => occurrence !== null)
   }

@@ -39,12 +39,19 @@ export const createEventWriter = (nativeModule: NativeCalendarModule, mapping: P
     }
   }
 
-  const saveChangedFields = async (id: string, before: EventSnapshot, after: EventSnapshot) => {
+  const saveChangedFields = async (
+    event: NativeEvent,
+    before: EventSnapshot,
+    after: EventSnapshot,
+  ) => {
     const changedFields = findChangedFields(before, after)
     const details = mapping.buildDetails(after, field => changedFields.includes(field))
-    if (changedFields.includes('title') || Object.keys(details).length > 0) {
-      await nativeModule.saveEvent(after.title, { ...details, id })
-    }
+    const isTitleChanged = changedFields.includes('title')
+    if (!isTitleChanged && Object.keys(details).length === 0) return
+
+    // The library writes the title with every save.
+    const title = isTitleChanged ? after.title : (event.title ?? '')
+    await nativeModule.saveEvent(title, { ...details, id: event.id })
   }
 
   const createEvent = async (calendarId: string, snapshot: EventSnapshot) => {
@@ -61,9 +68,9 @@ export const createEventWriter = (nativeModule: NativeCalendarModule, mapping: P
     if (!event) throw new Error(`event id ${id} does not exist`)
     assertWritable(event)
 
-    await saveChangedFields(id, before, after)
+    await saveChangedFields(event, before, after)
     await removeOccurrences(id, mapping.listStartsToRemove(before, after), () =>
-      saveChangedFields(id, after, before),
+      saveChangedFields(event, after, before),
     )
   }
 

@@ -1,23 +1,16 @@
 import { clampInstant } from '@/features/timeZone/isoDate'
 import { getDeviceTimeZone } from '@/features/timeZone/zoneRules'
-import type { IsoDate } from '@/types/event'
 import type { EventSnapshot } from '@/types/snapshot'
 
-import type { NativeDate, NativeEvent } from './NativeCalendarModule'
+import type { NativeDate } from './NativeCalendarModule'
 import type { FieldPredicate } from './PlatformMapping'
 
 export const formatNativeDate = (instant: number): NativeDate =>
   new Date(clampInstant(instant)).toISOString()
 
-/** Returns the DATE or UTC DATE-TIME form of RFC 5545, such as `20270306T090000Z`. */
-export const formatBasicDate = (value: IsoDate): string => value.replace(/[-:]/g, '')
-
 /** Calendar servers trim text and convert its line endings, which is not an edit. */
 export const normalizeStoredText = (text: string | null | undefined): string | null =>
   text?.replace(/\r\n?/g, '\n').trim() || null
-
-export const isSeriesInstance = (event: NativeEvent): boolean =>
-  Boolean(event.recurrence || event.isDetached || event.originalId)
 
 /**
  * Returns the zone to write for a timed event. Null keeps the stored zone: a floating event stays

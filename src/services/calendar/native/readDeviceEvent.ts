@@ -11,14 +11,6 @@ import type { PlatformMapping } from './PlatformMapping'
 
 const QUARTER_OFFSETS_MS = [0, 91, 182, 273].map(dayCount => dayCount * DAY_MS)
 
-const supportByZone = new Map<string, boolean>()
-
-const isZoneUsable = (timeZone: string) => {
-  const isSupported = supportByZone.get(timeZone) ?? isSupportedZone(timeZone)
-  supportByZone.set(timeZone, isSupported)
-  return isSupported
-}
-
 // Platforms and servers rename zones: iOS returns `GMT` for `UTC`, and Exchange keeps one city for
 // each Windows zone.
 const areZonesEquivalent = (left: string, right: string, start: number) =>
@@ -32,7 +24,7 @@ const areZonesEquivalent = (left: string, right: string, start: number) =>
 const reconcileZone = ({ allDay, start, timeZone }: EventSnapshot, known: EventSnapshot) => {
   const isKnownFloating = known.timeZone === null && !known.allDay
   if (allDay || isKnownFloating || !timeZone) return null
-  if (!isZoneUsable(timeZone)) return known.timeZone
+  if (!isSupportedZone(timeZone)) return known.timeZone
   return known.timeZone && areZonesEquivalent(timeZone, known.timeZone, parseIsoDate(start))
     ? known.timeZone
     : timeZone

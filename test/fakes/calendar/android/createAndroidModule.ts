@@ -1,6 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@/features/timeZone/isoDate'
 import { getDeviceTimeZone } from '@/features/timeZone/zoneRules'
-import type { NativeCalendarModule, NativeEvent, NativeEventDetails } from '@/services/calendar/native/NativeCalendarModule'
+import type {
+  NativeCalendarModule,
+  NativeEvent,
+  NativeEventDetails,
+} from '@/services/calendar/native/NativeCalendarModule'
 
 import type { DeviceState, WriteKind } from '../createDeviceState'
 import { expandSnapshot } from '../expandSnapshot'
@@ -9,7 +13,11 @@ import type { CalendarProvider } from './createCalendarProvider'
 import { convertRowToSnapshot, DEFAULT_COLUMNS, type EventRow } from './eventRow'
 
 const REQUIRED_CALENDAR_KEYS = ['source', 'name', 'title', 'color', 'accessLevel', 'ownerAccount']
-const STATUS_NAMES = { granted: 'authorized', denied: 'restricted', undetermined: 'undetermined' } as const
+const STATUS_NAMES = {
+  granted: 'authorized',
+  denied: 'restricted',
+  undetermined: 'undetermined',
+} as const
 
 /** The ContentValues of `addEvent`. It ignores `notes` and `url`. */
 const buildColumns = (title: string, details: NativeEventDetails): Partial<EventRow> => {
@@ -25,19 +33,29 @@ const buildColumns = (title: string, details: NativeEventDetails): Partial<Event
     ...('location' in details && { eventLocation: details.location }),
     ...('startDate' in details && { dtstart: parseNativeDate(details.startDate) }),
     ...('endDate' in details && { dtend: parseNativeDate(details.endDate) }),
-    ...('rrule' in details && { rrule: details.rrule, exdate: details.exdate ?? null, duration: details.duration ?? null }),
+    ...('rrule' in details && {
+      rrule: details.rrule,
+      exdate: details.exdate ?? null,
+      duration: details.duration ?? null,
+    }),
     ...(details.rrule && { dtend: null }),
     ...('allDay' in details && { allDay: details.allDay }),
     ...('timeZone' in details && { eventTimezone: details.timeZone }),
     ...('endTimeZone' in details && { eventEndTimezone: details.endTimeZone }),
-    ...('alarms' in details && { reminderMinutes: details.alarms.map(alarm => Math.trunc(alarm.date)) }),
+    ...('alarms' in details && {
+      reminderMinutes: details.alarms.map(alarm => Math.trunc(alarm.date)),
+    }),
   }
 }
 
 /** RNCalendarEvents.java with the patch applied. */
 export const createAndroidModule = (state: DeviceState, provider: CalendarProvider) => {
   const flagsByCalendarId = new Map<string, { isVisible?: boolean; isSynced?: boolean }>()
-  const getFlags = (calendarId: string) => ({ isVisible: true, isSynced: true, ...flagsByCalendarId.get(calendarId) })
+  const getFlags = (calendarId: string) => ({
+    isVisible: true,
+    isSynced: true,
+    ...flagsByCalendarId.get(calendarId),
+  })
 
   const assertPermission = () => {
     if (state.permission !== 'granted') throw new Error("you don't have permissions")
@@ -46,7 +64,10 @@ export const createAndroidModule = (state: DeviceState, provider: CalendarProvid
   const findCalendar = (id: string) => {
     const calendar = state.calendars.get(id)
     if (!calendar) return null
-    return serializeCalendar({ ...calendar, isWritable: calendar.isWritable && getFlags(id).isSynced })
+    return serializeCalendar({
+      ...calendar,
+      isWritable: calendar.isWritable && getFlags(id).isSynced,
+    })
   }
 
   const serializeEvent = (row: EventRow, start: number, end: number | null): NativeEvent => ({
@@ -63,24 +84,38 @@ export const createAndroidModule = (state: DeviceState, provider: CalendarProvid
     exdate: null,
     duration: row.duration,
     availability: row.isBusy ? 'busy' : 'free',
-    alarms: row.reminderMinutes.map(minutes => ({ date: serializeDate(start + minutes * MINUTE_MS) })),
+    alarms: row.reminderMinutes.map(minutes => ({
+      date: serializeDate(start + minutes * MINUTE_MS),
+    })),
     ...(row.rrule && { recurrence: row.rrule.split(/[=;]/)[1].toLowerCase() }),
     ...(row.originalId && { originalId: row.originalId }),
   })
 
   const listInstances = (row: EventRow, from: number, to: number) => {
     const spans = row.rrule
-      ? expandSnapshot(provider.database.getEvent(row.id).snapshot, from - DAY_MS, to + DAY_MS).map(span => [Date.parse(span.start), Date.parse(span.end)])
+      ? expandSnapshot(provider.database.getEvent(row.id).snapshot, from - DAY_MS, to + DAY_MS).map(
+          span => [Date.parse(span.start), Date.parse(span.end)],
+        )
       : [[row.dtstart, row.dtend]]
-    return spans.filter(([begin, end]) => begin < to && end >= from).map(([begin, end]) => serializeEvent(row, begin, end))
+    return spans
+      .filter(([begin, end]) => begin < to && end >= from)
+      .map(([begin, end]) => serializeEvent(row, begin, end))
   }
 
-  const shouldFail = (row: EventRow, kind: WriteKind) => state.shouldFailWrite?.(convertRowToSnapshot(row, []), kind)
+  const shouldFail = (row: EventRow, kind: WriteKind) =>
+    state.shouldFailWrite?.(convertRowToSnapshot(row, []), kind)
 
   const insertEvent = (calendarId: string, columns: Partial<EventRow>) => {
-    if (!findCalendar(calendarId)?.allowsModifications) throw new Error('calendarId is unknown or read-only')
+    if (!findCalendar(calendarId)?.allowsModifications)
+      throw new Error('calendarId is unknown or read-only')
     const timeZone = getDeviceTimeZone()
-    const row = { ...DEFAULT_COLUMNS, eventTimezone: timeZone, eventEndTimezone: timeZone, ...columns, calendarId }
+    const row = {
+      ...DEFAULT_COLUMNS,
+      eventTimezone: timeZone,
+      eventEndTimezone: timeZone,
+      ...columns,
+      calendarId,
+    }
     if (shouldFail(row as EventRow, 'create')) throw new Error('Unable to save event')
     return provider.insertRow(row)
   }
@@ -96,7 +131,8 @@ export const createAndroidModule = (state: DeviceState, provider: CalendarProvid
 
   const nativeModule: NativeCalendarModule = {
     checkPermissions: async () => STATUS_NAMES[state.permission],
-    requestPermissions: async () => (state.promptForPermission() === 'granted' ? 'authorized' : 'denied'),
+    requestPermissions: async () =>
+      state.promptForPermission() === 'granted' ? 'authorized' : 'denied',
 
     findCalendars: async () => {
       assertPermission()
@@ -107,7 +143,11 @@ export const createAndroidModule = (state: DeviceState, provider: CalendarProvid
       assertPermission()
       const missingKey = REQUIRED_CALENDAR_KEYS.find(key => !(key in options))
       if (missingKey) throw new Error(`new calendars require \`${missingKey}\``)
-      return state.addCalendar({ title: options.title, color: options.color, source: options.source.name }).id
+      return state.addCalendar({
+        title: options.title,
+        color: options.color,
+        source: options.source.name,
+      }).id
     },
 
     findEventById: async id => {
@@ -119,7 +159,9 @@ export const createAndroidModule = (state: DeviceState, provider: CalendarProvid
       return {
         ...serializeEvent(row, row.dtstart, row.dtend),
         exdate: row.exdate,
-        ...(row.rrule && { editedInstanceTimes: editedRows.map(exception => exception.originalInstanceTime) }),
+        ...(row.rrule && {
+          editedInstanceTimes: editedRows.map(exception => exception.originalInstanceTime),
+        }),
       }
     },
 
@@ -138,7 +180,10 @@ export const createAndroidModule = (state: DeviceState, provider: CalendarProvid
       await state.delayWrite()
       assertPermission()
       const columns = buildColumns(title, details)
-      const id = 'id' in details ? updateEvent(details.id, columns) : insertEvent(details.calendarId, columns)
+      const id =
+        'id' in details
+          ? updateEvent(details.id, columns)
+          : insertEvent(details.calendarId, columns)
       state.notifyListeners()
       return id
     },
@@ -158,7 +203,10 @@ export const createAndroidModule = (state: DeviceState, provider: CalendarProvid
   }
 
   /** Sets the VISIBLE and SYNC_EVENTS columns of a calendar. */
-  const setCalendarFlags = (calendarId: string, flags: { isVisible?: boolean; isSynced?: boolean }) => {
+  const setCalendarFlags = (
+    calendarId: string,
+    flags: { isVisible?: boolean; isSynced?: boolean },
+  ) => {
     flagsByCalendarId.set(calendarId, flags)
   }
 

@@ -1,7 +1,13 @@
 import type { IsoDate } from '@/types/event'
 
 import type { EventDatabase, StoredEvent } from '../EventDatabase'
-import { convertRowToSnapshot, convertSnapshotToColumns, DEFAULT_COLUMNS, validateRow, type EventRow } from './eventRow'
+import {
+  convertRowToSnapshot,
+  convertSnapshotToColumns,
+  DEFAULT_COLUMNS,
+  validateRow,
+  type EventRow,
+} from './eventRow'
 
 export type CalendarProvider = ReturnType<typeof createCalendarProvider>
 
@@ -13,7 +19,9 @@ export const createCalendarProvider = () => {
   let isReusingRowIds = false
 
   const listExceptionRows = (id: string) =>
-    (exceptionIdsBySeriesId.get(id) ?? []).map(exceptionId => rows.get(exceptionId)).filter(row => row?.originalId === id)
+    (exceptionIdsBySeriesId.get(id) ?? [])
+      .map(exceptionId => rows.get(exceptionId))
+      .filter(row => row?.originalId === id)
 
   const storeRow = (row: EventRow) => {
     validateRow(row)
@@ -37,7 +45,12 @@ export const createCalendarProvider = () => {
 
   const insertException = (originalId: string, start: IsoDate, columns: Partial<EventRow>) => {
     const { calendarId } = rows.get(originalId)
-    const id = insertRow({ ...columns, calendarId, originalId, originalInstanceTime: Date.parse(start) })
+    const id = insertRow({
+      ...columns,
+      calendarId,
+      originalId,
+      originalInstanceTime: Date.parse(start),
+    })
     exceptionIdsBySeriesId.set(originalId, [...(exceptionIdsBySeriesId.get(originalId) ?? []), id])
     return id
   }
@@ -53,17 +66,27 @@ export const createCalendarProvider = () => {
   const database: EventDatabase = {
     listEvents: () => [...rows.values()].filter(row => !row.isCanceled).map(convertToStoredEvent),
     getEvent: id => convertToStoredEvent(rows.get(id)),
-    addEvent: (calendarId, snapshot, isBusy) => insertRow({ ...convertSnapshotToColumns(snapshot), calendarId, isBusy }),
+    addEvent: (calendarId, snapshot, isBusy) =>
+      insertRow({ ...convertSnapshotToColumns(snapshot), calendarId, isBusy }),
     editEvent: (id, changes) => {
       const row = rows.get(id)
-      storeRow({ ...row, ...convertSnapshotToColumns({ ...convertRowToSnapshot(row, []), ...changes }) })
+      storeRow({
+        ...row,
+        ...convertSnapshotToColumns({ ...convertRowToSnapshot(row, []), ...changes }),
+      })
     },
     deleteEvent: deleteRow,
     deleteOccurrence: (id, start) => {
       const dtstart = Date.parse(start)
-      insertException(id, start, { dtstart, dtend: dtstart, eventTimezone: 'UTC', isCanceled: true })
+      insertException(id, start, {
+        dtstart,
+        dtend: dtstart,
+        eventTimezone: 'UTC',
+        isCanceled: true,
+      })
     },
-    detachOccurrence: (id, start, snapshot) => insertException(id, start, convertSnapshotToColumns(snapshot)),
+    detachOccurrence: (id, start, snapshot) =>
+      insertException(id, start, convertSnapshotToColumns(snapshot)),
   }
 
   /** From now on, a new event takes the lowest free row id, as after a reset of the provider. */

@@ -68,7 +68,10 @@ export const validateRow = (row: EventRow) => {
 
   const instants = [row.dtstart, getEnd(row), ...listExcludedInstants(row)]
   if (instants.some(Number.isNaN)) throw new Error(`EXDATE ${row.exdate} is invalid`)
-  if (row.allDay && (row.eventTimezone !== 'UTC' || instants.some(instant => instant % DAY_MS !== 0))) {
+  if (
+    row.allDay &&
+    (row.eventTimezone !== 'UTC' || instants.some(instant => instant % DAY_MS !== 0))
+  ) {
     throw new Error('An all-day event requires UTC midnights and EVENT_TIMEZONE UTC')
   }
 }
@@ -76,7 +79,9 @@ export const validateRow = (row: EventRow) => {
 /** Returns the rule that the provider evaluates: it ignores the parts that it does not implement. */
 const getEffectiveRule = ({ rrule, dtstart }: EventRow): string => {
   const supportsSetPosition = /FREQ=MONTHLY/.test(rrule) && /BYDAY=[A-Z,]+(;|$)/.test(rrule)
-  const ignoredParts = supportsSetPosition ? /;BY(WEEKNO|YEARDAY)=[^;]*/g : /;BY(WEEKNO|YEARDAY|SETPOS)=[^;]*/g
+  const ignoredParts = supportsSetPosition
+    ? /;BY(WEEKNO|YEARDAY)=[^;]*/g
+    : /;BY(WEEKNO|YEARDAY|SETPOS)=[^;]*/g
   const rule = rrule.replace(ignoredParts, '')
   const staysInStartMonth = /FREQ=YEARLY.*BY(MONTH)?DAY=/.test(rule) && !rule.includes('BYMONTH=')
   return staysInStartMonth ? `${rule};BYMONTH=${new Date(dtstart).getUTCMonth() + 1}` : rule
@@ -85,7 +90,10 @@ const getEffectiveRule = ({ rrule, dtstart }: EventRow): string => {
 /** Returns what the calendar app shows. A URL is part of the notes. */
 export const convertRowToSnapshot = (row: EventRow, exceptionRows: EventRow[]): EventSnapshot => {
   const formatDate = row.allDay ? formatIsoDay : formatIsoInstant
-  const excludedInstants = [...listExcludedInstants(row), ...exceptionRows.map(exception => exception.originalInstanceTime)]
+  const excludedInstants = [
+    ...listExcludedInstants(row),
+    ...exceptionRows.map(exception => exception.originalInstanceTime),
+  ]
   const end = getEnd(row)
   return {
     title: row.title ?? '',
@@ -107,7 +115,9 @@ export const convertSnapshotToColumns = (snapshot: EventSnapshot): Partial<Event
   const { allDay, rrule } = snapshot
   const dtstart = Date.parse(snapshot.start)
   const dtend = Date.parse(snapshot.end ?? snapshot.start)
-  const duration = allDay ? `P${(dtend - dtstart) / DAY_MS}D` : `PT${(dtend - dtstart) / SECOND_MS}S`
+  const duration = allDay
+    ? `P${(dtend - dtstart) / DAY_MS}D`
+    : `PT${(dtend - dtstart) / SECOND_MS}S`
   return {
     title: snapshot.title,
     description: [snapshot.notes, snapshot.url].filter(Boolean).join('\n\n') || null,
@@ -118,7 +128,8 @@ export const convertSnapshotToColumns = (snapshot: EventSnapshot): Partial<Event
     allDay,
     eventTimezone: allDay ? 'UTC' : (snapshot.timeZone ?? getDeviceTimeZone()),
     rrule,
-    exdate: snapshot.exDates.map(exDate => serializeBasicDate(Date.parse(exDate))).join(',') || null,
+    exdate:
+      snapshot.exDates.map(exDate => serializeBasicDate(Date.parse(exDate))).join(',') || null,
     reminderMinutes: snapshot.alarms,
   }
 }

@@ -1,7 +1,12 @@
 import { getDeviceInstant } from '@/features/timeZone/localTime'
 
 import type { EventDatabase, StoredEvent } from '../EventDatabase'
-import { convertEventToSnapshot, convertSnapshotToProperties, createEmptyEvent, type EventKitEvent } from './eventKitEvent'
+import {
+  convertEventToSnapshot,
+  convertSnapshotToProperties,
+  createEmptyEvent,
+  type EventKitEvent,
+} from './eventKitEvent'
 import { formatEventKitRule } from './eventKitRule'
 
 export type EventStore = ReturnType<typeof createEventStore>
@@ -56,17 +61,28 @@ export const createEventStore = () => {
     listEvents: () => [...events.values()].map(convertToStoredEvent),
     getEvent: id => convertToStoredEvent(events.get(id)),
     addEvent: (calendarId, snapshot, isBusy) =>
-      saveEvent({ ...createEmptyEvent(calendarId), ...convertSnapshotToProperties(snapshot), isBusy }),
+      saveEvent({
+        ...createEmptyEvent(calendarId),
+        ...convertSnapshotToProperties(snapshot),
+        isBusy,
+      }),
     editEvent: (id, changes) => {
       const event = events.get(id)
-      saveEvent({ ...event, ...convertSnapshotToProperties({ ...convertEventToSnapshot(event), ...changes }) })
+      saveEvent({
+        ...event,
+        ...convertSnapshotToProperties({ ...convertEventToSnapshot(event), ...changes }),
+      })
     },
     deleteEvent: removeEvent,
     deleteOccurrence: (id, start) => removeOccurrence(id, getDeviceInstant(start)),
     detachOccurrence: (seriesId, start, snapshot) => {
       const { calendarId } = events.get(seriesId)
       removeOccurrence(seriesId, getDeviceInstant(start))
-      return saveEvent({ ...createEmptyEvent(calendarId), ...convertSnapshotToProperties(snapshot), seriesId })
+      return saveEvent({
+        ...createEmptyEvent(calendarId),
+        ...convertSnapshotToProperties(snapshot),
+        seriesId,
+      })
     },
   }
 
@@ -76,7 +92,11 @@ export const createEventStore = () => {
     const newIdByOldId = new Map(previousEvents.map(event => [event.id, createIdentifier()]))
     events.clear()
     previousEvents.forEach(event =>
-      saveEvent({ ...event, id: newIdByOldId.get(event.id), seriesId: newIdByOldId.get(event.seriesId) ?? null }),
+      saveEvent({
+        ...event,
+        id: newIdByOldId.get(event.id),
+        seriesId: newIdByOldId.get(event.seriesId) ?? null,
+      }),
     )
     return newIdByOldId
   }

@@ -1,14 +1,29 @@
 import { DAY_MS, MINUTE_MS } from '@/features/timeZone/isoDate'
-import type { IosRecurrenceRule, NativeCalendarModule, NativeEvent, NativeEventDetails } from '@/services/calendar/native/NativeCalendarModule'
+import type {
+  IosRecurrenceRule,
+  NativeCalendarModule,
+  NativeEvent,
+  NativeEventDetails,
+} from '@/services/calendar/native/NativeCalendarModule'
 
 import type { DeviceState, WriteKind } from '../createDeviceState'
 import { parseNativeDate, serializeCalendar, serializeDate } from '../nativeFormats'
 import type { EventStore } from './createEventStore'
-import { convertEventToSnapshot, createEmptyEvent, listOccurrenceDates, type EventDates, type EventKitEvent } from './eventKitEvent'
+import {
+  convertEventToSnapshot,
+  createEmptyEvent,
+  listOccurrenceDates,
+  type EventDates,
+  type EventKitEvent,
+} from './eventKitEvent'
 import { FREQUENCY_NAMES } from './eventKitRule'
 
 const MAX_PREDICATE_RANGE_MS = (4 * 365 + 1) * DAY_MS
-const STATUS_NAMES = { granted: 'authorized', denied: 'denied', undetermined: 'undetermined' } as const
+const STATUS_NAMES = {
+  granted: 'authorized',
+  denied: 'denied',
+  undetermined: 'undetermined',
+} as const
 const EMPTY_RULE = { frequency: '', interval: '', occurrence: '', endDate: '' }
 
 /** Before iOS 17, `URLWithString:` returns nil for any other text. */
@@ -28,8 +43,12 @@ const buildProperties = (title: string, details: NativeEventDetails): Partial<Ev
     ...('endDate' in details && { endDate: parseNativeDate(details.endDate) }),
     ...('allDay' in details && { allDay: details.allDay }),
     ...('notes' in details && { notes: details.notes }),
-    ...('alarms' in details && { alarmOffsets: details.alarms.map(alarm => Math.trunc(alarm.date)) }),
-    ...(recurrenceRule && { rule: FREQUENCY_NAMES.includes(recurrenceRule.frequency) ? recurrenceRule : null }),
+    ...('alarms' in details && {
+      alarmOffsets: details.alarms.map(alarm => Math.trunc(alarm.date)),
+    }),
+    ...(recurrenceRule && {
+      rule: FREQUENCY_NAMES.includes(recurrenceRule.frequency) ? recurrenceRule : null,
+    }),
     ...('url' in details && { url: VALID_URL_PATTERN.test(url) ? url : '' }),
   }
 }
@@ -48,13 +67,17 @@ export const createIosModule = (state: DeviceState, store: EventStore): NativeCa
 
   const assertWritable = (event: EventKitEvent, kind: WriteKind) => {
     if (!state.calendars.has(event.calendarId)) throw new Error('calendarId is unknown')
-    if (!state.calendars.get(event.calendarId).isWritable) throw new Error('The calendar is read only.')
+    if (!state.calendars.get(event.calendarId).isWritable)
+      throw new Error('The calendar is read only.')
     if (state.shouldFailWrite?.(convertEventToSnapshot(event), kind)) {
       throw new Error('The operation could not be completed.')
     }
   }
 
-  const serializeEvent = (event: EventKitEvent, { startDate, endDate }: EventDates): NativeEvent => ({
+  const serializeEvent = (
+    event: EventKitEvent,
+    { startDate, endDate }: EventDates,
+  ): NativeEvent => ({
     id: event.id,
     calendar: serializeCalendar(state.calendars.get(event.calendarId)),
     title: event.title,
@@ -66,15 +89,19 @@ export const createIosModule = (state: DeviceState, store: EventStore): NativeCa
     allDay: event.allDay,
     timeZone: event.timeZone === 'UTC' ? 'GMT' : (event.timeZone ?? ''),
     availability: event.isBusy ? 'busy' : 'free',
-    alarms: event.alarmOffsets.map(offset => (offset === 0 ? {} : { date: serializeDate(startDate + offset * MINUTE_MS) })),
+    alarms: event.alarmOffsets.map(offset =>
+      offset === 0 ? {} : { date: serializeDate(startDate + offset * MINUTE_MS) },
+    ),
     recurrence: event.rule?.frequency ?? '',
     recurrenceRule: event.rule ? serializeRule(event.rule) : EMPTY_RULE,
     isDetached: event.seriesId !== null,
+    externalId: event.seriesId ? `UID-${event.seriesId}/RID=${startDate}` : `UID-${event.id}`,
   })
 
   const removeOccurrence = (event: EventKitEvent | undefined, startDate: number) => {
     const occurrences = event ? listOccurrenceDates(event, startDate, startDate + DAY_MS) : []
-    if (!occurrences.some(dates => dates.startDate === startDate)) throw new Error('No event found.')
+    if (!occurrences.some(dates => dates.startDate === startDate))
+      throw new Error('No event found.')
     assertWritable(event, 'update')
     store.removeOccurrence(event.id, startDate)
   }
@@ -90,7 +117,8 @@ export const createIosModule = (state: DeviceState, store: EventStore): NativeCa
 
     saveCalendar: async ({ title, color, entityType }) => {
       assertPermission()
-      if (entityType !== 'event') throw new Error(`Calendar entityType ${entityType} is not supported`)
+      if (entityType !== 'event')
+        throw new Error(`Calendar entityType ${entityType} is not supported`)
       return state.addCalendar({ title, color, source: 'iCloud' }).id
     },
 
@@ -107,13 +135,16 @@ export const createIosModule = (state: DeviceState, store: EventStore): NativeCa
       const existingIds = calendarIds.filter(id => state.calendars.has(id))
       return [...store.events.values()]
         .filter(event => existingIds.length === 0 || existingIds.includes(event.calendarId))
-        .flatMap(event => listOccurrenceDates(event, from, to).map(dates => serializeEvent(event, dates)))
+        .flatMap(event =>
+          listOccurrenceDates(event, from, to).map(dates => serializeEvent(event, dates)),
+        )
     },
 
     saveEvent: async (title, details) => {
       await state.delayWrite()
       assertPermission()
-      const original = 'id' in details ? store.events.get(details.id) : createEmptyEvent(details.calendarId)
+      const original =
+        'id' in details ? store.events.get(details.id) : createEmptyEvent(details.calendarId)
       if (!original) throw new Error('id is unknown')
 
       const event = { ...original, ...buildProperties(title, details) }

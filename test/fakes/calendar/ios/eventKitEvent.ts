@@ -53,7 +53,8 @@ export const createEmptyEvent = (calendarId: string) =>
 /** Returns what the Calendar app shows. */
 export const convertEventToSnapshot = (event: EventKitEvent): EventSnapshot => {
   const { allDay, startDate, endDate, rule } = event
-  const formatDate = (instant: number) => (allDay ? getDeviceDay(formatIsoInstant(instant)) : formatIsoInstant(instant))
+  const formatDate = (instant: number) =>
+    allDay ? getDeviceDay(formatIsoInstant(instant)) : formatIsoInstant(instant)
   const timedEnd = endDate === startDate ? null : formatDate(endDate)
   return {
     title: event.title,
@@ -90,9 +91,17 @@ export const convertSnapshotToProperties = (snapshot: EventSnapshot): Partial<Ev
 })
 
 /** Returns the occurrences that match EventKit's predicate for the range. */
-export const listOccurrenceDates = (event: EventKitEvent, from: number, to: number): EventDates[] => {
+export const listOccurrenceDates = (
+  event: EventKitEvent,
+  from: number,
+  to: number,
+): EventDates[] => {
   const occurrences = event.rule
-    ? expandSnapshot(convertEventToSnapshot(event), from, to).map(span => convertToDates(span, event.allDay))
+    ? expandSnapshot(convertEventToSnapshot(event), from, to).map(span =>
+        convertToDates(span, event.allDay),
+      )
     : [event]
-  return occurrences.filter(({ startDate, endDate }) => startDate < to && (endDate > from || startDate === from))
+  return occurrences.filter(
+    ({ startDate, endDate }) => startDate < to && (endDate > from || startDate === from),
+  )
 }

@@ -31,7 +31,9 @@ const formatWeekdays = ({ frequency, daysOfWeek }: IosRecurrenceRule) =>
 
 const formatEndDate = (endDate: string, allDay: boolean) => {
   const instant = parseNativeDate(endDate)
-  return allDay ? getDeviceDay(formatIsoInstant(instant)).replace(/-/g, '') : serializeBasicDate(instant)
+  return allDay
+    ? getDeviceDay(formatIsoInstant(instant)).replace(/-/g, '')
+    : serializeBasicDate(instant)
 }
 
 /** Returns the RRULE that EventKit evaluates. Throws where its initialiser raises an exception. */
@@ -43,23 +45,37 @@ export const formatEventKitRule = (rule: IosRecurrenceRule, allDay: boolean): st
     ['COUNT', !endDate && occurrence],
     ['UNTIL', endDate && formatEndDate(endDate, allDay)],
     ['BYDAY', frequency !== 'daily' && formatWeekdays(rule)],
-    ...NUMBER_LISTS.map(({ key, part, frequencies }) => [part, frequencies.includes(frequency) && rule[key]]),
+    ...NUMBER_LISTS.map(({ key, part, frequencies }) => [
+      part,
+      frequencies.includes(frequency) && rule[key],
+    ]),
   ]
-  return parts.filter(([, value]) => value).map(([name, value]) => `${name}=${value}`).join(';')
+  return parts
+    .filter(([, value]) => value)
+    .map(([name, value]) => `${name}=${value}`)
+    .join(';')
 }
 
 /** Returns the rule that the Calendar app stores for the RRULE `text`. */
 export const parseEventKitRule = (text: string, allDay: boolean): IosRecurrenceRule => {
   const options = RRule.parseString(text)
   const { freq, interval = 1, count, until, byweekday } = options
-  const getEndInstant = () => (allDay ? Date.parse(`${until.toISOString().slice(0, 10)}T23:59:59`) : until.getTime())
-  const numberLists = NUMBER_LISTS.filter(({ part }) => part.toLowerCase() in options).map(({ key, part }) => [key, [options[part.toLowerCase()]].flat()])
+  const getEndInstant = () =>
+    allDay ? Date.parse(`${until.toISOString().slice(0, 10)}T23:59:59`) : until.getTime()
+  const numberLists = NUMBER_LISTS.filter(({ part }) => part.toLowerCase() in options).map(
+    ({ key, part }) => [key, [options[part.toLowerCase()]].flat()],
+  )
   return {
     frequency: FREQUENCY_NAMES[freq],
     interval,
     ...(count && { occurrence: count }),
     ...(until && { endDate: serializeDate(getEndInstant()) }),
-    ...(byweekday && { daysOfWeek: byweekday.map(day => ({ dayOfTheWeek: day.getJsWeekday() + 1, weekNumber: day.n ?? 0 })) }),
+    ...(byweekday && {
+      daysOfWeek: byweekday.map(day => ({
+        dayOfTheWeek: day.getJsWeekday() + 1,
+        weekNumber: day.n ?? 0,
+      })),
+    }),
     ...Object.fromEntries(numberLists),
   }
 }

@@ -18,7 +18,10 @@ const removeUrlLine = (text: string, url: string) => {
 }
 
 /** Reverses `buildDescription`, also when the user has added text before or after the URL. */
-export const splitDescription = (description: string | null | undefined, known: NotesAndUrl): NotesAndUrl => {
+export const splitDescription = (
+  description: string | null | undefined,
+  known: NotesAndUrl,
+): NotesAndUrl => {
   const text = normalizeStoredText(description)
   const { notes, url } = known
   if (text === normalizeStoredText(buildDescription(known))) return { notes, url }

@@ -1,4 +1,12 @@
-import { DAY_MS, formatIsoDay, formatIsoInstant, HOUR_MS, MINUTE_MS, parseIsoDate, SECOND_MS } from '@/features/timeZone/isoDate'
+import { parseDuration } from '@/features/ics/values/duration'
+import {
+  DAY_MS,
+  formatIsoDay,
+  formatIsoInstant,
+  MINUTE_MS,
+  parseIsoDate,
+  SECOND_MS,
+} from '@/features/timeZone/isoDate'
 import type { EventSnapshot } from '@/types/snapshot'
 
 import type { NativeEvent, NativeEventDetails } from '../NativeCalendarModule'
@@ -11,26 +19,20 @@ import { buildAndroidRule, readAndroidRule } from './androidRule'
 /** `Reminders.MINUTES_DEFAULT`: the calendar's default reminder, not one minute after the start. */
 const MINUTES_DEFAULT = -1
 
-const DURATION_UNIT_MS = new Map([
-  ['W', 7 * DAY_MS],
-  ['D', DAY_MS],
-  ['H', HOUR_MS],
-  ['M', MINUTE_MS],
-  ['S', SECOND_MS],
-])
-
 // Android's convention for seconds is `P3600S`, without the `T` of RFC 5545.
 const formatDurationColumn = (durationMs: number, allDay: boolean) =>
   allDay ? `P${durationMs / DAY_MS}D` : `P${durationMs / SECOND_MS}S`
 
-const parseDurationColumn = (duration: string) =>
-  [...duration.matchAll(/(\d{1,12})([WDHMS])/g)].reduce(
-    (total, [, amount, unit = '']) => total + Number(amount) * (DURATION_UNIT_MS.get(unit) ?? 0),
-    0,
-  )
+const parseDurationColumn = (column: string) => {
+  const duration = parseDuration(column.replace(/^P(\d+S)$/, 'PT$1'))
+  return duration ? duration.dayCount * DAY_MS + duration.exactMs : 0
+}
 
 /** The provider regenerates instances from the written columns, so they are written together. */
-const buildSchedule = (snapshot: EventSnapshot, shouldWrite: FieldPredicate): NativeEventDetails => {
+const buildSchedule = (
+  snapshot: EventSnapshot,
+  shouldWrite: FieldPredicate,
+): NativeEventDetails => {
   const { allDay, rrule } = snapshot
   const start = parseIsoDate(snapshot.start)
   const end = parseIsoDate(snapshot.end ?? snapshot.start)
@@ -62,7 +64,9 @@ const readAlarms = (event: NativeEvent, known: EventSnapshot): number[] => {
     ({ date = event.startDate }) => (Date.parse(date) - Date.parse(event.startDate)) / MINUTE_MS,
   )
   const expectedMinutes = listReminderMinutes(known.alarms)
-  const isUnchanged = minutes.length === expectedMinutes.length && expectedMinutes.every(value => minutes.includes(value))
+  const isUnchanged =
+    minutes.length === expectedMinutes.length &&
+    expectedMinutes.every(value => minutes.includes(value))
   return isUnchanged ? known.alarms : minutes
 }
 
@@ -75,10 +79,15 @@ const readTime = ({ startDate, endDate, duration, allDay }: NativeEvent): EventT
 
 export const ANDROID_MAPPING: PlatformMapping = {
   buildDetails: (snapshot, shouldWrite) => ({
-    ...((shouldWrite('time') || shouldWrite('rrule') || shouldWrite('exDates')) && buildSchedule(snapshot, shouldWrite)),
+    ...((shouldWrite('time') || shouldWrite('rrule') || shouldWrite('exDates')) &&
+      buildSchedule(snapshot, shouldWrite)),
     ...(shouldWrite('location') && { location: snapshot.location ?? '' }),
-    ...((shouldWrite('notes') || shouldWrite('url')) && { description: buildDescription(snapshot) }),
-    ...(shouldWrite('alarms') && { alarms: listReminderMinutes(snapshot.alarms).map(date => ({ date })) }),
+    ...((shouldWrite('notes') || shouldWrite('url')) && {
+      description: buildDescription(snapshot),
+    }),
+    ...(shouldWrite('alarms') && {
+      alarms: listReminderMinutes(snapshot.alarms).map(date => ({ date })),
+    }),
   }),
   listStartsToRemove: () => [],
   readTime,

@@ -1,4 +1,8 @@
-import { formatRecurrenceRule, parseRecurrenceRule, type RuleParts } from '@/features/recurrence/recurrenceRule'
+import {
+  formatRecurrenceRule,
+  parseRecurrenceRule,
+  type RuleParts,
+} from '@/features/recurrence/recurrenceRule'
 import type { EventSnapshot } from '@/types/snapshot'
 
 import type { NativeEvent } from '../NativeCalendarModule'
@@ -22,7 +26,9 @@ const canSelectDaysInMonth = (parts: RuleParts) =>
   (parts.byDay.length === 0 || !hasNegativeMonthDay(parts))
 
 const canSelectSetPositions = (parts: RuleParts) =>
-  usesOnlyParts(parts, 'byDay', 'byMonth', 'bySetPos') && parts.byDay.length > 0 && !hasWeekdayOrdinal(parts)
+  usesOnlyParts(parts, 'byDay', 'byMonth', 'bySetPos') &&
+  parts.byDay.length > 0 &&
+  !hasWeekdayOrdinal(parts)
 
 // The provider moves the start date through the years and BYMONTH values, and selects days only
 // within the month that it reaches. That date must therefore exist in each of them.

@@ -20,20 +20,25 @@ const listExDatesAfterFirstOccurrence = (snapshot: EventSnapshot): IsoDate[] => 
   return series ? snapshot.exDates.filter(exDate => exDate > series.firstOccurrence.start) : []
 }
 
-/** A removed occurrence cannot be restored, and is not known to survive a new time or rule. */
+/**
+ * A removed occurrence cannot be restored. Removed and edited occurrences, including the user's, are
+ * not known to survive a new time or rule of their series.
+ */
 const canUpdateInPlace = (current: EventSnapshot, next: EventSnapshot) => {
   // The library sets the dates before `allDay`, so EventKit would interpret them in the old form.
   if (current.allDay !== next.allDay) return false
 
   const changedFields = findChangedFields(current, next)
   return changedFields.includes('time') || changedFields.includes('rrule')
-    ? current.exDates.length === 0 && next.exDates.length === 0
+    ? current.rrule === null && next.exDates.length === 0
     : listAddedExDates(next, current).length === 0
 }
 
 // An alarm at the start has no date.
 const readAlarms = ({ alarms, startDate }: NativeEvent): number[] =>
-  alarms.map(({ date = startDate }) => Math.round((Date.parse(startDate) - Date.parse(date)) / MINUTE_MS))
+  alarms.map(({ date = startDate }) =>
+    Math.round((Date.parse(startDate) - Date.parse(date)) / MINUTE_MS),
+  )
 
 const readUrl = ({ url }: NativeEvent, known: EventSnapshot) =>
   known.url !== null && url === encodeIosUrl(known.url) ? known.url : url || null
@@ -44,10 +49,14 @@ export const IOS_MAPPING: PlatformMapping = {
     ...(shouldWrite('location') && { location: snapshot.location ?? '' }),
     ...(shouldWrite('notes') && { notes: snapshot.notes ?? '' }),
     ...(shouldWrite('url') && { url: encodeIosUrl(snapshot.url ?? '') }),
-    ...(shouldWrite('alarms') && { alarms: snapshot.alarms.map(minutes => ({ date: 0 - minutes })) }),
+    ...(shouldWrite('alarms') && {
+      alarms: snapshot.alarms.map(minutes => ({ date: 0 - minutes })),
+    }),
   }),
   listStartsToRemove: (current, next) => {
-    const exDates = current ? listAddedExDates(current, next) : listExDatesAfterFirstOccurrence(next)
+    const exDates = current
+      ? listAddedExDates(current, next)
+      : listExDatesAfterFirstOccurrence(next)
     return exDates.map(exDate => formatNativeDate(getDeviceInstant(exDate)))
   },
   readTime: readIosTime,

@@ -1,4 +1,11 @@
-import { formatRecurrenceRule, parseRecurrenceRule, WEEKDAYS, type RuleParts, type RuleWeekday } from '@/features/recurrence/recurrenceRule'
+import { formatDateTimeValue } from '@/features/ics/values/dateTime'
+import {
+  formatRecurrenceRule,
+  parseRecurrenceRule,
+  WEEKDAYS,
+  type RuleParts,
+  type RuleWeekday,
+} from '@/features/recurrence/recurrenceRule'
 import { getWeekStartIndex } from '@/features/recurrence/ruleDays'
 import { DAY_MS, formatIsoInstant } from '@/features/timeZone/isoDate'
 import { convertToInstant, getDeviceDay } from '@/features/timeZone/localTime'
@@ -7,7 +14,7 @@ import type { EventSnapshot } from '@/types/snapshot'
 
 import type { IosRecurrenceRule, NativeDate, NativeEvent } from '../NativeCalendarModule'
 import { hasWeekdayOrdinal, parseNativeSeries, usesOnlyParts } from '../nativeSeries'
-import { formatBasicDate, formatNativeDate } from '../nativeValues'
+import { formatNativeDate } from '../nativeValues'
 
 // EventKit ignores the weekdays of a daily rule, which is how some producers write "every weekday".
 const convertDailyWeekdays = (parts: RuleParts): RuleParts =>
@@ -18,8 +25,13 @@ const convertDailyWeekdays = (parts: RuleParts): RuleParts =>
 // EventKit's weeks start on Monday. Another WKST matters only when it falls between the weekdays
 // of a rule that skips weeks.
 const dependsOnWeekStart = (parts: RuleParts) => {
-  const isBeforeWeekStart = (day: RuleWeekday) => WEEKDAYS.indexOf(day.weekday) < getWeekStartIndex(parts)
-  return parts.interval > 1 && parts.byDay.some(isBeforeWeekStart) && !parts.byDay.every(isBeforeWeekStart)
+  const isBeforeWeekStart = (day: RuleWeekday) =>
+    WEEKDAYS.indexOf(day.weekday) < getWeekStartIndex(parts)
+  return (
+    parts.interval > 1 &&
+    parts.byDay.some(isBeforeWeekStart) &&
+    !parts.byDay.every(isBeforeWeekStart)
+  )
 }
 
 const canExpressWeekNumbers = (parts: RuleParts) =>
@@ -38,7 +50,11 @@ const canExpressRule = (parts: RuleParts) => {
     case 'MONTHLY':
       return usesOnlyParts(parts, 'byDay', 'byMonthDay', 'bySetPos')
     default:
-      return usesOnlyParts(parts, 'byDay', 'byMonth', 'bySetPos') || usesOnlyParts(parts, 'byYearDay') || canExpressWeekNumbers(parts)
+      return (
+        usesOnlyParts(parts, 'byDay', 'byMonth', 'bySetPos') ||
+        usesOnlyParts(parts, 'byYearDay') ||
+        canExpressWeekNumbers(parts)
+      )
   }
 }
 
@@ -55,7 +71,8 @@ export const buildIosRule = (snapshot: EventSnapshot): IosRecurrenceRule | null 
   if (!canExpressRule(parts)) return null
 
   // An all-day series is evaluated in UTC here, and in the device zone by EventKit.
-  const getUntil = () => (snapshot.allDay ? convertToInstant(series.until, getZoneRules(null)) : series.until)
+  const getUntil = () =>
+    snapshot.allDay ? convertToInstant(series.until, getZoneRules(null)) : series.until
   return {
     frequency: parts.frequency.toLowerCase(),
     interval: parts.interval,
@@ -71,19 +88,27 @@ export const buildIosRule = (snapshot: EventSnapshot): IosRecurrenceRule | null 
 }
 
 // The end date of an all-day series was calculated in the zone that the device had at that time.
-const areEndDatesEqual = (left: NativeDate | undefined, right: NativeDate | undefined, allDay: boolean) =>
+const areEndDatesEqual = (
+  left: NativeDate | undefined,
+  right: NativeDate | undefined,
+  allDay: boolean,
+) =>
   allDay && left && right ? Math.abs(Date.parse(left) - Date.parse(right)) < DAY_MS : left === right
 
 const formatUntil = (endDate: NativeDate, allDay: boolean) => {
   const instant = formatIsoInstant(Date.parse(endDate))
-  return formatBasicDate(allDay ? getDeviceDay(instant) : instant)
+  return formatDateTimeValue(allDay ? getDeviceDay(instant) : instant)
 }
 
 /**
  * The library returns no BY parts, so they come from `known` while the frequency is unchanged.
  * `skippedCount` is the number of instances of `known` that precede the stored start.
  */
-export const readIosRule = (event: NativeEvent, known: EventSnapshot, skippedCount: number): string | null => {
+export const readIosRule = (
+  event: NativeEvent,
+  known: EventSnapshot,
+  skippedCount: number,
+): string | null => {
   if (!event.recurrence || !event.recurrenceRule) return null
   const { frequency, interval, occurrence, endDate } = event.recurrenceRule
   const count = occurrence === undefined ? undefined : occurrence + skippedCount
@@ -97,7 +122,12 @@ export const readIosRule = (event: NativeEvent, known: EventSnapshot, skippedCou
     areEndDatesEqual(endDate, expected.endDate, event.allDay)
   if (isUnchanged) return known.rrule
 
-  const parts = parseRecurrenceRule(isFrequencyUnchanged && known.rrule ? known.rrule : `FREQ=${frequency}`)
+  const parts = parseRecurrenceRule(
+    isFrequencyUnchanged && known.rrule ? known.rrule : `FREQ=${frequency}`,
+  )
   const until = endDate ? formatUntil(endDate, event.allDay) : null
-  return parts && formatRecurrenceRule({ ...convertDailyWeekdays(parts), interval, count: count ?? null, until })
+  return (
+    parts &&
+    formatRecurrenceRule({ ...convertDailyWeekdays(parts), interval, count: count ?? null, until })
+  )
 }

@@ -1,5 +1,11 @@
 import { createOccurrenceBuilder, expandOccurrences } from '@/features/recurrence/expandOccurrences'
-import { DAY_MS, formatIsoDay, formatIsoInstant, parseIsoDate, SECOND_MS } from '@/features/timeZone/isoDate'
+import {
+  DAY_MS,
+  formatIsoDay,
+  formatIsoInstant,
+  parseIsoDate,
+  SECOND_MS,
+} from '@/features/timeZone/isoDate'
 import { convertToLocalTime, getDeviceDay, getDeviceInstant } from '@/features/timeZone/localTime'
 import { getScheduleRules } from '@/features/timeZone/zoneRules'
 import type { IsoDate, Occurrence } from '@/types/event'
@@ -15,13 +21,17 @@ const listLeadingInstances = (snapshot: EventSnapshot): Occurrence[] => {
   if (!snapshot.exDates.includes(snapshot.start)) return [snapshot]
 
   const excludedStarts = new Set(snapshot.exDates)
-  const { occurrences } = expandOccurrences({ ...snapshot, exDates: [] }, { limit: excludedStarts.size + 1 })
+  const { occurrences } = expandOccurrences(
+    { ...snapshot, exDates: [] },
+    { limit: excludedStarts.size + 1 },
+  )
   return occurrences.slice(0, occurrences.findIndex(({ start }) => !excludedStarts.has(start)) + 1)
 }
 
 // An instance in a DST gap has a later local time, which a series starting there would repeat.
 const hasSeriesTimeOfDay = (snapshot: EventSnapshot, start: IsoDate) => {
-  const getLocalTime = (value: IsoDate) => convertToLocalTime(parseIsoDate(value), getScheduleRules(snapshot))
+  const getLocalTime = (value: IsoDate) =>
+    convertToLocalTime(parseIsoDate(value), getScheduleRules(snapshot))
   return (getLocalTime(start) - getLocalTime(snapshot.start)) % DAY_MS === 0
 }
 
@@ -50,7 +60,10 @@ const buildDates = ({ start, end }: Occurrence, allDay: boolean): NativeEventDet
   allDay,
 })
 
-export const buildIosSchedule = (snapshot: EventSnapshot, shouldWrite: FieldPredicate): NativeEventDetails => {
+export const buildIosSchedule = (
+  snapshot: EventSnapshot,
+  shouldWrite: FieldPredicate,
+): NativeEventDetails => {
   const timeZone = snapshot.allDay ? null : getZoneToWrite(snapshot, shouldWrite)
   const zoneDetails = timeZone === null ? {} : { timeZone }
   if (snapshot.rrule === null) {
@@ -59,7 +72,11 @@ export const buildIosSchedule = (snapshot: EventSnapshot, shouldWrite: FieldPred
 
   const series = buildIosSeries(snapshot)
   if (!series) throw new Error(`EventKit cannot store rrule ${snapshot.rrule} with its exDates`)
-  return { ...buildDates(series.firstOccurrence, snapshot.allDay), ...zoneDetails, recurrenceRule: series.rule }
+  return {
+    ...buildDates(series.firstOccurrence, snapshot.allDay),
+    ...zoneDetails,
+    recurrenceRule: series.rule,
+  }
 }
 
 export const readIosTime = ({ startDate, endDate, allDay }: NativeEvent): EventTime => {
@@ -69,7 +86,11 @@ export const readIosTime = ({ startDate, endDate, allDay }: NativeEvent): EventT
 
   // The end is 23:59:59 on the last day or, for some accounts, the midnight after it.
   const lastDay = getDeviceDay(formatIsoInstant(Math.max(start, end - SECOND_MS)))
-  return { start: getDeviceDay(formatIsoInstant(start)), end: formatIsoDay(parseIsoDate(lastDay) + DAY_MS), allDay }
+  return {
+    start: getDeviceDay(formatIsoInstant(start)),
+    end: formatIsoDay(parseIsoDate(lastDay) + DAY_MS),
+    allDay,
+  }
 }
 
 /** Reverses the advance of `buildIosSeries`. EventKit does not return exclusions. */

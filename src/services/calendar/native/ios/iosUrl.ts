@@ -9,5 +9,9 @@ const URL_PARTS = /^([^/?#]*\/\/[^/?#]*)?([^#]*#?)(.*)$/
 export const encodeIosUrl = (url: string): string => {
   const encodedUrl = url.replace(INVALID_CHARACTERS, encodeURIComponent)
   const [, origin = '', pathAndQuery = '', fragment = ''] = URL_PARTS.exec(encodedUrl) ?? []
-  return origin + pathAndQuery.replace(/[[\]]/g, encodeURIComponent) + fragment.replace(/[[\]#]/g, encodeURIComponent)
+  return (
+    origin +
+    pathAndQuery.replace(/[[\]]/g, encodeURIComponent) +
+    fragment.replace(/[[\]#]/g, encodeURIComponent)
+  )
 }
