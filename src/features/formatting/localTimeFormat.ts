@@ -43,7 +43,8 @@ export const LOCAL_FORMATTERS = {
   dayAndShortMonth: createDayFormatter({ day: 'numeric', month: 'short' }),
   fullDay: createFormatter({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
   fullDate: createFormatter({ day: 'numeric', month: 'long', year: 'numeric' }),
-  month: createFormatter({ month: 'long', year: 'numeric' }),
+  // The month grid is Gregorian, whichever calendar the locale uses.
+  month: createFormatter({ month: 'long', year: 'numeric', calendar: 'gregory' }),
 }
 
 const formatDayAndTime = (localTime: number) =>

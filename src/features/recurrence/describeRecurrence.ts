@@ -67,8 +67,9 @@ const describeEnd = (series: Series): string[] => {
   const { count, until } = series.parts
   const limits: string[] = []
   if (count !== null) limits.push(count === 1 ? 'once' : formatCount(count, 'time'))
-  if (until !== null)
+  if (until !== null) {
     limits.push(`until ${LOCAL_FORMATTERS.dayAndMonth(getLastAllowedDay(series))}`)
+  }
   return limits.length > 0 ? [limits.join(' or ')] : []
 }
 

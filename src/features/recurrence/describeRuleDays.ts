@@ -78,8 +78,9 @@ const describeDates = ({ byMonthDay, byYearDay, byDay }: RuleParts) => {
   if (byYearDay.length > 0) {
     conditions.push(`the ${describePositions(byYearDay, formatOrdinalNumber)} day of the year`)
   }
-  if (byDay.length > 0)
+  if (byDay.length > 0) {
     conditions.push(describeWeekdays(byDay, conditions.length > 0 ? 'or' : 'and'))
+  }
   return conditions.join(' if it is ')
 }
 
