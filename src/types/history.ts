@@ -79,6 +79,8 @@ export interface PlanOperation extends EventIdentity {
   parentSeries: Pick<EventSnapshot, 'start' | 'end' | 'rrule'> | null
   /** The alarms were chosen on Summary, so a newer file does not change them. */
   hasChosenReminder: boolean
+  /** The user chose this write although it conflicts with their edits of single occurrences. */
+  canDiscardOccurrenceEdits?: boolean
   sequence: number
   calendarId: string
   /** Null for a create that has not succeeded. */
