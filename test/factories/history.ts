@@ -25,6 +25,11 @@ export const createPlanItem = (overrides = {}) => {
   return { ...item, changedFields: [], ...overrides }
 }
 
+const createPlanItems = operations =>
+  operations.map(({ action, fileSnapshot: { title, start, allDay, rrule } }) =>
+    createPlanItem({ title, start, allDay, rrule, action }),
+  )
+
 export const createOutcome = (overrides = {}) =>
   createPlanItem({ status: 'created', error: null, ...overrides })
 
@@ -63,10 +68,40 @@ export const createLink = ({ recordId = 'record-1', index = 0, ...overrides } = 
 
 /** Content with one item for each of `links`, unless overridden. */
 export const createRecordContent = ({ links = [createLink()], ...overrides } = {}) => ({
-  items: links.map(({ action, fileSnapshot: { title, start, allDay, rrule } }) =>
-    createPlanItem({ title, start, allDay, rrule, action }),
-  ),
+  items: createPlanItems(links),
   links,
+  deselectedEvents: [],
+  ...overrides,
+})
+
+/** A create whose UID follows the title. */
+export const createCreateOperation = (snapshotOverrides = {}) => {
+  const fileSnapshot = createSnapshot(snapshotOverrides)
+  return createOperation({ uid: `${fileSnapshot.title}@club.example`, fileSnapshot })
+}
+
+const createLinkedOperation = (link, overrides) => {
+  const { uid, eventKey, calendarId, calendarEventId, fileSnapshot, writtenSnapshot } = link
+  const target = { uid, eventKey, calendarId, calendarEventId, fileSnapshot }
+  return createOperation({ ...target, previousSnapshot: writtenSnapshot, ...overrides })
+}
+
+export const createUpdateOperation = (link, changes) =>
+  createLinkedOperation(link, {
+    action: 'updated',
+    fileSnapshot: { ...link.writtenSnapshot, ...changes },
+  })
+
+export const createDeleteOperation = link =>
+  createLinkedOperation(link, { action: 'deleted', writtenSnapshot: null })
+
+/** A plan with one item for each of `operations`, unless overridden. */
+export const createPlan = (operations, overrides = {}) => ({
+  fileName: 'fixtures.ics',
+  calendar: FAMILY_CALENDAR,
+  scheduleId: 'schedule-1',
+  items: createPlanItems(operations),
+  operations: operations.map((operation, itemIndex) => ({ ...operation, itemIndex })),
   deselectedEvents: [],
   ...overrides,
 })

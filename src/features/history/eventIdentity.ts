@@ -1,16 +1,20 @@
 import type { CalendarGateway } from '@/services/calendar/CalendarGateway'
 import type { DeviceEvent, DeviceOccurrence } from '@/types/device'
-import type { OccurrenceIndex } from './occurrenceIndex'
+import type { IsoDate } from '@/types/event'
+import { collapseWhitespace, type OccurrenceIndex } from './occurrenceIndex'
+
+export const isSameText = (left: string | null, right: string | null) =>
+  left === right || collapseWhitespace(left) === collapseWhitespace(right)
 
 /**
  * Android can reuse the id of a deleted event. `found` is still the `known` event when two of its
- * calendar, title and start are unchanged.
+ * calendar, title and start are unchanged. A later import may have moved it to `latestStart`.
  */
-export const isSameEvent = (known: DeviceEvent, found: DeviceEvent) =>
+export const isSameEvent = (known: DeviceEvent, found: DeviceEvent, latestStart?: IsoDate) =>
   [
     found.calendarId === known.calendarId,
     found.snapshot.title === known.snapshot.title,
-    found.snapshot.start === known.snapshot.start,
+    found.snapshot.start === known.snapshot.start || found.snapshot.start === latestStart,
   ].filter(Boolean).length >= 2
 
 interface SearchOptions {
@@ -38,5 +42,5 @@ export const searchReidentifiedEvent = (known: DeviceEvent, options: SearchOptio
   searchEvent(known, {
     ...options,
     isCandidate: occurrence =>
-      occurrence.location === known.snapshot.location && options.isCandidate(occurrence),
+      isSameText(occurrence.location, known.snapshot.location) && options.isCandidate(occurrence),
   })

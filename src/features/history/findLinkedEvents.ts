@@ -22,9 +22,9 @@ export const findLinkedEvents = async (
   const foundEvents = await calendar.findEvents(lookups.map(lookup => lookup.known))
   const verifiedEvents = await mapInSlices(
     lookups,
-    ({ known }, lookupIndex) => {
+    ({ index, known }, lookupIndex) => {
       const found = foundEvents[lookupIndex]
-      return found && isSameEvent(known, found) ? found : null
+      return found && isSameEvent(known, found, links[index]?.latestStart) ? found : null
     },
     slicer,
   )

@@ -1,16 +1,19 @@
 import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
-import { formatIsoDay } from '@/features/timeZone/isoDate'
-import type { DeviceEvent } from '@/types/device'
+import { DAY_MS, formatIsoDay, parseIsoDate } from '@/features/timeZone/isoDate'
+import type { DeviceEvent, DeviceOccurrence } from '@/types/device'
 import type { IsoDate } from '@/types/event'
+import { isSameText } from './eventIdentity'
 import type { OccurrenceIndex } from './occurrenceIndex'
 
 // A native series repeats at most daily.
 const MAX_OCCURRENCES_PER_YEAR = 367
+const MAX_MOVE_MS = 7 * DAY_MS
 
 interface OccurrenceEdits {
   /** The user moved an occurrence or changed its title or location. */
   hasChangedOccurrence: boolean
-  deletedStarts: IsoDate[]
+  /** Occurrences that the calendar no longer shows at their own start. */
+  absentStarts: IsoDate[]
 }
 
 /** A series can be endless, so only its first years and those around today are compared. */
@@ -21,29 +24,52 @@ const listComparedYears = (start: IsoDate) => {
   return new Set(years.filter(year => year >= firstYear))
 }
 
+/** iOS lists a changed occurrence under an id of its own, with no reference to its series. */
+const isDetachedOccurrence = (
+  group: DeviceOccurrence[],
+  title: string,
+  absentStarts: IsoDate[],
+) => {
+  const [occurrence] = group
+  if (group.length > 1 || !occurrence?.isRecurring) return false
+  const instant = parseIsoDate(occurrence.start)
+  return (
+    isSameText(occurrence.title, title) ||
+    absentStarts.some(start => Math.abs(parseIsoDate(start) - instant) <= MAX_MOVE_MS)
+  )
+}
+
 /** Finds edits of single occurrences, which are not part of the series' own snapshot. */
 export const findOccurrenceEdits = async (
   event: DeviceEvent,
   occurrences: OccurrenceIndex,
 ): Promise<OccurrenceEdits> => {
   const { snapshot } = event
-  const edits: OccurrenceEdits = { hasChangedOccurrence: false, deletedStarts: [] }
+  const edits: OccurrenceEdits = { hasChangedOccurrence: false, absentStarts: [] }
   if (snapshot.rrule === null) return edits
 
   for (const year of listComparedYears(snapshot.start)) {
     const range = { from: Date.UTC(year, 0), to: Date.UTC(year + 1, 0) }
-    const listedOccurrences = await occurrences.findByEvent(event, formatIsoDay(range.from))
+    const groups = await occurrences.groupByEvent(event.calendarId, formatIsoDay(range.from))
     // Android lists nothing for a hidden calendar, so an empty year proves no deletion.
-    if (listedOccurrences.length === 0) continue
+    if (groups.size === 0) continue
 
     const expansion = expandOccurrences(snapshot, { ...range, limit: MAX_OCCURRENCES_PER_YEAR })
     const endByStart = new Map(expansion.occurrences.map(({ start, end }) => [start, end ?? start]))
-    for (const { start, end, title, location } of listedOccurrences) {
+    for (const { start, end, title, location } of groups.get(event.id) ?? []) {
       edits.hasChangedOccurrence ||=
-        endByStart.get(start) !== end || title !== snapshot.title || location !== snapshot.location
+        endByStart.get(start) !== end ||
+        !isSameText(title, snapshot.title) ||
+        !isSameText(location, snapshot.location)
       endByStart.delete(start)
     }
-    edits.deletedStarts.push(...endByStart.keys())
+    if (endByStart.size === 0) continue
+
+    const absentStarts = [...endByStart.keys()]
+    edits.absentStarts.push(...absentStarts)
+    edits.hasChangedOccurrence ||= [...groups].some(
+      ([id, group]) => id !== event.id && isDetachedOccurrence(group, snapshot.title, absentStarts),
+    )
   }
   return edits
 }

@@ -16,5 +16,7 @@ export const isEditedSinceWrite = async (
   const hasKnownContent = [link.writtenSnapshot, link.previousSnapshot].some(
     snapshot => snapshot && findChangedFields(snapshot, event.snapshot).length === 0,
   )
-  return !hasKnownContent || (await findOccurrenceEdits(event, occurrences)).hasChangedOccurrence
+  if (!hasKnownContent) return true
+  const { hasChangedOccurrence, absentStarts } = await findOccurrenceEdits(event, occurrences)
+  return hasChangedOccurrence || absentStarts.length > 0
 }

@@ -9,17 +9,13 @@ export const getNextChange = (link: ImportedEventLink): EventChange =>
     ? { before: link.writtenSnapshot, after: link.previousSnapshot }
     : { before: link.previousSnapshot, after: link.writtenSnapshot }
 
-export const markStarted = (link: ImportedEventLink, attempt: WriteAttempt): ImportedEventLink =>
-  isApplied(link)
-    ? { ...link, state: 'undoing', error: null, attempt }
-    : {
-        ...link,
-        state: 'writing',
-        error: null,
-        attempt,
-        previousSnapshot: attempt.before,
-        writtenSnapshot: attempt.after,
-      }
+export const markStarted = (link: ImportedEventLink, attempt: WriteAttempt): ImportedEventLink => {
+  const { before, after } = attempt
+  const startedLink = { ...link, error: null, attempt, latestStart: before?.start }
+  return isApplied(link)
+    ? { ...startedLink, state: 'undoing' }
+    : { ...startedLink, state: 'writing', previousSnapshot: before, writtenSnapshot: after }
+}
 
 /** `calendarEventId` is null after a delete. */
 export const markSucceeded = (
@@ -31,6 +27,7 @@ export const markSucceeded = (
   error: null,
   attempt: undefined,
   calendarEventId,
+  latestStart: link.attempt?.after?.start,
 })
 
 /** For an attempt that is known to have had no effect. */

@@ -1,17 +1,20 @@
+import { groupByKey } from '@/features/collections/maps'
 import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
 import { DAY_MS, formatIsoInstant } from '@/features/timeZone/isoDate'
 import type { CalendarGateway } from '@/services/calendar/CalendarGateway'
 import type { DeviceEvent, DeviceOccurrence } from '@/types/device'
 import type { IsoDate } from '@/types/event'
 import type { EventSnapshot } from '@/types/snapshot'
-import { groupByKey } from './groupByKey'
 
 /** Lists each period of a calendar once, on first use, and does not see later writes. */
 export interface OccurrenceIndex {
   /** Returns the occurrences with the title and the first start of `snapshot`. */
   findByTitleAndStart: (calendarId: string, snapshot: EventSnapshot) => Promise<DeviceOccurrence[]>
-  /** Returns the occurrences of `event` that start in the same period as `date`. */
-  findByEvent: (event: DeviceEvent, date: IsoDate) => Promise<DeviceOccurrence[]>
+  /** Returns the occurrences that start in the same period as `date`, by `eventId`. */
+  groupByEvent: (
+    calendarId: string,
+    date: IsoDate,
+  ) => Promise<ReadonlyMap<string, DeviceOccurrence[]>>
 }
 
 /** The dates of one period share their first `prefixLength` characters. */
@@ -25,7 +28,10 @@ const getFirstStart = (snapshot: EventSnapshot) =>
     ? snapshot.start
     : (expandOccurrences(snapshot, { limit: 1 }).occurrences[0]?.start ?? snapshot.start)
 
-const getSearchKey = (title: string, start: IsoDate) => `${start} ${title.trim()}`
+/** Platforms trim text and change its line endings. */
+export const collapseWhitespace = (text: string | null) => text?.replace(/\s+/g, ' ').trim() ?? ''
+
+const getSearchKey = (title: string, start: IsoDate) => `${start} ${collapseWhitespace(title)}`
 
 const indexOccurrences = (occurrences: DeviceOccurrence[]) => ({
   bySearchKey: groupByKey(occurrences, ({ title, start }) => getSearchKey(title, start)),
@@ -65,7 +71,6 @@ export const createOccurrenceIndex = (
       const { bySearchKey } = await loadPeriod(calendarId, start)
       return bySearchKey.get(getSearchKey(snapshot.title, start)) ?? []
     },
-    findByEvent: async ({ id, calendarId }, date) =>
-      (await loadPeriod(calendarId, date)).byEventId.get(id) ?? [],
+    groupByEvent: async (calendarId, date) => (await loadPeriod(calendarId, date)).byEventId,
   }
 }

@@ -3,6 +3,7 @@ import { executeRun, type RunResult } from '@/features/import/execution/executeR
 import { recoverLinks, writeLinks } from '@/features/import/execution/processLinks'
 import { skipSupersededLinks } from '@/features/import/execution/skipSupersededLinks'
 import type { DataServices } from '@/services/Services'
+import type { ImportedEventLink } from '@/types/history'
 import type { UndoPlan } from '@/types/plan'
 import { isApplied, markFailed } from './linkState'
 
@@ -22,22 +23,18 @@ export const undoImport = async (
   return executeRun({ direction: 'undo', record, content, services, options }, async run => {
     const { journal } = run
     const listOpenLinks = () => journal.links.filter(link => isApplied(link) && !link.attempt)
-    const isKept = ({ itemIndex }: { itemIndex: number }) =>
-      !includeEdited && editedIndexes.has(itemIndex)
-
-    await journal.saveLinks([])
+    await journal.reopenRecord()
     await recoverLinks(run)
-    await skipSupersededLinks(
-      run,
-      listOpenLinks().filter(link => link.action === 'deleted'),
-    )
+    const deleteLinks = listOpenLinks().filter(link => link.action === 'deleted')
+    await skipSupersededLinks(run, deleteLinks)
 
-    const links = listOpenLinks().reverse()
-    await journal.saveLinks(links.filter(isKept).map(link => markFailed(link, 'edited')))
-    await writeLinks(
-      run,
-      links.filter(link => !isKept(link)),
-      editedIndexes,
-    )
+    const links: ImportedEventLink[] = []
+    for (const link of listOpenLinks().reverse()) {
+      if (includeEdited || !editedIndexes.has(link.itemIndex)) links.push(link)
+      else await journal.saveLink(markFailed(link, 'edited'))
+      if (run.slicer.isExpired()) await run.slicer.yieldControl()
+      if (options.signal.aborted) return
+    }
+    await writeLinks(run, links, editedIndexes)
   })
 }

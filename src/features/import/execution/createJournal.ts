@@ -10,10 +10,14 @@ import { throwStorageError } from './runErrors'
  */
 export interface Journal {
   links: readonly ImportedEventLink[]
-  /** Returns the `eventKey` of the link that currently has this device id. */
-  getEventKey: (calendarEventId: string) => string | undefined
+  /** Whether a link has this device id now. */
+  hasEventId: (calendarEventId: string) => boolean
+  /** Whether a link has had this device id at any time in the run. */
+  hadEventId: (calendarEventId: string) => boolean
   createRecord: () => Promise<void>
-  saveLinks: (changedLinks: ImportedEventLink[]) => Promise<void>
+  /** Marks a stored record as interrupted again. */
+  reopenRecord: () => Promise<void>
+  saveLink: (link: ImportedEventLink) => Promise<void>
   /** Never rejects: a storage failure becomes the `stopReason` of the returned record. */
   finishRecord: (stopReason: StopReason | null) => Promise<ImportRecord>
 }
@@ -30,7 +34,8 @@ export const createJournal = (
 ): Journal => {
   const links = [...content.links]
   const counter = createCounter(content)
-  const eventKeyById = new Map(links.map(link => [link.calendarEventId, link.eventKey]))
+  const currentIds = new Set(links.map(link => link.calendarEventId))
+  const allIds = new Set(currentIds)
   let unsavedLinks: ImportedEventLink[] = []
 
   const buildRecord = (stopReason: StopReason | null) =>
@@ -41,23 +46,29 @@ export const createJournal = (
     if (!oldLink) throw new RangeError(`index ${link.index} is not in links`)
     links[link.index] = link
     counter.replaceLink(oldLink, link)
-    eventKeyById.delete(oldLink.calendarEventId)
-    eventKeyById.set(link.calendarEventId, link.eventKey)
+    currentIds.delete(oldLink.calendarEventId)
+    currentIds.add(link.calendarEventId)
+    allIds.add(link.calendarEventId)
+  }
+
+  const saveProgress = async (changedLinks: ImportedEventLink[]) => {
+    changedLinks.forEach(replaceLink)
+    unsavedLinks = changedLinks
+    await history.saveRecord(buildRecord('interrupted'), changedLinks).catch(throwStorageError)
+    unsavedLinks = []
   }
 
   return {
     links,
-    getEventKey: calendarEventId => eventKeyById.get(calendarEventId),
+    hasEventId: calendarEventId => currentIds.has(calendarEventId),
+    hadEventId: calendarEventId => allIds.has(calendarEventId),
 
     createRecord: () =>
       history.createRecord(buildRecord('interrupted'), content).catch(throwStorageError),
 
-    saveLinks: async changedLinks => {
-      changedLinks.forEach(replaceLink)
-      unsavedLinks = changedLinks
-      await history.saveRecord(buildRecord('interrupted'), changedLinks).catch(throwStorageError)
-      unsavedLinks = []
-    },
+    reopenRecord: () => saveProgress([]),
+
+    saveLink: link => saveProgress([link]),
 
     finishRecord: async stopReason => {
       const finishedRecord = buildRecord(stopReason)

@@ -6,19 +6,18 @@ import type { Run } from './createRun'
 
 /** Whether a link of this record or of a related one has the device id `eventId`. */
 export const isEventLinked = async (run: Run, eventId: string) =>
-  run.journal.getEventKey(eventId) !== undefined ||
-  (await run.loadOtherImports()).eventKeyById.has(eventId)
+  run.journal.hasEventId(eventId) || (await run.loadOtherImports()).eventIds.has(eventId)
 
 /** Null when the link's id is unknown or now belongs to an event other than `snapshot`. */
 export const findEventById = async (
   run: Run,
-  { calendarEventId: id, calendarId }: ImportedEventLink,
+  { calendarEventId: id, calendarId, latestStart }: ImportedEventLink,
   snapshot: EventSnapshot,
 ): Promise<DeviceEvent | null> => {
   if (id === null) return null
   const known = { id, calendarId, snapshot }
   const found = await run.calendar.findEvent(known)
-  return found && isSameEvent(known, found) ? found : null
+  return found && isSameEvent(known, found, latestStart) ? found : null
 }
 
 /** `findEventById` that also follows a changed id. */

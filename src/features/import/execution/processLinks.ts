@@ -20,7 +20,7 @@ const saveFailure = async (run: Run, initialLink: ImportedEventLink, cause: unkn
   if (isMissingOnImport) await checkTargetCalendar(run)
 
   const isAlreadyDeleted = isMissingOnImport && link.action === 'deleted'
-  await run.journal.saveLinks([isAlreadyDeleted ? markSuperseded(link) : markFailed(link, error)])
+  await run.journal.saveLink(isAlreadyDeleted ? markSuperseded(link) : markFailed(link, error))
 }
 
 /** Resolves the writes whose effect an earlier run could not store. */

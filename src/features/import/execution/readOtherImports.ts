@@ -3,7 +3,8 @@ import type { ImportedEventLink, ImportRecord } from '@/types/history'
 
 /** What other records have written for the same file events as one record. */
 export interface OtherImports {
-  eventKeyById: ReadonlyMap<string | null, string>
+  /** Ids of the device events for which the record itself has no link. */
+  eventIds: ReadonlySet<string | null>
   earlierLinks: ImportedEventLink[]
   laterLinks: ImportedEventLink[]
   /** The device events that a later import has written. */
@@ -26,8 +27,10 @@ export const readOtherImports = async (
     .flatMap(schedule => schedule.links)
     .filter(link => link.recordId !== record.id)
   const laterLinks = otherLinks.filter(link => laterRecordIds.has(link.recordId))
+  const ownEventKeys = new Set(links.map(link => link.eventKey))
+  const unrelatedLinks = otherLinks.filter(link => !ownEventKeys.has(link.eventKey))
   return {
-    eventKeyById: new Map(otherLinks.map(link => [link.calendarEventId, link.eventKey])),
+    eventIds: new Set(unrelatedLinks.map(link => link.calendarEventId)),
     earlierLinks: otherLinks.filter(link => !laterRecordIds.has(link.recordId)),
     laterLinks,
     laterEventKeys: new Set(laterLinks.map(link => link.eventKey)),

@@ -17,22 +17,20 @@ const hasContent = (event: DeviceEvent, snapshot: EventSnapshot) =>
   findChangedFields(event.snapshot, snapshot).length === 0
 
 /** iOS writes each exclusion in its own call and cannot read exclusions back. */
-const listVisibleStarts = async (run: Run, event: DeviceEvent, starts: IsoDate[]) => {
-  const visibleStarts = new Set<IsoDate>()
+const listHiddenStarts = async (run: Run, event: DeviceEvent, starts: IsoDate[]) => {
+  const hiddenStarts: IsoDate[] = []
   for (const start of starts) {
-    const occurrences = await run.occurrences.findByEvent(event, start)
-    if (occurrences.some(occurrence => occurrence.start === start)) visibleStarts.add(start)
+    const occurrences = (await run.occurrences.groupByEvent(event.calendarId, start)).get(event.id)
+    if (!occurrences?.some(occurrence => occurrence.start === start)) hiddenStarts.push(start)
   }
-  return visibleStarts
+  return hiddenStarts
 }
 
-const excludeStarts = async (run: Run, event: DeviceEvent, starts: Set<IsoDate>) => {
-  if (starts.size === 0) return
-  const exDates = event.snapshot.exDates.filter(start => !starts.has(start))
-  await run.calendar.updateEvent(
-    { ...event, snapshot: { ...event.snapshot, exDates } },
-    { ...event.snapshot, exDates: [...exDates, ...starts].sort() },
-  )
+const completeExclusions = async (run: Run, event: DeviceEvent) => {
+  const { snapshot } = event
+  const exDates = await listHiddenStarts(run, event, snapshot.exDates)
+  if (exDates.length === snapshot.exDates.length) return
+  await run.calendar.updateEvent({ ...event, snapshot: { ...snapshot, exDates } }, snapshot)
 }
 
 /** Whether the link's operation is outdated: a later import has written or deleted its event. */
@@ -46,21 +44,25 @@ const recoverUpdate = async (
   before: EventSnapshot,
   after: EventSnapshot,
 ): Promise<Recovery> => {
-  const event = await findCurrentEvent(run, link, copyFields(after, before, ['exDates']))
+  const event =
+    (await findCurrentEvent(run, link, copyFields(after, before, ['exDates']))) ??
+    (await findCurrentEvent(run, link, before))
   if (!event || (await hasLaterWrite(run, link))) return null
 
+  const listFieldsEqualTo = (snapshot: EventSnapshot) => {
+    const differentFields = findChangedFields(event.snapshot, snapshot)
+    return findChangedFields(before, after).filter(field => !differentFields.includes(field))
+  }
   const newExDates = after.exDates.filter(start => !before.exDates.includes(start))
-  const visibleStarts = await listVisibleStarts(run, event, newExDates)
-  const unwrittenFields = findChangedFields(event.snapshot, after)
-  const hasWrittenField = findChangedFields(before, after).some(
-    field => !unwrittenFields.includes(field),
-  )
-  const hasWrittenExclusion =
-    unwrittenFields.every(field => field === 'exDates') && visibleStarts.size < newExDates.length
-  if (!hasWrittenField && !hasWrittenExclusion) return null
+  const hasEffect =
+    listFieldsEqualTo(after).length > 0 ||
+    (await listHiddenStarts(run, event, newExDates)).length > 0
+  if (!hasEffect) return null
 
-  const unconfirmedStarts = newExDates.filter(start => !event.snapshot.exDates.includes(start))
-  await excludeStarts(run, event, new Set(unconfirmedStarts))
+  const unwrittenFields = listFieldsEqualTo(before)
+  if (unwrittenFields.length > 0) {
+    await run.calendar.updateEvent(event, copyFields(event.snapshot, after, unwrittenFields))
+  }
   return { eventId: event.id }
 }
 
@@ -90,7 +92,7 @@ const recoverCreate = async (
     return null
   }
 
-  await excludeStarts(run, created, await listVisibleStarts(run, created, after.exDates))
+  await completeExclusions(run, created)
   if (original) await calendar.deleteEvent(original.id)
   return { eventId: created.id }
 }
@@ -121,8 +123,8 @@ export const recoverLink = async (
   // The run's own index may be older than the write.
   const occurrences = createOccurrenceIndex(run.calendar, 'day')
   const recovery = await recoverAttempt({ ...run, occurrences }, link, attempt)
-  await run.journal.saveLinks([
+  await run.journal.saveLink(
     recovery ? markSucceeded(link, recovery.eventId) : markNotStarted(link),
-  ])
+  )
   return recovery !== null
 }

@@ -3,6 +3,7 @@ import { isEditedSinceWrite } from '@/features/history/isEditedSinceWrite'
 import { getNextChange, isApplied } from '@/features/history/linkState'
 import { copyFields, findChangedFields } from '@/features/snapshot/snapshotFields'
 import type { DeviceEvent } from '@/types/device'
+import type { IsoDate } from '@/types/event'
 import type { ImportedEventLink } from '@/types/history'
 import type { EventSnapshot } from '@/types/snapshot'
 import type { Run } from './createRun'
@@ -40,19 +41,11 @@ const overwritesEdit = (
 const createEditedError = ({ id }: DeviceEvent) =>
   new LinkError('edited', `The write would overwrite an edit of event id ${id}`)
 
-/** Deleting the original series also deletes its changed occurrences and its exclusions. */
-const buildReplacement = async (
-  run: Run,
-  original: DeviceEvent,
-  target: EventSnapshot,
-  canOverwriteEdits: boolean,
-): Promise<EventSnapshot> => {
-  const edits = await findOccurrenceEdits(original, run.occurrences)
-  if (edits.hasChangedOccurrence && !canOverwriteEdits) throw createEditedError(original)
-  if (canOverwriteEdits || target.rrule === null || target.start !== original.snapshot.start)
-    return target
-  return { ...target, exDates: [...new Set([...target.exDates, ...edits.deletedStarts])].sort() }
-}
+/** A replacement must not bring back the occurrences that the user deleted from the original. */
+const addExclusions = (target: EventSnapshot, original: EventSnapshot, starts: IsoDate[]) =>
+  target.rrule !== null && target.start === original.start && starts.length > 0
+    ? { ...target, exDates: [...new Set([...target.exDates, ...starts])].sort() }
+    : target
 
 /**
  * Reads the link's event and applies the link's next change to its current content. Rejects with a
@@ -75,6 +68,13 @@ export const resolveChange = async (
     : overwritesEdit(before, current.snapshot, target)
   if (isEdited && !canOverwriteEdits) throw createEditedError(current)
 
-  if (!target || run.calendar.canUpdateInPlace(current.snapshot, target)) return { current, target }
-  return { current, target: await buildReplacement(run, current, target, canOverwriteEdits) }
+  if (target && run.calendar.canUpdateInPlace(current.snapshot, target)) return { current, target }
+
+  // Deleting or replacing a series also deletes its changed occurrences.
+  const { hasChangedOccurrence, absentStarts } = await findOccurrenceEdits(current, run.occurrences)
+  if (!hasChangedOccurrence) {
+    return { current, target: target && addExclusions(target, current.snapshot, absentStarts) }
+  }
+  if (canOverwriteEdits || link.canDiscardOccurrenceEdits) return { current, target }
+  throw createEditedError(current)
 }

@@ -19,7 +19,7 @@ export const retryImport = async (
 
   return executeRun({ direction: 'import', record, content, services, options }, async run => {
     const { journal } = run
-    await journal.saveLinks([])
+    await journal.reopenRecord()
     await recoverLinks(run)
     await skipSupersededLinks(run, journal.links.filter(isOpen))
     await writeLinks(run, journal.links.filter(isOpen))

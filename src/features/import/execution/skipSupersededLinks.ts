@@ -1,26 +1,70 @@
+import { groupByKey } from '@/features/collections/maps'
+import { isSameText } from '@/features/history/eventIdentity'
 import { findLinkedEvents } from '@/features/history/findLinkedEvents'
-import { groupByKey } from '@/features/history/groupByKey'
 import { getNextChange, markSuperseded } from '@/features/history/linkState'
+import { classifyUid } from '@/features/matching/classifyUid'
+import { getUidKey } from '@/features/matching/pairing'
+import { DAY_MS, parseIsoDate } from '@/features/timeZone/isoDate'
 import type { ImportedEventLink } from '@/types/history'
+import type { EventSnapshot } from '@/types/snapshot'
 import type { Run } from './createRun'
+import type { OtherImports } from './readOtherImports'
 
-const getIdentityKey = ({ uid, recurrenceId }: ImportedEventLink) => `${recurrenceId} ${uid}`
+const WEEK_MS = 7 * DAY_MS
 
-/** Returns a predicate that pairs each link with at most one equal event that has appeared since. */
-const createContentMatcher = (run: Run, earlierLinks: ImportedEventLink[]) => {
+/** Whether two links with the same UID describe one file event. */
+const isSameFileEvent = (link: ImportedEventLink, other: ImportedEventLink) => {
+  const uidClass = classifyUid(link)
+  if (uidClass === 'unique') return true
+  const { title, start } = link.fileSnapshot
+  const distance = Math.abs(parseIsoDate(start) - parseIsoDate(other.fileSnapshot.start))
+  return title === other.fileSnapshot.title && (uidClass === 'named' || distance < WEEK_MS)
+}
+
+/** Returns a predicate: another import has put a version of the link's file event on the device. */
+const createUidMatcher = async (run: Run, links: ImportedEventLink[], others: OtherImports) => {
+  const uidKeys = new Set(links.map(getUidKey))
+  const groupExistingLinks = async (otherLinks: ImportedEventLink[]) => {
+    const candidates = otherLinks.filter(other => uidKeys.has(getUidKey(other)))
+    const events = await findLinkedEvents(candidates, run.calendar)
+    return groupByKey(
+      candidates.filter((_, index) => events[index]),
+      getUidKey,
+    )
+  }
+  const laterGroups = await groupExistingLinks(others.laterLinks)
+  const earlierGroups = await groupExistingLinks(others.earlierLinks)
+  const ownGroups = groupByKey(run.journal.links, getUidKey)
+
+  return (link: ImportedEventLink) => {
+    const uidKey = getUidKey(link)
+    const isSharedUid = ownGroups.get(uidKey)?.some(own => own.itemIndex !== link.itemIndex)
+    const isWholeEvent = run.content.items[link.itemIndex]?.action === link.action
+    const isCreate = link.action === 'created'
+    if (isSharedUid || !(isWholeEvent || isCreate)) return false
+    if (laterGroups.get(uidKey)?.some(other => isSameFileEvent(link, other))) return true
+
+    // An earlier import can have been finished after this one was planned.
+    const isCreatedByRetry = (other: ImportedEventLink) =>
+      other.calendarId === link.calendarId && other.fileSnapshot.title === link.fileSnapshot.title
+    const isNewEvent = isWholeEvent && isCreate && classifyUid(link) !== 'counter'
+    return isNewEvent && (earlierGroups.get(uidKey) ?? []).some(isCreatedByRetry)
+  }
+}
+
+/** Returns a predicate that pairs each link with at most one equal event of another origin. */
+const createContentMatcher = (run: Run, { earlierLinks }: OtherImports) => {
   const earlierIds = new Set(earlierLinks.map(link => link.calendarEventId))
   const pairedIds = new Set<string>()
 
-  return async (link: ImportedEventLink) => {
-    const { after } = getNextChange(link)
-    if (!after) return false
-    const occurrences = await run.occurrences.findByTitleAndStart(link.calendarId, after)
+  return async (link: ImportedEventLink, snapshot: EventSnapshot) => {
+    const occurrences = await run.occurrences.findByTitleAndStart(link.calendarId, snapshot)
     const match = occurrences.find(
       ({ eventId, location, isRecurring }) =>
-        location === after.location &&
-        isRecurring === (after.rrule !== null) &&
+        isSameText(location, snapshot.location) &&
+        isRecurring === (snapshot.rrule !== null) &&
         !pairedIds.has(eventId) &&
-        run.journal.getEventKey(eventId) === undefined &&
+        !run.journal.hasEventId(eventId) &&
         // An equal event of an earlier import existed beside the deleted one.
         !(link.action === 'deleted' && earlierIds.has(eventId)),
     )
@@ -35,21 +79,18 @@ const createContentMatcher = (run: Run, earlierLinks: ImportedEventLink[]) => {
  */
 export const skipSupersededLinks = async (run: Run, links: ImportedEventLink[]) => {
   if (links.length === 0) return
-  const { earlierLinks, laterLinks, laterEventKeys } = await run.loadOtherImports()
-  const laterEvents = await findLinkedEvents(laterLinks, run.calendar)
-  const laterByIdentity = groupByKey(
-    laterLinks.filter((_, index) => laterEvents[index]),
-    getIdentityKey,
-  )
-  const hasEqualEvent = createContentMatcher(run, earlierLinks)
+  const others = await run.loadOtherImports()
+  const hasEqualEvent = createContentMatcher(run, others)
+  const hasOtherVersion = await createUidMatcher(run, links, others)
 
-  const supersededLinks: ImportedEventLink[] = []
   for (const link of links) {
-    const isSuperseded = getNextChange(link).before
-      ? laterEventKeys.has(link.eventKey)
-      : (await hasEqualEvent(link)) || laterByIdentity.has(getIdentityKey(link))
-    if (isSuperseded) supersededLinks.push(markSuperseded(link))
     if (run.slicer.isExpired()) await run.slicer.yieldControl()
+    if (run.options.signal.aborted) return
+    const { before, after } = getNextChange(link)
+    const isSuperseded =
+      after && !before
+        ? (await hasEqualEvent(link, after)) || hasOtherVersion(link)
+        : others.laterEventKeys.has(link.eventKey) || link.calendarEventId === null
+    if (isSuperseded) await run.journal.saveLink(markSuperseded(link))
   }
-  await run.journal.saveLinks(supersededLinks)
 }

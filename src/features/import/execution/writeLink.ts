@@ -13,7 +13,7 @@ const listExistingEventIds = async (run: Run, calendarId: string, change: Resolv
   const occurrences = await run.occurrences.findByTitleAndStart(calendarId, target)
   return occurrences
     .map(occurrence => occurrence.eventId)
-    .filter(eventId => run.journal.getEventKey(eventId) === undefined)
+    .filter(eventId => !run.journal.hadEventId(eventId))
 }
 
 /** Returns the id of the event after the change; null after a delete. */
@@ -45,7 +45,7 @@ export const writeLink = async (run: Run, link: ImportedEventLink, canOverwriteE
   }
   const calendarEventId = current?.id ?? null
   const startedLink = markStarted({ ...link, calendarId, calendarEventId }, attempt)
-  await run.journal.saveLinks([startedLink])
+  await run.journal.saveLink(startedLink)
 
   let eventId: string | null
   try {
@@ -55,5 +55,5 @@ export const writeLink = async (run: Run, link: ImportedEventLink, canOverwriteE
     if (await recoverLink(run, startedLink, attempt)) return
     throw error
   }
-  await run.journal.saveLinks([markSucceeded(startedLink, eventId)])
+  await run.journal.saveLink(markSucceeded(startedLink, eventId))
 }

@@ -75,12 +75,15 @@ export const createHistoryStore = (storage: HistoryStorage): HistoryStore => {
     writableIds.add(recordId)
   }
 
+  // The record no longer exists, so a failure is not reported. The next listing repeats the purge.
+  const tryPurgeRecord = (recordId: string) =>
+    purgeRecord(catalog, content, recordId).catch(() => {})
+
   return {
     listRecords: async () => {
       const { records, headerlessIds, unreadableCount } = await readHeaders()
       for (const id of headerlessIds) {
-        // A failed purge must not hide the records. The next listing repeats it.
-        if (!writableIds.has(id)) await purgeRecord(catalog, content, id).catch(() => {})
+        if (!writableIds.has(id)) await tryPurgeRecord(id)
       }
       records.sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt))
       return { records, unreadableCount }
@@ -126,7 +129,7 @@ export const createHistoryStore = (storage: HistoryStorage): HistoryStore => {
     deleteRecord: async recordId => {
       writableIds.delete(recordId)
       await content.removeKeys([getRecordKey(recordId, 'header')])
-      await purgeRecord(catalog, content, recordId)
+      await tryPurgeRecord(recordId)
     },
   }
 }

@@ -1,7 +1,14 @@
+import { createTimeSlicer, mapInSlices } from '@/features/scheduling/timeSlicer'
 import type { ImportedEventLink } from '@/types/history'
 import type { Database, Entry } from './createDatabase'
-import { eventIdSchema, type LinkIndex, linkIndexSchema, linkSchema } from './schemas'
-import { getEventIdKey, getRecordKey } from './storageKeys'
+import {
+  eventStateSchema,
+  type LinkIndex,
+  linkIndexSchema,
+  linkSchema,
+  ownerSchema,
+} from './schemas'
+import { getEventStateKey, getOwnerKey, getRecordKey } from './storageKeys'
 
 // A prefix collision only loads one schedule too many: matching compares whole fingerprints.
 export const getFingerprintPrefix = (fingerprint: string) => fingerprint.slice(0, 12)
@@ -20,14 +27,22 @@ const hasVerifiedEventId = ({ state, error }: ImportedEventLink) =>
   error === null && state !== 'pending' && state !== 'superseded'
 
 export const buildLinkEntries = (link: ImportedEventLink): Entry[] => {
-  const storedLink =
-    link.writtenSnapshot === link.fileSnapshot ? { ...link, writtenSnapshot: undefined } : link
+  const { eventKey, calendarEventId, latestStart } = link
+  const writtenSnapshot =
+    link.writtenSnapshot === link.fileSnapshot ? undefined : link.writtenSnapshot
+  const storedLink = { ...link, writtenSnapshot, latestStart: undefined }
   const entries: Entry[] = [[getRecordKey(link.recordId, `link/${link.index}`), storedLink]]
-  if (hasVerifiedEventId(link)) entries.push([getEventIdKey(link.eventKey), link.calendarEventId])
+  if (hasVerifiedEventId(link)) {
+    entries.push([getEventStateKey(eventKey), { calendarEventId, latestStart }])
+    if (calendarEventId !== null) entries.push([getOwnerKey(calendarEventId), eventKey])
+  }
   return entries
 }
 
-/** Returns the readable links among `indexes`, each with the current id of its device event. */
+/**
+ * Returns the readable links among `indexes`, each with the current id of its device event. The id
+ * is null when the platform has since given it to another imported event.
+ */
 export const readLinks = async (
   database: Database,
   recordId: string,
@@ -35,13 +50,21 @@ export const readLinks = async (
 ): Promise<ImportedEventLink[]> => {
   const linkKeys = indexes.map(index => getRecordKey(recordId, `link/${index}`))
   const links = (await database.readValues(linkKeys, linkSchema)).flatMap(({ data }) => data ?? [])
-  const eventIdKeys = links.map(link => getEventIdKey(link.eventKey))
-  const eventIds = await database.readValues(eventIdKeys, eventIdSchema)
+  const stateKeys = links.map(link => getEventStateKey(link.eventKey))
+  const states = await database.readValues(stateKeys, eventStateSchema)
+  const eventIds = links.map((link, index) => (states[index]?.data ?? link).calendarEventId)
+  const ownerKeys = eventIds.map(eventId => getOwnerKey(eventId ?? ''))
+  const owners = await database.readValues(ownerKeys, ownerSchema)
 
-  return links.map((link, index) => {
-    const { writtenSnapshot = link.fileSnapshot } = link
-    const eventId = eventIds[index]
-    const calendarEventId = eventId?.status === 'valid' ? eventId.data : link.calendarEventId
-    return { ...link, writtenSnapshot, calendarEventId }
-  })
+  return mapInSlices(
+    links,
+    (link, index) => {
+      const { eventKey, writtenSnapshot = link.fileSnapshot } = link
+      const isOwner = (owners[index]?.data ?? eventKey) === eventKey
+      const calendarEventId = isOwner ? (eventIds[index] ?? null) : null
+      const latestStart = states[index]?.data?.latestStart
+      return { ...link, writtenSnapshot, calendarEventId, latestStart }
+    },
+    createTimeSlicer(),
+  )
 }

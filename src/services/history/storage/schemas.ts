@@ -30,8 +30,14 @@ const nullableSnapshot = v.nullable(snapshotSchema)
 /** Creation order of a record. Unlike `createdAt`, it does not depend on the device clock. */
 export const ordinalSchema = v.number()
 
-/** Current device id of an `eventKey`; null after Calsift deleted the event. */
-export const eventIdSchema = nullableString
+/** Shared by all links of one `eventKey`. The id is null after Calsift deleted the event. */
+export const eventStateSchema = v.object({
+  calendarEventId: nullableString,
+  latestStart: v.optional(v.string()),
+})
+
+/** The `eventKey` that had a device id last. */
+export const ownerSchema = v.string()
 
 export const recordSchema: v.GenericSchema<ImportRecord> = v.object({
   id: v.string(),
@@ -101,6 +107,7 @@ export const linkSchema = v.object({
     v.object({ start: v.string(), end: nullableString, rrule: nullableString }),
   ),
   hasChosenReminder: v.boolean(),
+  canDiscardOccurrenceEdits: v.optional(v.boolean()),
   action: actionSchema,
   sequence: v.number(),
   calendarId: v.string(),

@@ -1,6 +1,9 @@
-export const EVENT_ID_PREFIX = 'event/'
+export const EVENT_STATE_PREFIX = 'event/'
+export const OWNER_PREFIX = 'owner/'
 
-export const getEventIdKey = (eventKey: string) => `${EVENT_ID_PREFIX}${eventKey}`
+export const getEventStateKey = (eventKey: string) => `${EVENT_STATE_PREFIX}${eventKey}`
+
+export const getOwnerKey = (calendarEventId: string) => `${OWNER_PREFIX}${calendarEventId}`
 
 /** Starts every key that belongs to the record. */
 export const getRecordPrefix = (recordId: string) => `record/${recordId}/`
