@@ -12,6 +12,7 @@ import {
   pairByKey,
   selectInOrder,
   selectSoleNeighbors,
+  selectSolePair,
   type Pair,
   type Pairable,
   type Pairing,
@@ -42,10 +43,7 @@ const isUidSufficient = ([row, candidate]: Pair<Pairable>) => {
 export const selectByUid = <Candidate extends Pairable>(
   rows: ParsedEvent[],
   candidates: Candidate[],
-): Pair<Candidate>[] =>
-  rows.length === 1 && candidates.length === 1
-    ? selectInOrder(rows, candidates).filter(isUidSufficient)
-    : []
+): Pair<Candidate>[] => selectSolePair(rows, candidates).filter(isUidSufficient)
 
 const selectCancellations = (rows: ParsedEvent[], candidates: ImportedEvent[]) =>
   selectInOrder(rows, candidates).filter(

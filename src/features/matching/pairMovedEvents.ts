@@ -9,6 +9,7 @@ import {
   getUidKey,
   pairByKey,
   selectSoleNeighbors,
+  selectSolePair,
   type Pair,
   type Pairable,
   type Pairing,
@@ -41,9 +42,6 @@ export const selectMoves = <Candidate extends Pairable>(
   candidates: Candidate[],
 ): Pair<Candidate>[] =>
   selectSameDays(rows, candidates) ?? selectSoleNeighbors(rows, candidates, MOVE_DISTANCE_MS)
-
-const selectSolePair = (rows: ParsedEvent[], candidates: ImportedEvent[]) =>
-  selectSoleNeighbors(rows, candidates, Infinity)
 
 /** Pairs new rows with events of the file's own schedule, on evidence too weak to use outside it. */
 export const pairMovedEvents = async (

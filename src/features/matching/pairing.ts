@@ -73,6 +73,14 @@ export const selectInOrder = <Candidate>(
     return candidate ? [[row, candidate]] : []
   })
 
+export const selectSolePair = <Candidate>(
+  rows: ParsedEvent[],
+  candidates: Candidate[],
+): Pair<Candidate>[] => {
+  const [row, candidate] = [rows[0], candidates[0]]
+  return row && candidate && rows.length === 1 && candidates.length === 1 ? [[row, candidate]] : []
+}
+
 /** Maps each source to its neighbour, if exactly one target is within `maxDistance` milliseconds. */
 const findSoleNeighbors = <Source extends Pairable, Target extends Pairable>(
   sources: Source[],

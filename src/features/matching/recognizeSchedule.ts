@@ -59,13 +59,24 @@ const countEvents = (events: Iterable<ParsedEvent | ImportedEvent>) =>
 const hasUniqueUid = ([row, importedEvent]: Pair<ImportedEvent>) =>
   row.uid === importedEvent.uid && classifyUid(row) !== 'counter'
 
+/** Two teams' weekly "Training" can agree in every counter UID and title, and in nothing else. */
+const isParallelSchedule = (pairs: Pair<ImportedEvent>[]) =>
+  pairs.length >= MIN_FULL_VERSION_EVENT_COUNT &&
+  pairs.every(
+    ([row, importedEvent]) =>
+      row.fingerprint !== importedEvent.fingerprint &&
+      row.location !== importedEvent.location &&
+      row.recurrenceId === null &&
+      !hasUniqueUid([row, importedEvent]),
+  )
+
 /** Returns the schedule of which the file is another version, with what only that relation shows. */
 export const recognizeSchedule = async (
   input: RecognitionInput,
   calendar: CalendarGateway,
 ): Promise<Recognition | null> => {
   const bestSchedule = findBestSchedule(input)
-  if (!bestSchedule) return null
+  if (!bestSchedule || isParallelSchedule(bestSchedule.pairs)) return null
   const { schedule, pairs } = bestSchedule
   const { rows, importedEvents, pairing, seriesPairs } = input
   const { slicer } = pairing

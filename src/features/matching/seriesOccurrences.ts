@@ -1,5 +1,5 @@
 import { findOccurrence, hasOccurrence } from '@/features/snapshot/findOccurrence'
-import { DAY_MS, parseIsoDate } from '@/features/timeZone/isoDate'
+import { DAY_MS, isIsoDay, parseIsoDate } from '@/features/timeZone/isoDate'
 import type { EventSchedule, IsoDate, Occurrence } from '@/types/event'
 import type { LinkedEvent } from '@/types/match'
 import type { EventSnapshot } from '@/types/snapshot'
@@ -26,6 +26,8 @@ export const findReferencedOccurrence = (
 ): Occurrence | null => {
   const occurrence = fileSnapshot.rrule ? findOccurrence(fileSnapshot, start) : fileSnapshot
   if (!occurrence || occurrence.start === start) return occurrence
+  // Without its series, the parser cannot correct a RECURRENCE-ID of the wrong value type.
+  if (!series && isIsoDay(start) !== fileSnapshot.allDay) return findOccurrence(fileSnapshot, start)
   if (!series || Math.abs(parseIsoDate(occurrence.start) - parseIsoDate(start)) > 2 * DAY_MS) {
     return null
   }

@@ -66,11 +66,13 @@ const restoreInCopies = (entries: SeriesEntry[], owner: RowPlan, occurrence: Occ
     if (!isNewCopy && !calendarIds.has(calendarId)) return []
     if (transformEntries(copy, owner, part => restoreOccurrence(part, occurrence.start))) return []
 
-    const sibling = copy.find(({ change }) => change.fileSnapshot.rrule === null)?.change
-    if (!sibling) return []
-    const alarms = sibling.hasChosenReminder ? (sibling.writtenSnapshot?.alarms ?? null) : null
-    const change = buildCreation(sibling, { ...sibling.fileSnapshot, ...occurrence }, alarms)
-    return [{ change, owner }]
+    const sibling = copy.find(({ change }) => change.writtenSnapshot?.rrule === null)
+    if (!sibling?.change.writtenSnapshot) return []
+    const { fileSnapshot, writtenSnapshot, hasChosenReminder } = sibling.change
+    const alarms = hasChosenReminder ? writtenSnapshot.alarms : null
+    const change = buildCreation(sibling.change, { ...fileSnapshot, ...occurrence }, alarms)
+    // In a first import, the owner's `itemIndex` is what groups the occurrences.
+    return [{ change, owner: isNewCopy ? sibling.owner : owner }]
   })
 }
 
