@@ -2,6 +2,8 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     ['module-resolver', { cwd: __dirname, alias: { '@': './src', '@test': './test' } }],
+    // htmlparser2 uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
 }

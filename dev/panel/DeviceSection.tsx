@@ -27,7 +27,7 @@ export const DeviceSection = ({ services: { calendar, history }, onRestart }) =>
         </select>
       </label>
       <label>
-        Fail writes of titles with
+        Fail titles containing
         <input onChange={handleFailureTextChange} />
       </label>
       <label>

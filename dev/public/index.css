@@ -31,7 +31,7 @@ body {
 }
 
 #panel {
-  width: 360px;
+  width: 400px;
   max-height: min(844px, 100vh - 32px);
   overflow-y: auto;
 }
@@ -60,7 +60,7 @@ body {
 #panel input:not([type='checkbox']),
 #panel select {
   box-sizing: border-box;
-  width: 170px;
+  width: 200px;
 }
 #panel button {
   margin: 0 6px 6px 0;

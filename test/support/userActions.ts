@@ -4,7 +4,10 @@ import { AppState } from 'react-native'
 /** Waits until the control exists and is enabled, then presses it. */
 export const pressControl = async (role, name) => {
   const control = await screen.findByRole(role, { name, disabled: false })
-  await act(async () => fireEvent.press(control))
+  // fireEvent returns the handler's promise, which can stay pending until a dialog is answered.
+  await act(async () => {
+    fireEvent.press(control)
+  })
 }
 
 export const pressButton = name => pressControl('button', name)

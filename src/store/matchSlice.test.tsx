@@ -1,0 +1,60 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { createTitledCalendarText } from '@test/factories/sampleCalendars'
+import { renderApp } from '@test/support/renderApp'
+import { listStoredTitles } from '@test/support/screenQueries'
+import {
+  confirmImport,
+  importFile,
+  openPreview,
+  openSummary,
+  returnToForeground,
+  toggleEvent,
+} from '@test/support/userActions'
+
+const CLUB_TEXT = createTitledCalendarText('Cup round', 'Training')
+
+let services
+
+const deleteAllEvents = ({ calendar }) =>
+  calendar.listStoredEvents().forEach(({ id }) => calendar.user.deleteEvent(id))
+
+beforeEach(async () => {
+  services = await renderApp()
+  await importFile(services, CLUB_TEXT)
+})
+
+describe('a preview opened without permission, of events that the user has deleted', () => {
+  beforeEach(async () => {
+    deleteAllEvents(services)
+    services.calendar.setPermission('undetermined')
+    await openPreview(services, CLUB_TEXT)
+  })
+
+  it('is matched against history alone', () => {
+    expect(screen.getAllByText('Duplicate')).toHaveLength(2)
+  })
+
+  it('is matched again after the grant', async () => {
+    await openSummary()
+
+    expect(screen.getByLabelText('2 New')).toBeOnTheScreen()
+  })
+
+  it('keeps a deselection made before the grant', async () => {
+    await toggleEvent('Cup round')
+
+    await openSummary()
+    await confirmImport()
+
+    expect(listStoredTitles(services)).toEqual(['Training'])
+  })
+})
+
+it('matches again when the app returns to the foreground', async () => {
+  await openPreview(services, CLUB_TEXT)
+  deleteAllEvents(services)
+
+  await returnToForeground()
+
+  await waitFor(() => expect(screen.queryAllByText('Duplicate')).toHaveLength(0))
+})

@@ -1,0 +1,53 @@
+import { createTitledCalendarText } from '@test/factories/sampleCalendars'
+import { createFakeServices } from '@test/fakes/createFakeServices'
+import { createAppStore } from './createAppStore'
+
+const EVENT_COUNT = 200
+
+const waitForNextTask = () => new Promise(resolve => setTimeout(resolve, 0))
+
+/** Opens a file on a clock that expires every time slice, and waits for the first count. */
+const startSlowParse = async () => {
+  let now = 0
+  jest.spyOn(Date, 'now').mockImplementation(() => (now += 1000))
+  const services = createFakeServices()
+  const store = createAppStore(services)
+  const titles = Array.from({ length: EVENT_COUNT }, (_, index) => `Lecture ${index}`)
+  const file = services.files.addFile('timetable.ics', createTitledCalendarText(...titles))
+
+  await store.getState().receiveFile(file)
+  while (store.getState().session.progress === 0) await waitForNextTask()
+  return store
+}
+
+afterEach(() => jest.restoreAllMocks())
+
+it('reports the count before parsing has finished', async () => {
+  const store = await startSlowParse()
+  const { progress } = store.getState().session
+  store.getState().closeSession()
+
+  expect(progress).toBeLessThan(EVENT_COUNT)
+})
+
+it('stops parsing when the session is closed', async () => {
+  const store = await startSlowParse()
+
+  store.getState().closeSession()
+  Date.now.mockClear()
+  await waitForNextTask()
+  await waitForNextTask()
+
+  // A running parser reads the clock after every event.
+  expect(Date.now).not.toHaveBeenCalled()
+})
+
+it('opens one picker on a double tap', async () => {
+  const services = createFakeServices()
+  jest.spyOn(services.files, 'pickFile')
+  const { chooseFile } = createAppStore(services).getState()
+
+  await Promise.all([chooseFile(), chooseFile()])
+
+  expect(services.files.pickFile).toHaveBeenCalledTimes(1)
+})
