@@ -6,8 +6,6 @@ import { createDeviceControls } from './createDeviceControls'
 import { createDeviceState, type DeviceOptions, type WriteKind } from './createDeviceState'
 import { createMemoryDatabase } from './createMemoryDatabase'
 
-export type FakeCalendarGateway = ReturnType<typeof createFakeCalendarGateway>
-
 export const createMemoryDevice = (options: DeviceOptions) => {
   const state = createDeviceState(options)
   const database = createMemoryDatabase()

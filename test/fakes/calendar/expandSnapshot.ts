@@ -9,7 +9,7 @@ import { getZoneRules } from '@/features/timeZone/zoneRules'
 import type { IsoDate } from '@/types/event'
 import type { EventSnapshot } from '@/types/snapshot'
 
-export interface TimeSpan {
+interface TimeSpan {
   start: IsoDate
   end: IsoDate
 }

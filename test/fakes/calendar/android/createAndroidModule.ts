@@ -106,8 +106,9 @@ export const createAndroidModule = (state: DeviceState, provider: CalendarProvid
     state.shouldFailWrite?.(convertRowToSnapshot(row, []), kind)
 
   const insertEvent = (calendarId: string, columns: Partial<EventRow>) => {
-    if (!findCalendar(calendarId)?.allowsModifications)
+    if (!findCalendar(calendarId)?.allowsModifications) {
       throw new Error('calendarId is unknown or read-only')
+    }
     const timeZone = getDeviceTimeZone()
     const row = {
       ...DEFAULT_COLUMNS,

@@ -67,8 +67,9 @@ export const createIosModule = (state: DeviceState, store: EventStore): NativeCa
 
   const assertWritable = (event: EventKitEvent, kind: WriteKind) => {
     if (!state.calendars.has(event.calendarId)) throw new Error('calendarId is unknown')
-    if (!state.calendars.get(event.calendarId).isWritable)
+    if (!state.calendars.get(event.calendarId).isWritable) {
       throw new Error('The calendar is read only.')
+    }
     if (state.shouldFailWrite?.(convertEventToSnapshot(event), kind)) {
       throw new Error('The operation could not be completed.')
     }
@@ -100,8 +101,9 @@ export const createIosModule = (state: DeviceState, store: EventStore): NativeCa
 
   const removeOccurrence = (event: EventKitEvent | undefined, startDate: number) => {
     const occurrences = event ? listOccurrenceDates(event, startDate, startDate + DAY_MS) : []
-    if (!occurrences.some(dates => dates.startDate === startDate))
+    if (!occurrences.some(dates => dates.startDate === startDate)) {
       throw new Error('No event found.')
+    }
     assertWritable(event, 'update')
     store.removeOccurrence(event.id, startDate)
   }
@@ -117,8 +119,9 @@ export const createIosModule = (state: DeviceState, store: EventStore): NativeCa
 
     saveCalendar: async ({ title, color, entityType }) => {
       assertPermission()
-      if (entityType !== 'event')
+      if (entityType !== 'event') {
         throw new Error(`Calendar entityType ${entityType} is not supported`)
+      }
       return state.addCalendar({ title, color, source: 'iCloud' }).id
     },
 
