@@ -1,13 +1,21 @@
 import { sha256 } from 'js-sha256'
 
-import type { FileEvent } from '@/types/event'
+import { parseIsoDate, SECOND_MS } from '@/features/timeZone/isoDate'
+import type { FileEvent, IsoDate } from '@/types/event'
 
 type TitleAndTime = Pick<FileEvent, 'title' | 'start' | 'end'>
 
 export const normalizeTitle = (title: string): string => title.trim().toLowerCase()
 
-/** Returns the text that a fingerprint hashes. An event without an end ends at its start. */
+/** Compares like a fingerprint, without hashing. An event without an end ends at its start. */
 export const getTitleAndTimeKey = ({ title, start, end }: TitleAndTime): string =>
   `${normalizeTitle(title)}|${start}|${end ?? start}`
 
-export const computeFingerprint = (event: TitleAndTime): string => sha256(getTitleAndTimeKey(event))
+const encodeDate = (value: IsoDate) => (parseIsoDate(value) / SECOND_MS).toString(36)
+
+/**
+ * Hermes runs js-sha256 as plain JavaScript. Compact dates let a title of up to 41 bytes fit in one
+ * 64-byte block instead of two. History stores the result, so the input format must not change.
+ */
+export const computeFingerprint = ({ title, start, end }: TitleAndTime): string =>
+  sha256(`${normalizeTitle(title)}|${encodeDate(start)}|${encodeDate(end ?? start)}`)

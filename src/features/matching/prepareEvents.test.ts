@@ -16,7 +16,7 @@ describe('prepareEvents', () => {
       end: '2027-03-07',
     })
 
-    const hash = createHash('sha256').update('café quiz|2027-03-06|2027-03-07')
+    const hash = createHash('sha256').update('café quiz|tu8800|tua2o0')
     expect(row.fingerprint).toBe(hash.digest('hex'))
   })
 
