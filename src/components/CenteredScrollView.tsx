@@ -22,7 +22,7 @@ export const CenteredScrollView = ({ children }: CenteredScrollViewProps) => (
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', paddingTop: SPACE.lg },
-  content: { width: '100%', maxWidth: 440, gap: SPACE.xl, paddingHorizontal: SPACE.xxl },
+  content: { width: '84%', maxWidth: 380, gap: SPACE.xl },
   topSpacer: { flexGrow: 2 },
   bottomSpacer: { flexGrow: 3 },
 })

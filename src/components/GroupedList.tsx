@@ -1,5 +1,6 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list'
 import { useCallback, useMemo, type ReactElement } from 'react'
+import { groupByKey } from '@/features/collections/maps'
 import { getRowPosition, type RowPosition } from './GroupedRow'
 import { SectionHeader } from './SectionHeader'
 import { useScrollPadding } from './useScrollPadding'
@@ -27,16 +28,8 @@ const NO_SCROLL_ANCHOR = { disabled: true }
 export const groupIntoSections = <Item,>(
   items: readonly Item[],
   getTitle: (item: Item) => string,
-): ListSection<Item>[] => {
-  const sectionByTitle = new Map<string, { title: string; items: Item[] }>()
-  for (const item of items) {
-    const title = getTitle(item)
-    const section = sectionByTitle.get(title)
-    if (section) section.items.push(item)
-    else sectionByTitle.set(title, { title, items: [item] })
-  }
-  return [...sectionByTitle.values()]
-}
+): ListSection<Item>[] =>
+  Array.from(groupByKey(items, getTitle), ([title, group]) => ({ title, items: group }))
 
 const listCells = <Item,>({ title, items }: ListSection<Item>): Cell<Item>[] => {
   const rows = items.map<Cell<Item>>((item, index) => ({

@@ -15,6 +15,7 @@ export interface NoticeAction {
 }
 
 interface NoticeBannerProps {
+  title?: string
   message: string
   tone?: Tone
   icon?: IconName
@@ -22,6 +23,7 @@ interface NoticeBannerProps {
 }
 
 export const NoticeBanner = ({
+  title,
   message,
   tone = 'warning',
   icon = 'alert',
@@ -40,9 +42,10 @@ export const NoticeBanner = ({
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
       <View style={styles.content}>
         <Icon name={icon} size={22} color={tone} />
-        <AppText variant="detail" style={styles.message}>
-          {message}
-        </AppText>
+        <View accessible style={styles.text}>
+          {title !== undefined && <AppText variant="detailStrong">{title}</AppText>}
+          <AppText variant="detail">{message}</AppText>
+        </View>
         {areActionsInline && buttons}
       </View>
       {!areActionsInline && buttons.length > 0 && <View style={styles.actions}>{buttons}</View>}
@@ -58,7 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  message: { flex: 1, paddingVertical: SPACE.md },
+  text: { flex: 1, paddingVertical: SPACE.md },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

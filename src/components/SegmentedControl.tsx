@@ -4,6 +4,8 @@ import { useTheme } from '@/theme/useTheme'
 import { AppText } from './AppText'
 import type { ChoiceProps } from './ChoiceProps'
 
+const SEGMENT_INSET = 2
+
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   /** Sizes each segment to its label instead of dividing the available width. */
   isCompact?: boolean
@@ -50,10 +52,10 @@ export const SegmentedControl = <Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADIUS.control },
-  target: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE, padding: 2 },
+  target: { minWidth: MIN_TARGET_SIZE, padding: SEGMENT_INSET },
   stretched: { flex: 1 },
   segment: {
-    flexGrow: 1,
+    minHeight: MIN_TARGET_SIZE - 2 * SEGMENT_INSET,
     justifyContent: 'center',
     paddingHorizontal: 10,
     borderRadius: RADIUS.tile,

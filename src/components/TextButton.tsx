@@ -1,14 +1,14 @@
 import { Pressable, StyleSheet } from 'react-native'
 import type { ColorName } from '@/theme/colors'
 import { MIN_TARGET_SIZE, PRESSED_OPACITY } from '@/theme/metrics'
-import type { TextVariant } from '@/theme/typography'
+import { MAX_FONT_SCALE, type TextVariant } from '@/theme/typography'
 import { AppText } from './AppText'
 
-interface TextButtonProps {
+export interface TextButtonProps {
   label: string
-  /** In a header: `bodyStrong` for the confirming action, `body` for the others. */
   variant?: TextVariant
   color?: ColorName
+  maxFontScale?: number
   disabled?: boolean
   onPress: () => void
 }
@@ -17,6 +17,7 @@ export const TextButton = ({
   label,
   variant = 'detailMedium',
   color = 'accent',
+  maxFontScale = MAX_FONT_SCALE,
   disabled = false,
   onPress,
 }: TextButtonProps) => (
@@ -25,7 +26,10 @@ export const TextButton = ({
     disabled={disabled}
     onPress={() => onPress()}
     style={({ pressed }) => [styles.button, pressed && styles.pressed]}>
-    <AppText variant={variant} color={disabled ? 'secondaryText' : color}>
+    <AppText
+      maxFontSizeMultiplier={maxFontScale}
+      variant={variant}
+      color={disabled ? 'secondaryText' : color}>
       {label}
     </AppText>
   </Pressable>

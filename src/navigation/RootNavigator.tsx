@@ -43,7 +43,7 @@ export const RootNavigator = () => {
         <Stack.Screen
           name="Progress"
           component={ProgressScreen}
-          options={{ gestureEnabled: false, headerBackVisible: false }}
+          options={{ gestureEnabled: false, headerBackVisible: false, headerLeft: () => null }}
         />
         <Stack.Screen name="Result" component={ResultScreen} options={{ headerShown: false }} />
         <Stack.Screen name="History" component={HistoryScreen} />

@@ -35,8 +35,9 @@ export const HistoryScreen = ({ navigation }: ScreenProps<'History'>) => {
 
   const renderContent = () => {
     if (isLoading) return <StatusView icon="spinner" title="Reading your history" />
-    if (records.length === 0)
+    if (records.length === 0) {
       return <EmptyHistory filter={filter} onShowAll={() => setFilter('all')} />
+    }
     // The key resets the scroll position for each filter.
     return <RecordList key={filter} records={records} onOpenRecord={handleOpenRecord} />
   }

@@ -1,4 +1,3 @@
-import { useEffect } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { IconButton } from '@/components/IconButton'
@@ -9,16 +8,10 @@ import { ChooseFileCard } from '@/features/home/components/ChooseFileCard'
 import { PrivacyNote } from '@/features/home/components/PrivacyNote'
 import { RecentRecords } from '@/features/home/components/RecentRecords'
 import type { ScreenProps } from '@/navigation/routes'
-import { useAppStore } from '@/store/StoreProvider'
 import { SPACE, TEXT_MARGIN } from '@/theme/metrics'
 
 export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
   const scrollPadding = useScrollPadding()
-  const loadHistory = useAppStore(state => state.loadHistory)
-
-  useEffect(() => {
-    loadHistory()
-  }, [loadHistory])
 
   const handleOpenHistory = () => navigation.navigate('History')
 

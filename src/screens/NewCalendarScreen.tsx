@@ -1,10 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useCallback, useEffect, useLayoutEffect } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
+import { HeaderTextButton } from '@/components/HeaderTextButton'
 import { NoticeBanner } from '@/components/NoticeBanner'
 import { ScreenContainer } from '@/components/ScreenContainer'
 import { SectionHeader } from '@/components/SectionHeader'
-import { TextButton } from '@/components/TextButton'
 import { useAnnouncement } from '@/components/useAnnouncement'
 import { useScrollPadding } from '@/components/useScrollPadding'
 import { CalendarNameField } from '@/features/import/components/CalendarNameField'
@@ -39,14 +39,17 @@ export const NewCalendarScreen = ({ navigation }: ScreenProps<'NewCalendar'>) =>
 
   const renderCancelButton = useCallback(
     () => (
-      <TextButton label="Cancel" variant="body" disabled={isLocked} onPress={navigation.goBack} />
+      <HeaderTextButton
+        label="Cancel"
+        variant="body"
+        disabled={isLocked}
+        onPress={navigation.goBack}
+      />
     ),
     [isLocked, navigation],
   )
   const renderCreateButton = useCallback(
-    () => (
-      <TextButton label="Create" variant="bodyStrong" disabled={isLocked} onPress={submitForm} />
-    ),
+    () => <HeaderTextButton label="Create" disabled={isLocked} onPress={submitForm} />,
     [isLocked, submitForm],
   )
 

@@ -56,8 +56,12 @@ export const SummaryScreen = ({ navigation }: ScreenProps<'Summary'>) => {
     )
   }
 
+  const hint =
+    plan.operations.length > 0
+      ? 'You can undo this later from History.'
+      : 'Confirming only adds an entry to History.'
   const footer = (
-    <Footer hint={plan.operations.length > 0 ? 'You can undo this later from History.' : undefined}>
+    <Footer hint={hint}>
       <Button label="Confirm import" isBusy={planStatus === 'loading'} onPress={handleConfirm} />
     </Footer>
   )

@@ -17,7 +17,7 @@ export const RecordHeader = ({ record }: RecordHeaderProps) => {
   const retryAction = useRetryAction(record)
   const actions: NoticeAction[] = [dismissAction, retryAction].filter(action => action !== null)
   const report = getRecordReport(record)
-  useAnnouncement(report?.message ?? null)
+  useAnnouncement(report && `${report.title}. ${report.message}`)
 
   return (
     <>

@@ -15,6 +15,7 @@ const SKIP_LABELS: Record<SkipReason, string> = {
   duplicate: 'already imported',
   changeSkipped: 'change not applied',
   alreadyInCalendar: 'already in the calendar',
+  superseded: 'no longer needed',
   noOccurrences: 'no dates to add',
 }
 

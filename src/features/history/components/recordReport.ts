@@ -2,37 +2,38 @@ import type { IconName } from '@/components/Icon'
 import { formatCount } from '@/features/formatting/countFormat'
 import type { Tone } from '@/theme/colors'
 import type { ImportRecord, UndoCounts } from '@/types/history'
-import { describeFailures, describeWrittenShare, STOP_MESSAGES } from './recordText'
+import { describeFailures, describeStop, describeWrittenShare } from './recordText'
 
 interface RecordReport {
   icon: IconName
   tone: Tone
+  title: string
   message: string
 }
 
-const createWarning = (message: string): RecordReport => ({
+const createWarning = (title: string, message: string): RecordReport => ({
   icon: 'alert',
   tone: 'warning',
+  title,
   message,
 })
 
 const describeCount = (count: number, predicate: string) =>
-  count > 0 && `${formatCount(count, 'event was', 'events were')} ${predicate}.`
+  count > 0 ? `${formatCount(count, 'event was', 'events were')} ${predicate}.` : null
 
-const getUndoReport = ({ status, stopReason }: ImportRecord, counts: UndoCounts): RecordReport => {
-  const message = [
-    status === 'undone' ? 'This import was undone.' : 'The undo is not finished.',
+const getUndoReport = (record: ImportRecord, counts: UndoCounts): RecordReport => {
+  const sentences = [
+    describeStop(record),
     describeCount(counts.removed, 'removed'),
     describeCount(counts.restored, 'restored'),
     describeCount(counts.missing, 'no longer in the calendar'),
     describeCount(counts.kept, 'kept'),
-    stopReason && STOP_MESSAGES[stopReason],
-  ]
-    .filter(Boolean)
-    .join(' ')
+  ].filter(sentence => sentence !== null)
+  const message = sentences.join('\n') || 'Your calendar did not need to change.'
 
-  const hasProblems = status !== 'undone' || stopReason !== null || counts.missing > 0
-  return hasProblems ? createWarning(message) : { icon: 'undo', tone: 'accent', message }
+  if (record.status !== 'undone') return createWarning('Undo not finished', message)
+  if (counts.missing > 0) return createWarning('This import was undone', message)
+  return { icon: 'undo', tone: 'accent', title: 'This import was undone', message }
 }
 
 /** Describes how the record's latest run ended. Null for a complete import. */
@@ -40,11 +41,18 @@ export const getRecordReport = (record: ImportRecord): RecordReport | null => {
   if (record.undoCounts) return getUndoReport(record, record.undoCounts)
 
   const share = describeWrittenShare(record)
-  if (record.stopReason) {
-    return createWarning(`Stopped after ${share}. ${STOP_MESSAGES[record.stopReason]}`)
-  }
+  const stopMessage = describeStop(record)
+  if (stopMessage) return createWarning(`Stopped after ${share}`, stopMessage)
   if (record.status === 'cancelled') {
-    return { icon: 'stop-circle-outline', tone: 'accent', message: `Cancelled after ${share}.` }
+    return {
+      icon: 'stop-circle-outline',
+      tone: 'accent',
+      title: 'Import cancelled',
+      message: `${share} imported.`,
+    }
   }
-  return record.counts.failed > 0 ? createWarning(describeFailures(record)) : null
+  if (record.counts.failed > 0) {
+    return createWarning('Import not finished', describeFailures(record))
+  }
+  return null
 }

@@ -1,16 +1,30 @@
 import { formatCount, formatNumber } from '@/features/formatting/countFormat'
 import type { ImportRecord, StopReason } from '@/types/history'
 
-export const STOP_MESSAGES: Record<StopReason, string> = {
+const STOP_MESSAGES: Record<StopReason, string> = {
   interrupted: 'Calsift was closed before it finished.',
   permissionDenied: 'Calendar access was turned off. Allow it in Settings to finish.',
-  calendarMissing:
-    'The calendar is no longer on this phone. Open the file again to choose another.',
-  storageFailed: 'Calsift could not save its progress. Free up some space on this phone to finish.',
+  calendarMissing: 'The calendar is no longer on this phone.',
+  storageFailed: 'Calsift could not save its progress. Free up some space on this phone.',
 }
 
 export const countWrittenEvents = ({ counts }: ImportRecord) =>
   counts.created + counts.updated + counts.removed
+
+/** Storage failed before the first write, so the plan that a retry needs may not be stored. */
+const isUnstored = (record: ImportRecord) =>
+  record.stopReason === 'storageFailed' && countWrittenEvents(record) === 0
+
+/** Whether "Try again" cannot finish the import, although opening its file again can. */
+export const needsFileAgain = (record: ImportRecord) =>
+  record.undoCounts === null && (record.stopReason === 'calendarMissing' || isUnstored(record))
+
+/** Why the latest run stopped, and what to do. Null when it was not stopped. */
+export const describeStop = (record: ImportRecord): string | null => {
+  if (!record.stopReason) return null
+  const message = STOP_MESSAGES[record.stopReason]
+  return needsFileAgain(record) ? `${message} Open the file again to start over.` : message
+}
 
 /** "104 of 800 events" */
 export const describeWrittenShare = (record: ImportRecord) =>
@@ -28,9 +42,9 @@ const listSummaryParts = (record: ImportRecord): string[] => {
   const { counts, undoCounts, status } = record
 
   if (undoCounts) {
-    const { removed, restored, kept, missing } = undoCounts
+    const { removed, restored, kept } = undoCounts
     const prefix = status === 'undone' ? 'Undone' : 'Partly undone'
-    return [prefix, ...listNonZeroCounts({ removed, restored, kept, missing })]
+    return [prefix, ...listNonZeroCounts({ removed, restored, kept })]
   }
   if (status === 'cancelled' || record.stopReason) {
     const share = `${formatNumber(countWrittenEvents(record))} of ${formatNumber(record.plannedCount)}`

@@ -4,15 +4,19 @@ import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { useAppStore } from '@/store/StoreProvider'
 import { SPACE } from '@/theme/metrics'
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout'
+import { useIsShortLayout } from '@/theme/useIsShortLayout'
 import { PreviewIllustration } from './PreviewIllustration'
 
 export const ChooseFileCard = () => {
   const chooseFile = useAppStore(state => state.chooseFile)
+  const isNarrow = useIsNarrowLayout()
+  const isShort = useIsShortLayout()
 
   return (
     <Card style={styles.card}>
-      <PreviewIllustration />
-      <AppText variant="subheading" style={styles.title}>
+      {!isShort && <PreviewIllustration rowCount={isNarrow ? 2 : 3} />}
+      <AppText variant={isNarrow ? 'bodyStrong' : 'subheading'}>
         Add only the events you want
       </AppText>
       <AppText variant="detail" color="secondaryText" style={styles.message}>
@@ -25,6 +29,5 @@ export const ChooseFileCard = () => {
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACE.xs },
-  title: { marginTop: SPACE.lg },
   message: { marginTop: SPACE.xs, marginBottom: SPACE.lg },
 })

@@ -9,13 +9,17 @@ const ROWS = [
   { tone: 'success', titleWidth: '76%', isSelected: true },
 ] as const
 
-/** A drawing of three event rows, of which two are selected. */
-export const PreviewIllustration = () => {
+interface PreviewIllustrationProps {
+  rowCount: 2 | 3
+}
+
+/** A drawing of event rows, of which one is deselected. */
+export const PreviewIllustration = ({ rowCount }: PreviewIllustrationProps) => {
   const { colors } = useTheme()
 
   return (
     <View aria-hidden style={[styles.panel, { backgroundColor: colors.accentTint }]}>
-      {ROWS.map(({ tone, titleWidth, isSelected }) => (
+      {ROWS.slice(0, rowCount).map(({ tone, titleWidth, isSelected }) => (
         <View
           key={tone}
           style={[
@@ -42,7 +46,13 @@ export const PreviewIllustration = () => {
 }
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', gap: 7, paddingVertical: SPACE.lg, borderRadius: RADIUS.control },
+  panel: {
+    alignItems: 'center',
+    gap: 7,
+    marginBottom: SPACE.lg,
+    paddingVertical: SPACE.lg,
+    borderRadius: RADIUS.control,
+  },
   row: {
     width: '80%',
     maxWidth: 300,

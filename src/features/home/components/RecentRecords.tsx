@@ -52,11 +52,11 @@ export const RecentRecords = ({ onOpenHistory, onOpenRecord }: RecentRecordsProp
 
 const styles = StyleSheet.create({
   empty: {
-    flexGrow: 2,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.md,
-    paddingHorizontal: 48,
-    paddingVertical: SPACE.xl,
+    paddingHorizontal: 40,
+    paddingVertical: SPACE.lg,
   },
 })

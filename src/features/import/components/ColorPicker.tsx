@@ -7,18 +7,18 @@ import { MIN_TARGET_SIZE, PRESSED_OPACITY, RADIUS, SPACE } from '@/theme/metrics
 /** Each option's `value` is a colour, and its `label` the accessible name. */
 export const ColorPicker = ({ label, options, value, onChange }: ChoiceProps<string>) => (
   <Card role="radiogroup" aria-label={label} style={styles.card}>
-    {options.map(option => {
-      const isChecked = option.value === value
+    {options.map(({ value: color, label: colorName }) => {
+      const isChecked = color === value
       return (
         <Pressable
-          key={option.value}
+          key={color}
           role="radio"
-          aria-label={option.label}
+          aria-label={colorName}
           aria-checked={isChecked}
-          onPress={() => onChange(option.value)}
+          onPress={() => onChange(color)}
           style={({ pressed }) => [styles.cell, pressed && styles.pressed]}>
-          <View style={[styles.ring, isChecked && { borderColor: option.value }]}>
-            <View style={[styles.swatch, { backgroundColor: option.value }]}>
+          <View style={[styles.ring, isChecked && { borderColor: color }]}>
+            <View style={[styles.swatch, { backgroundColor: color }]}>
               {isChecked && <Icon name="check-bold" color="onPrimary" />}
             </View>
           </View>

@@ -21,7 +21,9 @@ export const PlanOverview = ({ plan: { counts, operations } }: PlanOverviewProps
           {title}
         </AppText>
         <AppText variant="detail" color="secondaryText">
-          {hasOperations ? 'Nothing has been written yet.' : 'Your calendar will stay as it is.'}
+          {hasOperations
+            ? 'Nothing has been written yet.'
+            : 'No selected event needs adding or changing.'}
         </AppText>
       </View>
       <CountCard

@@ -4,6 +4,7 @@ import { Footer } from '@/components/Footer'
 
 /** In a lower window, two stacked buttons would leave too little of the list visible. */
 const MIN_STACKED_WINDOW_HEIGHT = 600
+const MIN_SIDE_BY_SIDE_WIDTH = 320
 
 interface ResultFooterProps {
   onDone: () => void
@@ -11,7 +12,9 @@ interface ResultFooterProps {
 }
 
 export const ResultFooter = ({ onDone, onViewInHistory }: ResultFooterProps) => {
-  const isSideBySide = useWindowDimensions().height < MIN_STACKED_WINDOW_HEIGHT
+  const { width, height, fontScale } = useWindowDimensions()
+  const isSideBySide =
+    height < MIN_STACKED_WINDOW_HEIGHT && width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH
 
   return (
     <Footer>
@@ -30,5 +33,5 @@ export const ResultFooter = ({ onDone, onViewInHistory }: ResultFooterProps) => 
 const styles = StyleSheet.create({
   buttons: { gap: 10 },
   row: { flexDirection: 'row-reverse' },
-  cell: { flex: 1 },
+  cell: { flexGrow: 1 },
 })

@@ -7,6 +7,7 @@ import { formatNumber } from '@/features/formatting/countFormat'
 import { formatTitle } from '@/features/formatting/eventFormat'
 import type { WriteRun } from '@/store/StoreState'
 import { SPACE } from '@/theme/metrics'
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout'
 import { ProgressBar } from './ProgressBar'
 import { describeRemainingTime, getRunText } from './runText'
 
@@ -20,6 +21,7 @@ export const RunProgress = ({
   run: { kind, progress, calendarTitle, startedAt },
 }: RunProgressProps) => {
   const { title, activity } = getRunText(kind)
+  const separator = useIsNarrowLayout() ? '\n' : ' · '
   const hasStarted = progress.totalCount > 0
   const percentage = hasStarted ? (100 * progress.completedCount) / progress.totalCount : 0
   const completedText = formatNumber(progress.completedCount)
@@ -47,7 +49,7 @@ export const RunProgress = ({
           </AppText>
           <AppText variant="detail" color="secondaryText" align="center">
             {activity} {calendarTitle}
-            {remainingTime !== null && ` · ${remainingTime}`}
+            {remainingTime !== null && separator + remainingTime}
           </AppText>
         </View>
       </View>

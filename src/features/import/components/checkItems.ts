@@ -68,9 +68,10 @@ const listOverlapItems = ({ plan, session, overlaps }: CheckSources): CheckItem[
   })
 }
 
-/** Skipped rows come last: they can be thousands, and they change nothing. */
+/** Removals precede other notices. Skipped rows come last: they change nothing. */
 export const listCheckItems = (sources: CheckSources): CheckItem[] => {
   const { plan, session, calendars } = sources
+  const writeNotices = plan.notices.filter(notice => !isSkipNotice(notice))
   const createNoticeItem = (notice: PlanNotice): CheckItem => ({
     title: notice.title,
     eventId: notice.eventId,
@@ -79,7 +80,8 @@ export const listCheckItems = (sources: CheckSources): CheckItem[] => {
 
   return [
     ...listFileItems(session),
-    ...plan.notices.filter(notice => !isSkipNotice(notice)).map(createNoticeItem),
+    ...writeNotices.filter(({ type }) => type === 'removal').map(createNoticeItem),
+    ...writeNotices.filter(({ type }) => type !== 'removal').map(createNoticeItem),
     ...listOverlapItems(sources),
     ...plan.notices.filter(isSkipNotice).map(createNoticeItem),
   ]

@@ -3,8 +3,8 @@ import { formatCount } from '@/features/formatting/countFormat'
 import {
   countWrittenEvents,
   describeFailures,
+  describeStop,
   describeWrittenShare,
-  STOP_MESSAGES,
 } from '@/features/history/components/recordText'
 import type { ImportRecord } from '@/types/history'
 
@@ -26,14 +26,10 @@ const describeSuccess = ({ counts, kind, calendarTitle }: ImportRecord): StatusC
 export const describeResult = (record: ImportRecord): StatusContent => {
   const hasWrittenEvents = countWrittenEvents(record) > 0
   const writtenShare = `${describeWrittenShare(record)} imported`
+  const stopMessage = describeStop(record)
 
-  if (record.stopReason) {
-    return {
-      icon: 'alert',
-      tone: 'warning',
-      title: 'Import stopped',
-      message: STOP_MESSAGES[record.stopReason],
-    }
+  if (stopMessage) {
+    return { icon: 'alert', tone: 'warning', title: 'Import stopped', message: stopMessage }
   }
   if (record.status === 'cancelled') {
     const message = hasWrittenEvents

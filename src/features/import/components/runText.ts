@@ -27,8 +27,9 @@ export const describeRemainingTime = (
   { completedCount, totalCount }: WriteProgress,
   elapsedMs: number,
 ): string | null => {
-  if (elapsedMs < MIN_ELAPSED_MS || completedCount === 0 || completedCount === totalCount)
+  if (elapsedMs < MIN_ELAPSED_MS || completedCount === 0 || completedCount === totalCount) {
     return null
+  }
 
   const exactSeconds = ((totalCount - completedCount) * elapsedMs) / completedCount / 1000
   const seconds = Math.ceil(exactSeconds / ROUNDING_SECONDS) * ROUNDING_SECONDS
