@@ -90,4 +90,34 @@ describe('copies left by a terminated process', () => {
 
     expect(device.fileSystem.listPaths()).toEqual([launchPath])
   })
+
+  it('do not include a file that is picked during the launch', async () => {
+    const pickedPath = `${PICKER_DIRECTORY}/trip.ics`
+    const device = createFileDevice('ios')
+    device.pick.mockImplementation(async () => {
+      device.fileSystem.writeFile(pickedPath, 'BEGIN:VCALENDAR')
+      return [{ name: 'trip.ics', uri: formatFileUrl(pickedPath), size: null }]
+    })
+
+    await Promise.all([device.subscribeToFiles(), device.gateway.pickFile()])
+
+    expect(device.fileSystem.listPaths()).toEqual([pickedPath])
+  })
+
+  it('do not include the copy of a read that starts during the launch', async () => {
+    const uri = 'content://mail/1'
+    const device = createDeviceWithFiles('android', [
+      uri,
+      `${ANDROID_CONTAINER}/cache/incoming/0.ics`,
+    ])
+    const subscription = device.subscribeToFiles()
+    device.fileSystem.nativeModule.copyFile.mockImplementation(async (_uri, targetPath) => {
+      device.fileSystem.writeFile(targetPath, 'BEGIN')
+      await subscription
+    })
+
+    const result = device.gateway.readFile({ name: 'trip.ics', uri, byteCount: null })
+
+    await expect(result).resolves.toHaveLength(5)
+  })
 })
