@@ -16,6 +16,7 @@ export interface ImportedEvent extends EventIdentity {
   title: string
   start: IsoDate
   location: string | null
+  rrule: string | null
   scheduleId: string
   importedAt: string
   /** Its occurrences and copies on the device, newest link first. */
@@ -26,15 +27,17 @@ export interface ImportedEvent extends EventIdentity {
 
 const createImportedEvent = (link: ImportedEventLink, record: ImportRecord): ImportedEvent => {
   const kind = getLinkKind(link)
-  const { title, start, location } = link.fileSnapshot
+  const { title, start, location, rrule } = link.fileSnapshot
+  const series = kind === 'series' ? link.parentSeries : null
   return {
     uid: link.uid,
     recurrenceId: link.recurrenceId,
     fingerprint: link.fingerprint,
     kind,
     title,
-    start: kind === 'series' ? (link.parentSeries?.start ?? start) : start,
+    start: series?.start ?? start,
     location,
+    rrule: series?.rrule ?? rrule,
     scheduleId: record.scheduleId,
     importedAt: record.createdAt,
     linkedEvents: [{ link, deviceEvent: null }],

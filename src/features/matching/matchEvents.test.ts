@@ -95,6 +95,15 @@ describe('matching events that resemble each other', () => {
     expect(states).toEqual(['duplicate skip', 'duplicate skip'])
   })
 
+  it('tells apart two series with one first occurrence by their rules', async () => {
+    const monthly = createSeries({ uid: 'monthly', rrule: 'FREQ=MONTHLY' })
+    const driver = await createDriverWithImport([createSeries()])
+
+    const states = await driver.listRowStates(regenerateUids([monthly, createSeries()]))
+
+    expect(states).toEqual(['new create', 'duplicate skip'])
+  })
+
   it('tells apart distinct events that share a UID', async () => {
     const [flight, hotel] = ['Flight', 'Hotel'].map(title =>
       createEvent(title, 6, { uid: GAME.uid }),

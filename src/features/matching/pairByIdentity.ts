@@ -62,7 +62,7 @@ export const pairByIdentity = async (pairing: Pairing<ImportedEvent>): Promise<v
   const getFingerprintKey = (event: ParsedEvent | ImportedEvent) =>
     `${event.fingerprint}${getKind(event)}`
   const getContentKey = (event: ParsedEvent | ImportedEvent) =>
-    `${getFingerprintKey(event)}\n${event.location?.trim() ?? ''}`
+    `${getFingerprintKey(event)}\n${event.rrule}\n${event.location?.trim() ?? ''}`
 
   await pairByKey(pairing, getUidKey, selectByUid)
   await pairByKey(pairing, event => `${getUidKey(event)}\n${getContentKey(event)}`)

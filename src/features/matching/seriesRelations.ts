@@ -69,8 +69,9 @@ type OverriddenSeries = Awaited<ReturnType<typeof findOverriddenSeries>>
 
 /** `override` has the UID of `series`. */
 const belongsToSeries = (override: ImportedEvent, series: ParsedEvent | ImportedEvent) => {
-  if (series.recurrenceId !== null && getOriginalStart(override) <= series.recurrenceId)
+  if (series.recurrenceId !== null && getOriginalStart(override) <= series.recurrenceId) {
     return false
+  }
   if (classifyUid(series) !== 'counter') return true
   if ('scheduleId' in series) return series.scheduleId === override.scheduleId
   const start = getOriginalStart(override)

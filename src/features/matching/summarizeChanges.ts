@@ -51,9 +51,9 @@ const compareSeries = (event: ParsedEvent, linked: LinkedEvent, changes: DeviceC
     for (const { linkedEvent, fileSnapshot, writtenSnapshot } of changes) {
       const overriddenStart = linkedEvent?.link.recurrenceId
       if (!linkedEvent) addedStarts.push(fileSnapshot.start)
-      else if (overriddenStart && overriddenStart !== event.recurrenceId)
+      else if (overriddenStart && overriddenStart !== event.recurrenceId) {
         addedStarts.push(overriddenStart)
-      else if (!writtenSnapshot) removedStarts.add(fileSnapshot.start)
+      } else if (!writtenSnapshot) removedStarts.add(fileSnapshot.start)
     }
     const sharedStarts = event.exDates.filter(start => !removedStarts.has(start))
     before.exDates = listDistinct([...sharedStarts, ...addedStarts]).sort()
