@@ -4,9 +4,9 @@ import { getOrCreate } from '@/features/collections/maps'
 import type { TimeZoneRules } from '@/types/event'
 
 import { isSupportedZone, queryOffset } from './ianaRules'
-import { DAY_MS, HOUR_MS, MINUTE_MS } from './isoDate'
+import { DAY_MS, HOUR_MS } from './isoDate'
 import { listZonesNearOffset } from './windowsNames'
-import { getDeviceTimeZone } from './zoneRules'
+import { getDeviceTimeZone, getZoneRules } from './zoneRules'
 
 /** Rules that a file defines. A year index counts periods of `YEAR_MS` from 1970. */
 export interface CustomZoneRules extends TimeZoneRules {
@@ -34,10 +34,14 @@ const getFixedZoneName = (offset: number): string | null => {
   return offset % HOUR_MS === 0 && isSupportedZone(name) ? name : null
 }
 
-/** `preferredName` is the zone that the TZID suggests. */
+/**
+ * `preferredName` is the zone that the TZID suggests. Transitions of the two zones count as equal
+ * when they are less than `toleranceMs` apart.
+ */
 export const createEquivalentZoneFinder = (
   rules: CustomZoneRules,
   preferredName: string | null,
+  toleranceMs: number,
 ): EquivalentZoneFinder => {
   const resultsByYear = new Map<string, boolean>()
   const namesByYearRange = new Map<string, string | null>()
@@ -46,10 +50,9 @@ export const createEquivalentZoneFinder = (
     getOrCreate(resultsByYear, `${name} ${yearIndex}`, () =>
       [
         ...SEASON_FRACTIONS.map(fraction => Math.round((yearIndex + fraction) * YEAR_MS)),
-        // Windows writes a midnight transition as 23:59:59.
         ...rules
           .listTransitions(yearIndex)
-          .flatMap(onset => [onset - MINUTE_MS, onset + MINUTE_MS]),
+          .flatMap(onset => [onset - toleranceMs, onset + toleranceMs]),
       ].every(instant => queryOffset(name, instant) === rules.getOffset(instant)),
     )
 
@@ -77,8 +80,14 @@ export const createEquivalentZoneFinder = (
       findForYears(listYearIndexes(), rules.getOffset(from)),
     )
     if (name) return name
+
+    // No zone matches the whole years, but one can match an event that contains no transition.
+    const offset = rules.getOffset(from)
+    if (from === to && preferredName && getZoneRules(preferredName).getOffset(from) === offset) {
+      return preferredName
+    }
     const transitions = listYearIndexes().flatMap(rules.listTransitions)
     const hasTransition = transitions.some(instant => instant > from && instant <= to)
-    return hasTransition ? null : getFixedZoneName(rules.getOffset(from))
+    return hasTransition ? null : getFixedZoneName(offset)
   }
 }

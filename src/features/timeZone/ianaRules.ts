@@ -1,6 +1,6 @@
 import { format } from 'date-fns-tz/format'
 
-import { getOrCreate } from '@/features/collections/maps'
+import { memoizeFunction } from '@/features/collections/memoizeFunction'
 import type { TimeZoneRules } from '@/types/event'
 
 import { clampInstant, DAY_MS, MINUTE_MS } from './isoDate'
@@ -34,18 +34,15 @@ const findTransition = (timeZone: string, start: number, startOffset: number): n
   return high
 }
 
-const supportByName = new Map<string, boolean>()
-
 /** Returns whether the platform's zone database knows `timeZone`. */
-export const isSupportedZone = (timeZone: string): boolean =>
-  getOrCreate(supportByName, timeZone, () => {
-    try {
-      queryOffset(timeZone, DAY_MS)
-      return true
-    } catch {
-      return false
-    }
-  })
+export const isSupportedZone = memoizeFunction((timeZone: string): boolean => {
+  try {
+    queryOffset(timeZone, DAY_MS)
+    return true
+  } catch {
+    return false
+  }
+})
 
 /** Each Intl call crosses into platform code, so offsets are queried once per interval. */
 export const createIanaRules = (timeZone: string): TimeZoneRules => {

@@ -1,3 +1,4 @@
+import { memoizeFunction } from '@/features/collections/memoizeFunction'
 import type { IsoDate } from '@/types/event'
 
 export const SECOND_MS = 1000
@@ -19,8 +20,21 @@ export const isIsoDay = (value: IsoDate): boolean => value.length === ISO_DAY_LE
 /** Returns epoch milliseconds. An all-day date is UTC midnight. */
 export const parseIsoDate = (value: IsoDate): number => Date.parse(value)
 
-export const formatIsoInstant = (instant: number): IsoDate =>
-  `${new Date(clampInstant(instant)).toISOString().slice(0, ISO_SECONDS_LENGTH)}Z`
+// `toISOString` is slow, and the dates of a calendar share few days and times of day.
+const formatEpochDay = memoizeFunction((epochDay: number) =>
+  new Date(epochDay * DAY_MS).toISOString().slice(0, ISO_DAY_LENGTH),
+)
+const formatSecondOfDay = memoizeFunction(
+  (second: number) =>
+    `${new Date(second * SECOND_MS).toISOString().slice(ISO_DAY_LENGTH, ISO_SECONDS_LENGTH)}Z`,
+)
 
 export const formatIsoDay = (instant: number): IsoDate =>
-  new Date(clampInstant(instant)).toISOString().slice(0, ISO_DAY_LENGTH)
+  formatEpochDay(Math.floor(clampInstant(instant) / DAY_MS))
+
+export const formatIsoInstant = (instant: number): IsoDate => {
+  const clampedInstant = clampInstant(instant)
+  const epochDay = Math.floor(clampedInstant / DAY_MS)
+  const second = Math.floor((clampedInstant - epochDay * DAY_MS) / SECOND_MS)
+  return formatEpochDay(epochDay) + formatSecondOfDay(second)
+}

@@ -4,7 +4,7 @@ import { getZoneRules } from '@/features/timeZone/zoneRules'
 import type { Alarm } from '@/types/event'
 
 import { getChildren, getKeyword, getProperty, type Component } from '../syntax/component'
-import { hasParameter, type ContentLine } from '../syntax/contentLine'
+import type { ContentLine } from '../syntax/contentLine'
 import { getInstant, readDateValue } from '../values/dateValue'
 import { parseDuration } from '../values/duration'
 import type { ZoneResolver } from '../zones/zone'
@@ -18,7 +18,7 @@ const readLeadTime = (
 ): number | null => {
   const duration = parseDuration(trigger.value)
   if (duration) {
-    const anchor = hasParameter(trigger, 'RELATED', 'END') ? (end ?? start) : start
+    const anchor = trigger.parameters.get('RELATED') === 'END' ? (end ?? start) : start
     return start - (anchor + duration.dayCount * DAY_MS + duration.exactMs)
   }
   const triggerValue = readDateValue(trigger, resolveZone)

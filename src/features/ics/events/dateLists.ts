@@ -10,7 +10,7 @@ import { formatInStartForm, getAllDayEnd, type EventTimes } from './eventTimes'
 import { alignStart, createStartFinder, sortDistinctDates } from './seriesDates'
 
 /** Returns one line for each comma-separated value (RFC 5545 §3.1.1) of the property `name`. */
-const splitListValues = (component: Component, name: string): ContentLine[] =>
+const splitListValues = (component: Component, name: 'RDATE' | 'EXDATE'): ContentLine[] =>
   getProperties(component, name).flatMap(line => {
     const { parameters, value: values } = repairUnquotedTzidColon(line)
     return values

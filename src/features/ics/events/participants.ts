@@ -2,17 +2,20 @@ import type { Attendee } from '@/types/event'
 
 import { getProperties, getProperty, type Component } from '../syntax/component'
 import type { ContentLine } from '../syntax/contentLine'
+import { copyTrimmed } from '../syntax/copyTrimmed'
 import { unescapeText } from '../values/text'
 
 /** A CAL-ADDRESS (RFC 5545 §3.3.3) can be any URI, such as `urn:uuid:…` or `invalid:nomail`. */
 const readEmail = ({ value, parameters }: ContentLine): string =>
-  value.includes('@') ? value.slice(value.indexOf(':') + 1).trim() : (parameters.get('EMAIL') ?? '')
+  value.includes('@')
+    ? copyTrimmed(value.slice(value.indexOf(':') + 1))
+    : (parameters.get('EMAIL') ?? '')
 
 const readParticipant = (line: ContentLine): Attendee => ({
   name: unescapeText(line.parameters.get('CN') ?? '').trim(),
   email: readEmail(line),
   // RFC 5545 §3.2.12 sets this default.
-  status: line.parameters.get('PARTSTAT')?.toUpperCase() ?? 'NEEDS-ACTION',
+  status: line.parameters.get('PARTSTAT') ?? 'NEEDS-ACTION',
 })
 
 export const readAttendees = (component: Component): Attendee[] =>

@@ -4,7 +4,7 @@ import type { DroppedEvent, IsoDate } from '@/types/event'
 
 import { DROP_REASONS, WARNINGS } from '../messages'
 import { getKeyword, getProperty, type Component } from '../syntax/component'
-import { hasParameter } from '../syntax/contentLine'
+import { copyTrimmed } from '../syntax/copyTrimmed'
 import { getInstant, readDateValue, type DateValue } from '../values/dateValue'
 import { convertHtmlToText } from '../values/html'
 import { readText } from '../values/text'
@@ -70,8 +70,7 @@ export const readEvent = (
   const recurrenceId = readDateValue(recurrenceIdLine, context.resolveZone)
   // Without its RECURRENCE-ID, an override would replace or cancel the whole series.
   if (recurrenceIdLine && !recurrenceId) return { title, reason: DROP_REASONS.invalidRecurrenceId }
-  const isThisAndFuture =
-    recurrenceIdLine !== undefined && hasParameter(recurrenceIdLine, 'RANGE', 'THISANDFUTURE')
+  const isThisAndFuture = recurrenceIdLine?.parameters.get('RANGE') === 'THISANDFUTURE'
 
   // RFC 5546 §3.2.5: a cancellation identifies its event by UID, and may omit DTSTART.
   const startLine = getProperty(component, 'DTSTART')
@@ -120,6 +119,6 @@ export const readEvent = (
     recurrenceId,
     isThisAndFuture,
     isUndated,
-    timestamp: timestampLine?.value ?? '',
+    timestamp: copyTrimmed(timestampLine?.value ?? ''),
   }
 }

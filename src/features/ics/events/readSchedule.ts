@@ -1,3 +1,4 @@
+import { memoizeFunction } from '@/features/collections/memoizeFunction'
 import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
 import {
   formatRecurrenceRule,
@@ -11,19 +12,21 @@ import type { EventSchedule, Occurrence } from '@/types/event'
 import { WARNINGS } from '../messages'
 import { MAX_EXPANDED_COUNT } from '../series/sliceSchedule'
 import { getProperties, type Component } from '../syntax/component'
-import { formatDateTimeValue, parseDateTime } from '../values/dateTime'
+import { copyTrimmed } from '../syntax/copyTrimmed'
+import { parseDateTime } from '../values/dateTime'
 import { unescapeText } from '../values/text'
 import type { Zone } from '../zones/zone'
 import { readExcludedDates, readExtraDates } from './dateLists'
 import type { EventContext } from './eventDraft'
 import { formatInStartForm, type EventTimes } from './eventTimes'
 import { applyExclusionRules } from './exclusionRules'
-import { alignUntil } from './seriesDates'
+import { alignUntil, formatUntil } from './seriesDates'
 
 type Schedule = Required<EventSchedule>
 
 /** Each rule after the first is expanded while parsing, so their number is bounded. */
 const MAX_RULE_COUNT = 10
+const UNTIL_PART = /UNTIL=([^;]+)/i
 
 /** A DTSTART in a DST gap moves forward, but the later occurrences keep the time as written. */
 const keepSkippedStartTime = (parts: RuleParts, times: EventTimes): RuleParts => {
@@ -33,16 +36,22 @@ const keepSkippedStartTime = (parts: RuleParts, times: EventTimes): RuleParts =>
   return { ...parts, byHour: [localStart.getUTCHours()], byMinute: [localStart.getUTCMinutes()] }
 }
 
-const normalizeRule = (text: string, times: EventTimes): string | null => {
+// Apart from UNTIL, the series of a file have few distinct rules.
+const parseRuleWithoutUntil = memoizeFunction(parseRecurrenceRule)
+
+const normalizeRule = (value: string, times: EventTimes): string | null => {
   // Some producers escape the separators of a rule as if it were text.
-  const parts = parseRecurrenceRule(unescapeText(text))
-  if (!parts) return null
-  if (parts.until !== null) {
-    const until = parseDateTime(parts.until)
-    if (!until) return null
-    parts.until = formatDateTimeValue(formatInStartForm(alignUntil(until, times), times))
-  }
-  return formatRecurrenceRule(keepSkippedStartTime(parts, times))
+  const text = unescapeText(value)
+  const untilText = UNTIL_PART.exec(text)?.[1]
+  const fileParts = parseRuleWithoutUntil(copyTrimmed(text.replace(UNTIL_PART, '')))
+  if (!fileParts) return null
+  const parts = keepSkippedStartTime(fileParts, times)
+  if (untilText === undefined) return formatRecurrenceRule(parts)
+
+  const until = parseDateTime(untilText)
+  return (
+    until && formatRecurrenceRule({ ...parts, until: formatUntil(alignUntil(until, times), times) })
+  )
 }
 
 /** Returns the distinct canonical rules of RRULE or EXRULE, those without an end first. */
@@ -55,9 +64,9 @@ const readRules = (
   const rules: string[] = []
   for (const line of getProperties(component, name)) {
     const rule = rules.length < MAX_RULE_COUNT ? normalizeRule(line.value, times) : null
-    if (!rule)
+    if (!rule) {
       context.addWarning(name === 'RRULE' ? WARNINGS.invalidRule : WARNINGS.invalidExclusion)
-    else if (!rules.includes(rule)) rules.push(rule)
+    } else if (!rules.includes(rule)) rules.push(rule)
   }
   if (rules.length < 2) return rules
   const hasEnd = (rule: string) => /COUNT=|UNTIL=/.test(rule)
@@ -74,7 +83,7 @@ export const createSingleSchedule = (times: EventTimes, zone: Zone | null): Sche
   end: times.end === null ? null : formatInStartForm(times.end, times),
   allDay: times.allDay,
   timeZone: zone?.ianaName ?? null,
-  customTimeZone: zone?.findEquivalentZone ? zone.rules : null,
+  customTimeZone: zone?.equivalents ? zone.rules : null,
   rrule: null,
   exDates: [],
   rDates: [],

@@ -11,7 +11,7 @@ import {
 import { getScheduleRules } from '@/features/timeZone/zoneRules'
 import type { EventSchedule, IsoDate } from '@/types/event'
 
-import type { DateTime } from '../values/dateTime'
+import { formatDateTimeValue, type DateTime } from '../values/dateTime'
 import { getInstant, type DateValue } from '../values/dateValue'
 import { UTC_ZONE } from '../zones/zone'
 import { formatInStartForm, type StartForm } from './eventTimes'
@@ -19,7 +19,10 @@ import { formatInStartForm, type StartForm } from './eventTimes'
 /** Every UTC offset in use is a multiple of this. */
 const OFFSET_STEP_MS = 15 * MINUTE_MS
 const MAX_DAILY_OCCURRENCE_COUNT = 24 * 60
-const TIME_OF_DAY_PART = /HOUR|MINUTE|SECOND/
+
+/** Whether the rule can generate other times of day than that of DTSTART. */
+export const hasTimeParts = ({ rrule }: EventSchedule): boolean =>
+  rrule !== null && /HOUR|MINUTE|SECOND/.test(rrule)
 
 /** Exchange writes a date as its local midnight in UTC, which east of Greenwich is a day early. */
 const isEasternMidnightInUtc = (utcTime: number): boolean =>
@@ -34,6 +37,9 @@ export const alignUntil = (until: DateTime, { allDay, rules }: StartForm): numbe
   if (until.isUtc) return until.localTime
   return convertToInstant(until.localTime + (until.isDate ? DAY_MS - SECOND_MS : 0), rules)
 }
+
+export const formatUntil = (instant: number, form: { allDay: boolean }): string =>
+  formatDateTimeValue(formatInStartForm(instant, form))
 
 /** Returns the start that `value` denotes. In a timed series a date takes the time of DTSTART. */
 export const alignStart = (value: DateValue, form: StartForm & { localStart: number }): number => {
@@ -71,7 +77,7 @@ export const createStartFinder = (
     const alignedStart = formatInStartForm(alignStart(value, form), form)
     if (form.allDay || !value.isDate) return [alignedStart]
     const rDates = rDatesByDay.get(value.localTime) ?? []
-    if (rDates.length === 0 && !TIME_OF_DAY_PART.test(schedule.rrule ?? '')) return [alignedStart]
+    if (rDates.length === 0 && !hasTimeParts(schedule)) return [alignedStart]
     return [...listRuleOccurrences(value.localTime), ...rDates].map(({ start }) => start)
   }
 }

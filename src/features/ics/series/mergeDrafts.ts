@@ -5,6 +5,7 @@ import { parseIsoDate } from '@/features/timeZone/isoDate'
 import type { DroppedEvent } from '@/types/event'
 
 import { appendWarning, isRecurring, type EventDraft } from '../events/eventDraft'
+import { createDateCounter } from '../limits'
 import { DROP_REASONS, WARNINGS } from '../messages'
 import { applyOverrides } from './applyOverrides'
 import { removeIdenticalRepeats, selectCurrentMasters, selectCurrentOverrides } from './revisions'
@@ -95,6 +96,7 @@ export const mergeDrafts = async (
 ): Promise<MergeResult> => {
   const drafts: EventDraft[] = []
   const droppedEvents: DroppedEvent[] = []
+  const countDates = createDateCounter()
   for (const [uid, group] of groupByKey(fileDrafts, ({ event }) => event.uid)) {
     if (uid === '') {
       drafts.push(...removeIdenticalRepeats(group))
@@ -102,6 +104,7 @@ export const mergeDrafts = async (
       drafts.push(...group.map(flagRangeWithoutSeries))
     } else {
       const result = await mergeUidGroup(group, slicer)
+      result.drafts.forEach(({ event }) => countDates(event))
       drafts.push(...result.drafts)
       droppedEvents.push(...result.droppedEvents)
     }

@@ -8,8 +8,7 @@ import {
 import { parseIsoDate, SECOND_MS } from '@/features/timeZone/isoDate'
 import type { EventSchedule, IsoDate } from '@/types/event'
 
-import { formatInStartForm } from '../events/eventTimes'
-import { formatDateTimeValue } from '../values/dateTime'
+import { formatUntil } from '../events/seriesDates'
 
 export type Recurrence = Pick<Required<EventSchedule>, 'rrule' | 'exDates' | 'rDates'>
 
@@ -40,7 +39,7 @@ export const replaceRuleEnd = (
   formatRecurrenceRule({
     ...parts,
     count: null,
-    until: until === Infinity ? null : formatDateTimeValue(formatInStartForm(until, form)),
+    until: until === Infinity ? null : formatUntil(until, form),
   })
 
 /** Returns the recurrence of the occurrences in `range`, for a DTSTART that is the first of them. */

@@ -1,5 +1,6 @@
 import { createComponent, type Component } from './component'
 import type { ContentLine } from './contentLine'
+import type { PropertyName } from './propertyNames'
 
 /** RFC 5545 §3.6: these are always children of VCALENDAR. */
 const CALENDAR_CHILD_NAMES = new Set(['VEVENT', 'VTODO', 'VJOURNAL', 'VFREEBUSY', 'VTIMEZONE'])
@@ -7,14 +8,21 @@ const SUBCOMPONENT_NAMES = new Set(['VALARM', 'STANDARD', 'DAYLIGHT'])
 /** Bounds the search for the component that an END line closes. */
 const MAX_DEPTH = 16
 
+interface CalendarComponent {
+  component: Component
+  calendar: Component
+}
+
 /** Builds the component tree from content lines in file order. */
 export interface ComponentStack {
-  /** Unnamed parent of every VCALENDAR, and of components outside one. */
+  /** Unnamed parent of every VCALENDAR. It serves as the calendar of components outside one. */
   root: Component
   beginComponent: (name: string) => void
   endComponent: (name: string) => void
-  addProperty: (line: ContentLine) => void
+  addProperty: (name: PropertyName, line: ContentLine) => void
   isOpen: (name: string) => boolean
+  /** Returns the calendar components that ended since the last call. The tree omits them. */
+  takeClosedComponents: () => CalendarComponent[]
 }
 
 const isMisspelledName = (name: string): boolean =>
@@ -26,10 +34,15 @@ const isJoinedToNextCalendar = (name: string): boolean => name.endsWith('BEGIN:V
 export const createComponentStack = (): ComponentStack => {
   const root = createComponent('')
   const parents: Component[] = []
+  const closedComponents: CalendarComponent[] = []
   let current = root
 
   const closeCurrent = () => {
+    const component = current
     current = parents.pop() ?? root
+    if (CALENDAR_CHILD_NAMES.has(component.name)) {
+      closedComponents.push({ component, calendar: current })
+    } else current.children.push(component)
   }
 
   const isOpen = (name: string) =>
@@ -48,10 +61,8 @@ export const createComponentStack = (): ComponentStack => {
 
   const beginComponent = (name: string) => {
     closeComponentsWithoutEnd(name)
-    const component = createComponent(name)
-    current.children.push(component)
     parents.push(current)
-    current = component
+    current = createComponent(name)
   }
 
   const endComponent = (name: string) => {
@@ -65,11 +76,13 @@ export const createComponentStack = (): ComponentStack => {
     }
   }
 
-  const addProperty = (line: ContentLine) => {
-    const lines = current.properties.get(line.name)
+  const addProperty = (name: PropertyName, line: ContentLine) => {
+    const lines = current.properties.get(name)
     if (lines) lines.push(line)
-    else current.properties.set(line.name, [line])
+    else current.properties.set(name, [line])
   }
 
-  return { root, beginComponent, endComponent, addProperty, isOpen }
+  const takeClosedComponents = () => closedComponents.splice(0)
+
+  return { root, beginComponent, endComponent, addProperty, isOpen, takeClosedComponents }
 }

@@ -1,6 +1,10 @@
+import { copyTrimmed } from './copyTrimmed'
+import { findPropertyName, type PropertyName } from './propertyNames'
+
 /** One `name;parameter=value:value` line (RFC 5545 §3.1). Names are upper-case. */
 export interface ContentLine {
-  name: string
+  /** Null for a property that Calsift does not read. */
+  name: PropertyName | null
   parameters: ReadonlyMap<string, string>
   /** As written: the value type decides how it is unescaped. */
   value: string
@@ -9,35 +13,28 @@ export interface ContentLine {
 /** The part of a content line before the colon. */
 type Header = Omit<ContentLine, 'value'>
 
-const PROPERTY_NAME = /^[A-Z][A-Z0-9_.-]*$/
+/** A link on a line of its own is stray text, not a property named HTTPS. */
+const PROPERTY_NAME = /^(?!HTTPS?$)[A-Z][A-Z0-9_.-]*$/
+const TEXT_PARAMETERS = new Set(['TZID', 'CN', 'EMAIL', 'CHARSET'])
+/** RFC 5545 §3.2: enumerated values are case-insensitive, so they are stored in upper case. */
+const KEYWORD_PARAMETERS = new Set(['VALUE', 'ENCODING', 'RANGE', 'RELATED', 'PARTSTAT'])
+/** Every attendee has a header of their own. */
+const MAX_CACHED_HEADER_COUNT = 2000
+/** Thunderbird puts a whole HTML description into a parameter. */
+const MAX_HEADER_LENGTH = 1_000_000
 const CARET_ESCAPES: Record<string, string> = { '^n': '\n', "^'": '"', '^^': '^' }
 
-/** Returns the index of the first `delimiter` that is not in a quoted parameter value, or -1. */
-const findDelimiter = (text: string, delimiter: string, fromIndex: number): number => {
-  let searchStart = fromIndex
-  let index = text.indexOf(delimiter, searchStart)
-  while (index >= 0) {
-    const quoteOffset = text.slice(searchStart, index).lastIndexOf('="')
-    if (quoteOffset < 0) break
-    const closingIndex = text.indexOf('"', searchStart + quoteOffset + 2)
-    if (closingIndex < index) break
-    searchStart = closingIndex + 1
-    index = text.indexOf(delimiter, searchStart)
+const findUnquotedColon = (text: string, firstColonIndex: number): number => {
+  if (!text.slice(0, firstColonIndex).includes('"')) return firstColonIndex
+  for (const { 0: token, index } of text.matchAll(/[=]"[^"]*"|:/g)) {
+    if (token === ':') return index
   }
-  return index
+  // An unbalanced quote can leave no colon outside quotes.
+  return firstColonIndex
 }
 
-const splitHeader = (text: string): string[] => {
-  if (!text.includes('"')) return text.split(';')
-  const parts: string[] = []
-  let start = 0
-  for (let end = findDelimiter(text, ';', 0); end >= 0; end = findDelimiter(text, ';', start)) {
-    parts.push(text.slice(start, end))
-    start = end + 1
-  }
-  parts.push(text.slice(start))
-  return parts
-}
+const splitHeader = (text: string): string[] =>
+  text.includes('"') ? (text.match(/(?:="[^"]*"|[^;=]+|=)+/g) ?? []) : text.split(';')
 
 /** Removes the quotes of RFC 5545 §3.2 and the caret escapes of RFC 6868. */
 const decodeParameterValue = (text: string): string => {
@@ -48,6 +45,7 @@ const decodeParameterValue = (text: string): string => {
 }
 
 const parseHeader = (text: string): Header | null => {
+  if (text.length > MAX_HEADER_LENGTH) return null
   const parts = splitHeader(text)
   const name = parts.shift()?.trim().toUpperCase() ?? ''
   if (!PROPERTY_NAME.test(name)) return null
@@ -57,9 +55,13 @@ const parseHeader = (text: string): Header | null => {
     const equalsIndex = part.indexOf('=')
     // vCalendar 1.0 allows an encoding without its parameter name.
     const key = equalsIndex < 0 ? 'ENCODING' : part.slice(0, equalsIndex).trim().toUpperCase()
-    parameters.set(key, decodeParameterValue(part.slice(equalsIndex + 1)))
+    const value = part.slice(equalsIndex + 1)
+    if (TEXT_PARAMETERS.has(key)) parameters.set(key, decodeParameterValue(value))
+    else if (KEYWORD_PARAMETERS.has(key)) {
+      parameters.set(key, decodeParameterValue(value).toUpperCase())
+    }
   }
-  return { name, parameters }
+  return { name: findPropertyName(name), parameters }
 }
 
 /**
@@ -74,20 +76,12 @@ export const createContentLineParser = (): ((text: string) => ContentLine | null
     if (colonIndex < 0) return null
     let header = headers.get(text.slice(0, colonIndex)) ?? null
     if (!header) {
-      // With an unbalanced quote no colon may be left outside quotes; the first one then applies.
-      colonIndex = Math.max(findDelimiter(text, ':', 0), colonIndex)
-      const headerText = text.slice(0, colonIndex)
+      colonIndex = findUnquotedColon(text, colonIndex)
+      const headerText = copyTrimmed(text.slice(0, colonIndex))
       header = headers.get(headerText) ?? parseHeader(headerText)
       if (!header) return null
-      headers.set(headerText, header)
+      if (headers.size < MAX_CACHED_HEADER_COUNT) headers.set(headerText, header)
     }
     return { name: header.name, parameters: header.parameters, value: text.slice(colonIndex + 1) }
   }
 }
-
-/** Compares an enumerated parameter, whose value is case-insensitive (RFC 5545 §3.2). */
-export const hasParameter = (line: ContentLine, name: string, upperCaseValue: string): boolean =>
-  line.parameters.get(name)?.toUpperCase() === upperCaseValue
-
-export const isQuotedPrintable = (line: ContentLine): boolean =>
-  hasParameter(line, 'ENCODING', 'QUOTED-PRINTABLE')

@@ -1,88 +1,69 @@
+import { memoizeFunction } from '@/features/collections/memoizeFunction'
 import type { TimeSlicer } from '@/features/scheduling/timeSlicer'
-import { FileError, MAX_EVENT_COUNT } from '@/types/FileError'
+import { FileError } from '@/types/FileError'
 
+import { assertEventLimit } from '../limits'
 import { getChildren, type Component } from './component'
 import { createComponentStack } from './componentStack'
-import { createContentLineParser, isQuotedPrintable, type ContentLine } from './contentLine'
+import { createContentLineParser, type ContentLine } from './contentLine'
+import { copyTrimmed } from './copyTrimmed'
 import { unfoldLines } from './unfoldLines'
 
-/** RFC 2045 §6.7: a quoted-printable line that ends with `=` continues on the next line. */
-const hasSoftLineBreak = (line: ContentLine, lineText: string): boolean =>
-  lineText[lineText.length - 1] === '=' && isQuotedPrintable(line)
-
 /** Some producers write the line breaks of a description without escaping them. */
-const isUnescapedDescriptionLine = (previousLine: ContentLine, line: ContentLine | null): boolean =>
-  previousLine.name === 'DESCRIPTION' && (!line || line.name === 'HTTP' || line.name === 'HTTPS')
-
-/**
- * Returns a function that parses the next line of the file. It returns null for a line that is
- * empty or malformed, or that it appended to the value of the previous one.
- */
-const createLineReader = (): ((lineText: string) => ContentLine | null) => {
-  const parseContentLine = createContentLineParser()
-  let previousLine: ContentLine | null = null
-  let isContinued = false
-
-  return lineText => {
-    if (lineText === '') return null
-    if (isContinued && previousLine && !lineText.startsWith('END:V')) {
-      isContinued = hasSoftLineBreak(previousLine, lineText)
-      previousLine.value += `\n${lineText}`
-      return null
-    }
-    const line = parseContentLine(lineText)
-    if (previousLine && isUnescapedDescriptionLine(previousLine, line)) {
-      previousLine.value += `\n${lineText}`
-      return null
-    }
-    previousLine = line
-    isContinued = line !== null && hasSoftLineBreak(line, lineText)
-    return line
+const repairUnescapedLineBreak = (previousLine: ContentLine | null, malformedText: string) => {
+  if (previousLine?.name === 'DESCRIPTION' && malformedText !== '') {
+    previousLine.value += `\n${malformedText}`
   }
 }
 
-const assertEventLimit = (eventCount: number) => {
-  if (eventCount <= MAX_EVENT_COUNT) return
-  throw new FileError(
-    'tooManyEvents',
-    `eventCount ${eventCount} exceeds MAX_EVENT_COUNT ${MAX_EVENT_COUNT}`,
-  )
+interface ComponentOptions {
+  slicer: TimeSlicer
+  onProgress?: (eventCount: number) => void
+  /** Receives each VEVENT, VTIMEZONE or other calendar component, in file order. */
+  onComponent: (component: Component, calendar: Component) => void
 }
 
 /**
- * Returns the VCALENDAR objects of `text`, followed by an unnamed one that holds any components
- * outside them. Rejects with `FileError` unless the text is complete and has a VEVENT.
+ * Resolves with the VCALENDAR objects of `text`, without their calendar components. Rejects with
+ * `FileError` unless the text is complete and has a VEVENT.
  */
 export const parseComponents = async (
   text: string,
-  slicer: TimeSlicer,
-  onProgress?: (eventCount: number) => void,
+  { slicer, onProgress, onComponent }: ComponentOptions,
 ): Promise<Component[]> => {
   if (text.trim() === '') throw new FileError('empty', 'text is empty or whitespace')
 
-  const readLine = createLineReader()
+  const parseContentLine = createContentLineParser()
   const stack = createComponentStack()
+  const normalizeName = memoizeFunction((name: string) => copyTrimmed(name).toUpperCase())
   let eventCount = 0
+  let previousLine: ContentLine | null = null
 
   const addLine = (lineText: string) => {
-    const line = readLine(lineText)
-    if (!line?.value) return
-    if (line.name === 'BEGIN') {
-      const name = line.value.trim().toUpperCase()
-      if (name === 'VEVENT') assertEventLimit(++eventCount)
-      stack.beginComponent(name)
-    } else if (line.name === 'END') {
-      stack.endComponent(line.value.trim().toUpperCase())
-    } else {
-      stack.addProperty(line)
-    }
+    const line = parseContentLine(lineText)
+    if (!line) return repairUnescapedLineBreak(previousLine, lineText)
+    previousLine = line
+    const { name, value } = line
+    if (name === null || value === '') return
+    if (name !== 'BEGIN' && name !== 'END') return stack.addProperty(name, line)
+
+    const componentName = normalizeName(value)
+    if (name === 'END') return stack.endComponent(componentName)
+    if (componentName === 'VEVENT') assertEventLimit(++eventCount)
+    stack.beginComponent(componentName)
+  }
+
+  const yieldControl = () => {
+    onProgress?.(eventCount)
+    return slicer.yieldControl()
   }
 
   for (const lines of unfoldLines(text)) {
     lines.forEach(addLine)
-    if (slicer.isExpired()) {
-      onProgress?.(eventCount)
-      await slicer.yieldControl()
+    if (slicer.isExpired()) await yieldControl()
+    for (const { component, calendar } of stack.takeClosedComponents()) {
+      onComponent(component, calendar)
+      if (slicer.isExpired()) await yieldControl()
     }
   }
 
@@ -96,5 +77,5 @@ export const parseComponents = async (
       : new FileError('noEvents', 'text contains no VEVENT')
   }
   onProgress?.(eventCount)
-  return [...calendars, stack.root]
+  return calendars
 }

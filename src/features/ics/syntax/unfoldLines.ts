@@ -1,10 +1,15 @@
+import { findPropertyName } from './propertyNames'
+
 /** Small enough to parse within one time slice. */
 const CHUNK_LENGTH = 32 * 1024
 
+const QUOTED_PRINTABLE_HEADER = /^[^:]*QUOTED-PRINTABLE/i
+
+/** A chunk ends after a line break that is neither a fold nor a soft line break. */
 const findChunkEnd = (text: string, chunkStart: number): number => {
-  const unfoldedLineBreak = /[\r\n](?![\r\n \t])/g
-  unfoldedLineBreak.lastIndex = chunkStart + CHUNK_LENGTH
-  return unfoldedLineBreak.test(text) ? unfoldedLineBreak.lastIndex : text.length
+  const lineEnd = /[^=\r\n][\r\n]+(?![\r\n \t])/g
+  lineEnd.lastIndex = chunkStart + CHUNK_LENGTH
+  return lineEnd.test(text) ? lineEnd.lastIndex : text.length
 }
 
 /** A file written from an indented source template would otherwise unfold into a single line. */
@@ -13,9 +18,35 @@ const removeTemplateIndentation = (text: string): string => {
   return firstEventLine?.[1] ? text.replace(/^[ \t]+(?=[A-Z][A-Z-]+[:;])/gm, '') : text
 }
 
-const normalizeLineBreaks = (chunk: string): string => {
-  const normalized = chunk.split('\r\n').join('\n').replaceAll('\r', '\n')
-  return normalized.includes('\n\n') ? normalized.replace(/\n+/g, '\n') : normalized
+// Without a JIT, built-in passes over a chunk are faster than a loop over its physical lines.
+const removeFolds = (chunk: string): string => {
+  let text = chunk.replace(/\r\n/g, '\n').replaceAll('\r', '\n')
+  if (text.includes('\n\n')) text = text.replace(/\n+/g, '\n')
+  if (text.includes('\t')) text = text.replace(/\n\t/g, '\n ')
+  return text.replace(/\n /g, '')
+}
+
+const startsProperty = (line: string): boolean =>
+  findPropertyName(/^[A-Z-]+(?=[:;])/.exec(line)?.[0] ?? '') !== null
+
+/** RFC 2045 §6.7: a quoted-printable line that ends with `=` continues on the next line. */
+const joinSoftLineBreaks = (lines: string[]): string[] => {
+  const joinedLines: string[] = []
+  let prefix = ''
+  for (const line of lines) {
+    // A value can end with a soft line break and a blank line, which `removeFolds` has removed.
+    if (prefix !== '' && startsProperty(line)) {
+      joinedLines.push(prefix)
+      prefix = ''
+    }
+    if (line.endsWith('=') && (prefix !== '' || QUOTED_PRINTABLE_HEADER.test(line))) {
+      prefix += line.slice(0, -1)
+    } else {
+      joinedLines.push(prefix + line)
+      prefix = ''
+    }
+  }
+  return joinedLines
 }
 
 /** Yields the unfolded lines (RFC 5545 §3.1) of `text`, one chunk at a time. */
@@ -24,8 +55,9 @@ export function* unfoldLines(foldedText: string): Generator<string[]> {
   let chunkStart = 0
   while (chunkStart < text.length) {
     const chunkEnd = findChunkEnd(text, chunkStart)
-    const chunk = normalizeLineBreaks(text.slice(chunkStart, chunkEnd))
-    yield chunk.replaceAll('\n\t', '\n ').replaceAll('\n ', '').split('\n')
+    const chunk = removeFolds(text.slice(chunkStart, chunkEnd))
+    const lines = chunk.split('\n')
+    yield chunk.includes('=\n') ? joinSoftLineBreaks(lines) : lines
     chunkStart = chunkEnd
   }
 }

@@ -1,7 +1,7 @@
 import { convertToInstant } from '@/features/timeZone/localTime'
 import type { TimeZoneRules } from '@/types/event'
 
-import { hasParameter, type ContentLine } from '../syntax/contentLine'
+import type { ContentLine } from '../syntax/contentLine'
 import { UTC_ZONE, type Zone, type ZoneResolver } from '../zones/zone'
 import { parseDateTime } from './dateTime'
 
@@ -27,7 +27,7 @@ export const repairUnquotedTzidColon = (line: ContentLine): ContentLine => {
 
 /** Some producers append a midnight time to a value that they declare as a date. */
 const isDateWithMidnight = (line: ContentLine): boolean =>
-  hasParameter(line, 'VALUE', 'DATE') && line.value.includes('T000000')
+  line.parameters.get('VALUE') === 'DATE' && line.value.includes('T000000')
 
 /** Returns null when the value of `line` is malformed. */
 export const parseDateValue = (line: ContentLine, resolveZone: ZoneResolver): DateValue | null => {

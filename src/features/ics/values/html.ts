@@ -3,21 +3,31 @@ import { Parser } from 'htmlparser2'
 
 /** Conversion is synchronous, and htmlparser2 is quadratic in the nesting depth. */
 const MAX_HTML_LENGTH = 100_000
+const BULLET = '• '
 
 const PARAGRAPH_TAGS = new Set('p h1 h2 h3 h4 h5 h6 blockquote pre table hr'.split(' '))
 const LINE_TAGS = new Set('div li ul ol dl dt dd tr section article header footer'.split(' '))
 const HIDDEN_TAGS = new Set('head script style title'.split(' '))
 const OTHER_TAGS =
   'a b i u s em strong span font small big sub sup code strike mark center br wbr img figure ' +
-  'td th tbody thead tfoot col colgroup html body meta link html-blob o:p'
-const TAG_NAME = [...PARAGRAPH_TAGS, ...LINE_TAGS, ...HIDDEN_TAGS, ...OTHER_TAGS.split(' ')].join(
-  '|',
-)
+  'td th tbody thead tfoot col colgroup html body meta link html-blob'
+/** Microsoft Word's namespaced tags, such as `o:p`. */
+const OFFICE_TAG = '[ovw]:[a-z]+'
+const TAG_NAME = [
+  ...PARAGRAPH_TAGS,
+  ...LINE_TAGS,
+  ...HIDDEN_TAGS,
+  ...OTHER_TAGS.split(' '),
+  OFFICE_TAG,
+].join('|')
 
 /** An opening tag alone is no evidence of HTML: `x <a and b> y` is plain text. */
 const HTML_EVIDENCE = new RegExp(`</(?:${TAG_NAME})>|<(?:br|hr|p) ?/?>|<img [^<>]*src=`, 'iy')
-/** A `<` that starts no known tag, as in `<https://example.com>` between real tags. */
-const LITERAL_BRACKET = new RegExp(`<(?!/?(?:${TAG_NAME})[\\s/>]|!)`, 'gi')
+/** A known tag, a comment or a declaration. Any other `<`, as in `<https://…>`, is text. */
+const MARKUP = new RegExp(
+  `(<(?:/?(?:${TAG_NAME})(?:[\\s/](?:"[^"<]*"|[^"<>])*)?>|!--[^]*?(?:-->|$)|![^<>]*>))`,
+  'i',
+)
 const DOCUMENT_START = /^<(?:!doctype|html[\s>]|body)/i
 
 const containsHtml = (text: string): boolean => {
@@ -28,10 +38,12 @@ const containsHtml = (text: string): boolean => {
   return false
 }
 
+const normalizeAddress = (address: string): string =>
+  address.trim().replace(/^(?:https?:\/\/|mailto:|tel:)|\/$/gi, '')
+
 const formatLinkTarget = (target: string, label: string): string => {
-  const address = target.replace(/^(?:mailto|tel):/i, '')
-  if (address.startsWith('#') || label.includes(address.replace(/\/$/, ''))) return ''
-  return label.trim() === '' ? address : ` (${address})`
+  if (target.startsWith('#') || normalizeAddress(label) === normalizeAddress(target)) return ''
+  return label.trim() === '' ? target : ` (${target})`
 }
 
 const extractLines = (html: string): string[] => {
@@ -48,9 +60,17 @@ const extractLines = (html: string): string[] => {
   }
   const separateBlock = (tagName: string) => {
     const isParagraph = PARAGRAPH_TAGS.has(tagName)
-    if ((!isParagraph && !LINE_TAGS.has(tagName)) || line === '• ') return
+    if ((!isParagraph && !LINE_TAGS.has(tagName)) || line === BULLET) return
     if (line.trim() !== '') endLine()
     if (isParagraph) endLine()
+  }
+
+  const appendText = (encodedText: string) => {
+    if (hiddenDepth > 0) return
+    // Strict decoding requires the semicolon, and so leaves `?a=1&copy=2` in a link intact.
+    const text = decodeHTMLStrict(isDocument ? encodedText.replace(/\s+/g, ' ') : encodedText)
+    line += text
+    if (link) link.label += text
   }
 
   const parser = new Parser(
@@ -58,15 +78,9 @@ const extractLines = (html: string): string[] => {
       onopentag: (tagName, { href }) => {
         separateBlock(tagName)
         if (tagName === 'br') endLine()
-        else if (tagName === 'li') line = '• '
+        else if (tagName === 'li') line = BULLET
         else if (tagName === 'a' && href) link = { target: decodeHTMLStrict(href), label: '' }
         else if (HIDDEN_TAGS.has(tagName)) hiddenDepth += 1
-      },
-      ontext: encodedText => {
-        if (hiddenDepth > 0) return
-        const text = decodeHTMLStrict(isDocument ? encodedText.replace(/\s+/g, ' ') : encodedText)
-        line += text
-        if (link) link.label += text
       },
       onclosetag: tagName => {
         separateBlock(tagName)
@@ -78,10 +92,15 @@ const extractLines = (html: string): string[] => {
         }
       },
     },
-    // The tokenizer would also decode an entity without its semicolon, as in `?a=1&copy=2`.
     { decodeEntities: false },
   )
-  parser.end(html.replace(LITERAL_BRACKET, '&lt;'))
+  // `split` puts the captured markup at the odd indexes.
+  html.split(MARKUP).forEach((part, index) => {
+    if (index % 2 === 1) parser.write(part)
+    else if (part !== '') appendText(part)
+  })
+  parser.end()
+  endLine()
   return lines
 }
 

@@ -2,14 +2,25 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js'
 import { fromHex } from '@exodus/bytes/hex.js'
 
 import { getProperty, type Component } from '../syntax/component'
-import { isQuotedPrintable } from '../syntax/contentLine'
-
-const replaceEscapes = (text: string): string =>
-  text.replaceAll('\\n', '\n').replaceAll('\\,', ',').replaceAll('\\;', ';').replaceAll('\\N', '\n')
+import { copyTrimmed } from '../syntax/copyTrimmed'
+import type { PropertyName } from '../syntax/propertyNames'
 
 /** RFC 5545 §3.3.11. Any other backslash is kept, as in an unescaped Windows path. */
-export const unescapeText = (text: string): string =>
-  text.includes('\\') ? text.split('\\\\').map(replaceEscapes).join('\\') : text
+export const unescapeText = (text: string): string => {
+  let result = ''
+  let copiedLength = 0
+  for (let index = text.indexOf('\\'); index >= 0; index = text.indexOf('\\', index + 2)) {
+    const character = text[index + 1]
+    if (character === 'n' || character === 'N') {
+      result += `${text.slice(copiedLength, index)}\n`
+      copiedLength = index + 2
+    } else if (character === ',' || character === ';' || character === '\\') {
+      result += text.slice(copiedLength, index)
+      copiedLength = index + 1
+    }
+  }
+  return copiedLength === 0 ? text : result + text.slice(copiedLength)
+}
 
 const decodeOctets = (escapes: string, charset: string | undefined): string => {
   try {
@@ -23,16 +34,16 @@ const decodeOctets = (escapes: string, charset: string | undefined): string => {
 /** RFC 2045 §6.7, as vCalendar 1.0 producers use it. */
 const decodeQuotedPrintable = (text: string, charset: string | undefined): string =>
   text
-    .replace(/=(?:\n|$)/g, '')
     .replace(/(?:=[0-9A-F]{2})+/gi, escapes => decodeOctets(escapes, charset))
     .replace(/\r\n?/g, '\n')
 
 /** Returns the trimmed TEXT value of the property `name`, or null when it is missing or blank. */
-export const readText = (component: Component, name: string): string | null => {
+export const readText = (component: Component, name: PropertyName): string | null => {
   const line = getProperty(component, name)
   if (!line) return null
-  const value = isQuotedPrintable(line)
-    ? decodeQuotedPrintable(line.value, line.parameters.get('CHARSET'))
-    : line.value
-  return unescapeText(value).trim() || null
+  const value =
+    line.parameters.get('ENCODING') === 'QUOTED-PRINTABLE'
+      ? decodeQuotedPrintable(line.value, line.parameters.get('CHARSET'))
+      : line.value
+  return copyTrimmed(unescapeText(value)) || null
 }

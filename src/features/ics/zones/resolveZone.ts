@@ -3,6 +3,7 @@ import {
   type CustomZoneRules,
 } from '@/features/timeZone/equivalentZone'
 import { findIanaName } from '@/features/timeZone/ianaNames'
+import { HOUR_MS, MINUTE_MS } from '@/features/timeZone/isoDate'
 import { createFixedRules, parseUtcOffset } from '@/features/timeZone/utcOffset'
 import { findWindowsZone, parseOffsetPrefix } from '@/features/timeZone/windowsNames'
 
@@ -14,7 +15,11 @@ import { createPlatformZone, type Zone } from './zone'
 const createCustomZone = (rules: CustomZoneRules, preferredName: string | null): Zone => ({
   rules,
   ianaName: null,
-  findEquivalentZone: createEquivalentZoneFinder(rules, preferredName),
+  equivalents: {
+    // Windows writes a midnight transition as 23:59:59.
+    findExactZone: createEquivalentZoneFinder(rules, preferredName, MINUTE_MS),
+    findDaytimeZone: createEquivalentZoneFinder(rules, preferredName, 2 * HOUR_MS + MINUTE_MS),
+  },
   warning: null,
 })
 
@@ -32,12 +37,17 @@ const createSubstituteZone = (tzid: string): Zone => {
     : { ...createFixedZone(statedOffset), warning: describeApproximateZone(tzid) }
 }
 
+/**
+ * The VTIMEZONE of an `Area/Location` name is a copy of the zone database, often a partial or
+ * outdated one, and is ignored. Any other name, even `GMT` or `EST`, means what the file defines.
+ */
+export const isDatabaseName = (tzid: string, ianaName: string | null): boolean =>
+  ianaName !== null && tzid.includes('/')
+
 /** Resolves `tzid`, given the VTIMEZONE of that name if the file has one. */
 export const resolveZone = (tzid: string, definition: Component | undefined): Zone => {
-  // The VTIMEZONE of an `Area/Location` name is a copy of the zone database, often a partial or
-  // outdated one. Any other name, even `GMT` or `EST`, means what the file defines.
   const ianaName = findIanaName(tzid)
-  if (ianaName && tzid.includes('/')) return createPlatformZone(ianaName)
+  if (isDatabaseName(tzid, ianaName)) return createPlatformZone(ianaName)
 
   const fixedOffset = parseFixedOffset(tzid)
   const knownName = fixedOffset === null ? (ianaName ?? findWindowsZone(tzid)) : null

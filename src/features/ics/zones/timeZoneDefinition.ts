@@ -28,7 +28,10 @@ interface YearOffsets {
   transitions: Transition[]
 }
 
+/** The longest history in the zone database has under 400 transitions. */
 const MAX_ONSET_COUNT = 1000
+const NEARBY_YEAR_COUNT = 3
+const MAX_NEARBY_ONSET_COUNT = 4 * NEARBY_YEAR_COUNT
 /** The DTSTART that Outlook writes for an observance that has always applied. */
 const DEFAULT_START = Date.UTC(1601, 0, 1)
 
@@ -63,7 +66,7 @@ const readObservance = (component: Component): Observance | null => {
 const listNearbyTransitions = (observance: Observance, yearStart: number): Transition[] => {
   const { offsetFrom, offsetTo, start, rDates, rule, ruleEnd } = observance
   const to = Math.min(yearStart + YEAR_MS + offsetFrom, ruleEnd + 1)
-  const range = { from: to - 3 * YEAR_MS, to, limit: MAX_ONSET_COUNT }
+  const range = { from: to - NEARBY_YEAR_COUNT * YEAR_MS, to, limit: MAX_NEARBY_ONSET_COUNT }
   const ruleOnsets = rule && start < to ? expandRule(rule, start, range) : []
   return [start, ...rDates, ...ruleOnsets].map(onset => ({
     instant: onset - offsetFrom,
@@ -91,10 +94,12 @@ const computeYearOffsets = (observances: Observance[], yearIndex: number): YearO
   return { startOffset, transitions }
 }
 
-/** Reads a VTIMEZONE (RFC 5545 §3.6.5). Returns null when it has no usable observance. */
+/** Reads a VTIMEZONE (RFC 5545 §3.6.5). Returns null when it is empty, malformed or oversized. */
 export const readTimeZoneDefinition = (definition: Component): CustomZoneRules | null => {
+  if (definition.children.length > MAX_ONSET_COUNT) return null
   const observances = definition.children.flatMap(child => readObservance(child) ?? [])
-  if (observances.length === 0) return null
+  const rDateCount = observances.flatMap(({ rDates }) => rDates).length
+  if (observances.length === 0 || rDateCount > MAX_ONSET_COUNT) return null
 
   const offsetsByYear = new Map<number, YearOffsets>()
   const computeOffsets = (yearIndex: number) => computeYearOffsets(observances, yearIndex)
