@@ -72,6 +72,12 @@ describe('content', () => {
     expect(await screen.findByText('Dentist')).toBeOnTheScreen()
   })
 
+  it('shows the address of the organizer on its own line', async () => {
+    await openNewEvent('ORGANIZER;CN=Club office:mailto:office@club.example')
+
+    expect(screen.getByText('office@club.example')).toBeOnTheScreen()
+  })
+
   it('shows the reply of an attendee', async () => {
     await openNewEvent('ATTENDEE;CN=Team coach;PARTSTAT=TENTATIVE:mailto:coach@club.example')
 

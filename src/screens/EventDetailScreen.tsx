@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react'
-import { ScrollView } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { ColorBarTitle } from '@/components/ColorBarTitle'
 import { NoticeBanner } from '@/components/NoticeBanner'
 import { ScreenContainer } from '@/components/ScreenContainer'
@@ -13,9 +13,11 @@ import { MatchGroup } from '@/features/preview/components/MatchGroup'
 import { NotesGroup } from '@/features/preview/components/NotesGroup'
 import { OverlapGroup } from '@/features/preview/components/OverlapGroup'
 import { PeopleGroup } from '@/features/preview/components/PeopleGroup'
+import { truncateText } from '@/features/preview/truncateText'
 import type { ScreenProps } from '@/navigation/routes'
 import { selectEvent } from '@/store/selectors'
 import { useAppStore } from '@/store/StoreProvider'
+import { SPACE } from '@/theme/metrics'
 import { useTheme } from '@/theme/useTheme'
 
 export const EventDetailScreen = ({ navigation, route }: ScreenProps<'EventDetail'>) => {
@@ -25,9 +27,11 @@ export const EventDetailScreen = ({ navigation, route }: ScreenProps<'EventDetai
 
   useLayoutEffect(() => {
     const renderDoneButton = () => (
-      <TextButton label="Done" variant="bodyStrong" onPress={navigation.goBack} />
+      <View style={styles.doneButton}>
+        <TextButton label="Done" variant="bodyStrong" onPress={navigation.goBack} />
+      </View>
     )
-    navigation.setOptions({ headerRight: renderDoneButton })
+    navigation.setOptions({ headerLeft: () => null, headerRight: renderDoneButton })
   }, [navigation])
 
   // The session has been closed or replaced, and this route is leaving.
@@ -36,7 +40,10 @@ export const EventDetailScreen = ({ navigation, route }: ScreenProps<'EventDetai
   return (
     <ScreenContainer>
       <ScrollView contentContainerStyle={scrollPadding}>
-        <ColorBarTitle title={formatTitle(event.title)} color={colors[getEventTone(event)]} />
+        <ColorBarTitle
+          title={truncateText(formatTitle(event.title))}
+          color={colors[getEventTone(event)]}
+        />
         <IncludeRow event={event} />
         {event.warnings.length > 0 && <NoticeBanner message={event.warnings.join('\n')} />}
         <MatchGroup event={event} />
@@ -48,3 +55,7 @@ export const EventDetailScreen = ({ navigation, route }: ScreenProps<'EventDetai
     </ScreenContainer>
   )
 }
+
+const styles = StyleSheet.create({
+  doneButton: { paddingHorizontal: SPACE.sm },
+})

@@ -1,3 +1,4 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { createHourEventText } from '@test/factories/preview'
 import { previewEvents } from '@test/support/previewActions'
 import { toggleEvent } from '@test/support/userActions'
@@ -35,4 +36,14 @@ it('does not render the screen when a row is toggled', async () => {
   await toggleEvent('Lecture 2')
 
   expect(screenRenderSpy).not.toHaveBeenCalled()
+})
+
+// Fails without patches/@shopify+flash-list+2.3.3.patch.
+it('ignores a late layout event from a row that a search has removed', async () => {
+  const { onLayout } = screen.UNSAFE_root.find(
+    node => node.props.index === 3 && node.props.onLayout !== undefined,
+  ).props
+  await act(async () => fireEvent.changeText(screen.getByRole('searchbox'), 'Lecture 499'))
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 60 } } })).not.toThrow()
 })

@@ -18,7 +18,7 @@ export const describeDifferences = (events: readonly ParsedEvent[]): string | nu
   const categories = events.filter(isDifference).map(getEventCategory)
   const parts = DIFFERENCE_LABELS.flatMap(([category, label]) => {
     const count = categories.filter(candidate => candidate === category).length
-    return count > 0 ? [`${formatNumber(count)} ${label}`] : []
+    return count > 0 ? [`${formatNumber(count)}\u00a0${label}`] : []
   })
   return parts.length > 0 ? parts.join(', ') : null
 }

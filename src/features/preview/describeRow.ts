@@ -4,9 +4,7 @@ import { getRowAction } from '@/features/matching/rowAction'
 import type { Occurrence, ParsedEvent } from '@/types/event'
 import { getEventCategory } from './eventCategory'
 import { formatComparedTime, formatDayAndTimeSpan } from './fieldDiffs'
-
-/** More than a row can show. Text layout and screen readers would process the whole value. */
-const MAX_ROW_TEXT_LENGTH = 300
+import { truncateText } from './truncateText'
 
 export interface RowDescription {
   title: string
@@ -43,10 +41,12 @@ const describeReason = ({ match, selected, wasDeselected, dupState, status }: Pa
   return match.conflictingFields.length > 0 ? 'You edited this in your calendar' : null
 }
 
-const describePreviousTime = (event: ParsedEvent) =>
-  getEventCategory(event) === 'changed' && event.match?.changedFields.includes('time')
-    ? formatComparedTime(event.match.before, event.match.after)
-    : null
+const describePreviousTime = (event: ParsedEvent, showsDate: boolean) => {
+  const { match } = event
+  if (getEventCategory(event) !== 'changed' || !match?.changedFields.includes('time')) return null
+  const { before, after } = match
+  return showsDate ? formatDayAndTimeSpan(before) : formatComparedTime(before, after)
+}
 
 export const describeRow = (
   event: ParsedEvent,
@@ -55,10 +55,10 @@ export const describeRow = (
 ): RowDescription => {
   const span = { start, end, allDay: event.allDay }
   return {
-    title: formatTitle(event.title).slice(0, MAX_ROW_TEXT_LENGTH),
-    previousTime: describePreviousTime(event),
+    title: truncateText(formatTitle(event.title)),
+    previousTime: describePreviousTime(event, showsDate),
     time: showsDate ? formatDayAndTimeSpan(span) : formatTimeSpan(span),
-    location: event.location?.slice(0, MAX_ROW_TEXT_LENGTH).replace(/\n+/g, ', ') ?? null,
+    location: event.location && truncateText(event.location).replace(/\n+/g, ', '),
     outcome: describeOutcome(event),
     reason: describeReason(event),
   }

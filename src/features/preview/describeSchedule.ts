@@ -9,11 +9,14 @@ import { listUpcomingOccurrences } from './eventTiming'
 const NEXT_DATE_COUNT = 3
 const MAX_LISTED_EXCEPTION_COUNT = 20
 
+const preventLineBreaks = (text: string) => text.replace(/ /g, '\u00a0')
+
 /** Lists days, with their times when a day would otherwise repeat. */
 const formatStarts = (starts: IsoDate[]) => {
   const areDaysDistinct = new Set(starts.map(getDeviceDay)).size === starts.length
   const formatDayAndTime = (start: IsoDate) => `${formatShortDay(start)}, ${formatTime(start)}`
-  return starts.map(areDaysDistinct ? formatShortDay : formatDayAndTime).join(' · ')
+  const labels = starts.map(areDaysDistinct ? formatShortDay : formatDayAndTime)
+  return labels.map(preventLineBreaks).join('\u00a0· ')
 }
 
 /** Returns the span in the device zone and, when that differs, in the event's own zone. */

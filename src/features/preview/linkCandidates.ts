@@ -14,6 +14,8 @@ const LABEL = '[\\w\\u00c0-\\u1fff-]{1,63}'
 const PATH = '[/?#:][^\\s<>"\\u2000-\\uffff]{0,2048}'
 // Applied at the first dot of a host: the lookbehind captures the label before that dot.
 const CANDIDATE_PATTERN = new RegExp(`(?<=(${LABEL}))((?:\\.${LABEL}){1,16})(${PATH})?`, 'y')
+/** Bounds the memory that one crafted text can take. */
+const MAX_CANDIDATE_COUNT = 10_000
 const TRAILING_PUNCTUATION = ".,;:!?)]'/"
 const CAPITALIZED_SUFFIX_PATTERN = /\.[A-Z][a-z]+$/
 
@@ -48,6 +50,7 @@ export const findLinkCandidates = (text: string): LinkCandidate[] => {
     if (isEmailAddress) continue
     const hasScheme = text.endsWith('://', startIndex)
     candidates.push({ host, address: normalizeHost(host) + path, hasScheme })
+    if (candidates.length === MAX_CANDIDATE_COUNT) break
   }
   return candidates
 }

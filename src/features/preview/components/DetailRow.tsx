@@ -3,12 +3,11 @@ import { AppText } from '@/components/AppText'
 import { GroupedRow, type RowPosition } from '@/components/GroupedRow'
 import type { IconName } from '@/components/Icon'
 import { IconTile } from '@/components/IconTile'
-import type { Tone } from '@/theme/colors'
 import type { TextVariant } from '@/theme/typography'
+import { truncateText } from '../truncateText'
 
 export interface DetailContent {
   icon: IconName
-  tone?: Tone
   title: string
   titleVariant?: TextVariant
   /** Secondary lines below the title. */
@@ -17,17 +16,16 @@ export interface DetailContent {
 
 export const DetailRow = ({
   icon,
-  tone,
   title,
   titleVariant,
   lines = [],
   ...position
 }: DetailContent & RowPosition) => (
   <GroupedRow {...position}>
-    <IconTile icon={icon} tone={tone} />
+    <IconTile icon={icon} />
     <View style={styles.text}>
       <AppText variant={titleVariant} selectable>
-        {title}
+        {truncateText(title)}
       </AppText>
       {lines.map((line, index) => (
         <AppText key={index} variant="detail" color="secondaryText">

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list'
 import { useCallback, type ReactElement, type Ref } from 'react'
+import { Keyboard } from 'react-native'
 import { SectionHeader } from '@/components/SectionHeader'
 import { formatLongDay } from '@/features/formatting/dateFormat'
 import type { PreviewListItem } from '../listItems'
@@ -57,7 +58,7 @@ export const EntryList = ({ ref, items, header, footer, onOpenEvent }: EntryList
       getItemType={getItemType}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       automaticallyAdjustKeyboardInsets
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListFooterComponent={footer}

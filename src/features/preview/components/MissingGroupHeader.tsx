@@ -27,7 +27,7 @@ export const MissingGroupHeader = ({ eventIds }: MissingGroupHeaderProps) => {
         }
       />
       <AppText variant="caption" color="secondaryText" style={styles.explanation}>
-        These stay in your calendar unless you select them.
+        Select any to remove from your calendar.
       </AppText>
     </View>
   )

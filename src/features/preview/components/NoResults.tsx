@@ -17,7 +17,7 @@ export const NoResults = ({ list }: NoResultsProps) => {
   const message =
     list.filterCounts.all > 0
       ? 'The filter hides the events that match your search.'
-      : 'Search looks in titles, locations and notes.'
+      : 'Check the spelling, or try fewer words.'
 
   return (
     <View style={styles.container}>

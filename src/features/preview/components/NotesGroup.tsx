@@ -6,6 +6,7 @@ import { GroupedRow } from '@/components/GroupedRow'
 import { SectionHeader } from '@/components/SectionHeader'
 import { FONTS, MAX_FONT_SCALE, TEXT_STYLES } from '@/theme/typography'
 import { useTheme } from '@/theme/useTheme'
+import { truncateText } from '../truncateText'
 
 const INITIAL_TEXT_LENGTH = 1500
 const PAGE_TEXT_LENGTH = 20_000
@@ -25,13 +26,13 @@ export const NotesGroup = ({ notes }: NotesGroupProps) => {
   return (
     <>
       <SectionHeader title="Notes" />
-      <GroupedRow isFirst isLast={!isTruncated}>
+      <GroupedRow isFirst isLast={!isTruncated} style={styles.row}>
         <ParsedText
           selectable
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           parse={[{ pattern: LINK_PATTERN, style: styles.link }]}
           style={[styles.notes, { color: colors.text }]}>
-          {isTruncated ? `${notes.slice(0, lengthLimit)}…` : notes}
+          {truncateText(notes, lengthLimit)}
         </ParsedText>
       </GroupedRow>
       {isTruncated && (
@@ -44,6 +45,7 @@ export const NotesGroup = ({ notes }: NotesGroupProps) => {
 }
 
 const styles = StyleSheet.create({
-  notes: { ...TEXT_STYLES.detail, flex: 1, lineHeight: 22 },
+  row: { flexDirection: 'column', alignItems: 'stretch', justifyContent: 'center' },
+  notes: { ...TEXT_STYLES.detail, lineHeight: 22 },
   link: { fontFamily: FONTS.semiBold },
 })

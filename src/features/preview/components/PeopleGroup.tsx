@@ -16,12 +16,18 @@ const describeAttendee = ({ name, email, status }: Attendee): LabelValue => ({
   ...(REPLIES.get(status) ?? { value: 'No reply' }),
 })
 
+/** The parser writes an organizer that has both parts as `name (email)`. */
+const describeOrganizer = (organizer: string): LabelValue => {
+  const [, label = organizer, caption] = /^(.+) \(([^\s@]+@\S+)\)$/.exec(organizer) ?? []
+  return { label, caption, value: 'Organizer' }
+}
+
 interface PeopleGroupProps {
   event: ParsedEvent
 }
 
 export const PeopleGroup = ({ event: { organizer, attendees } }: PeopleGroupProps) => {
   const rows = attendees.map(describeAttendee)
-  if (organizer) rows.unshift({ label: organizer, value: 'Organizer' })
+  if (organizer) rows.unshift(describeOrganizer(organizer))
   return <ExpandableGroup title="People" rows={rows} />
 }

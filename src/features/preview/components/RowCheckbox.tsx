@@ -44,7 +44,12 @@ export const RowCheckbox = ({ event, label, style }: RowCheckboxProps) => {
           styles.ring,
           { backgroundColor: fillColor, borderColor: event.selected ? fillColor : ringColor },
         ]}>
-        <Checkbox value={event.selected} color={fillColor} focusable={false} />
+        <Checkbox
+          value={event.selected}
+          color={fillColor}
+          focusable={false}
+          style={!event.selected && styles.unchecked}
+        />
       </View>
     </Pressable>
   )
@@ -62,5 +67,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
+  // The ring replaces the square outline of an unchecked box.
+  unchecked: { opacity: 0 },
   pressed: { opacity: PRESSED_OPACITY },
 })

@@ -1,10 +1,10 @@
 import { memo } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Footer } from '@/components/Footer'
 import { TextButton } from '@/components/TextButton'
 import { useAppStore } from '@/store/StoreProvider'
-import { SPACE } from '@/theme/metrics'
+import { MAX_CONTENT_WIDTH, SPACE } from '@/theme/metrics'
 import type { PreviewEntry } from '../previewEntry'
 import { describeSelection, listSelectAllIds, listSelectedFlaggedIds } from '../selection'
 
@@ -17,6 +17,8 @@ interface SelectionFooterProps {
 export const SelectionFooter = memo(({ entries, onNext }: SelectionFooterProps) => {
   const events = useAppStore(state => state.session?.events) ?? []
   const setSelected = useAppStore(state => state.setSelected)
+  const { width, fontScale } = useWindowDimensions()
+  const fitsOneLine = width / fontScale >= MAX_CONTENT_WIDTH
   const flaggedIds = listSelectedFlaggedIds(events)
   const selection = describeSelection(events)
 
@@ -28,35 +30,46 @@ export const SelectionFooter = memo(({ entries, onNext }: SelectionFooterProps) 
 
   return (
     <Footer>
-      {/* With large text the buttons scroll: on three lines they would hide the list. */}
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-        contentContainerStyle={styles.buttons}>
-        <TextButton label="Select all" disabled={entries.length === 0} onPress={handleSelectAll} />
-        <TextButton
-          label="Select none"
-          disabled={entries.length === 0}
-          onPress={handleSelectNone}
-        />
-        <TextButton
-          label="Deselect flagged"
-          disabled={flaggedIds.length === 0}
-          onPress={() => setSelected(flaggedIds, false)}
-        />
-      </ScrollView>
-      <Button
-        label={selection ? `Next · ${selection}` : 'Next'}
-        disabled={!events.some(event => event.selected)}
-        onPress={onNext}
-      />
+      <View style={[styles.content, fitsOneLine && styles.oneLine]}>
+        {/* With large text the buttons scroll: on three lines they would hide the list. */}
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={styles.buttons}>
+          <TextButton
+            label="Select all"
+            disabled={entries.length === 0}
+            onPress={handleSelectAll}
+          />
+          <TextButton
+            label="Select none"
+            disabled={entries.length === 0}
+            onPress={handleSelectNone}
+          />
+          <TextButton
+            label="Deselect flagged"
+            disabled={flaggedIds.length === 0}
+            onPress={() => setSelected(flaggedIds, false)}
+          />
+        </ScrollView>
+        <View style={styles.next}>
+          <Button
+            label={selection ? `Next · ${selection}` : 'Next'}
+            disabled={!events.some(event => event.selected)}
+            onPress={onNext}
+          />
+        </View>
+      </View>
     </Footer>
   )
 })
 
 const styles = StyleSheet.create({
+  content: { rowGap: 10, columnGap: SPACE.xl },
+  oneLine: { flexDirection: 'row', alignItems: 'center' },
+  next: { flexGrow: 1, flexShrink: 1 },
   scrollView: { marginHorizontal: -SPACE.lg, marginVertical: -SPACE.sm },
   buttons: {
     flexGrow: 1,

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import type { TimeSlicer } from '@/features/scheduling/timeSlicer'
 import type { ParsedEvent } from '@/types/event'
 import { findPastEventIds } from '../eventTiming'
@@ -19,16 +19,16 @@ const NO_IDS: ReadonlySet<string> = new Set()
 const useSearchResults = (events: ParsedEvent[], entries: PreviewEntry[], query: string) => {
   const buildIndex = useCallback((slicer: TimeSlicer) => buildSearchIndex(events, slicer), [events])
   const index = useSlicedTask(buildIndex)
-  const deferredQuery = useDeferredValue(query.trim())
+  const hasQuery = query.trim() !== ''
 
   const matchingIds = useMemo(
-    () => (index && deferredQuery !== '' ? searchEvents(index, deferredQuery) : null),
-    [index, deferredQuery],
+    () => (index && hasQuery ? searchEvents(index, query) : null),
+    [hasQuery, index, query],
   )
   return useMemo(() => {
-    if (deferredQuery === '') return entries
+    if (!hasQuery) return entries
     return matchingIds && entries.filter(entry => matchingIds.has(entry.event.id))
-  }, [deferredQuery, entries, matchingIds])
+  }, [entries, hasQuery, matchingIds])
 }
 
 /** Holds the query, sort order and filter, and derives the rows that they show. */
