@@ -6,6 +6,7 @@ import {
   getStarts,
   getTime,
   numberUids,
+  regenerateUids,
 } from '@test/matching/scheduleEvents'
 
 const GAME = createEvent('Northside', 6, { location: 'Pitch 1' })
