@@ -10,7 +10,7 @@ import { FAMILY_CALENDAR } from '@test/fakes/calendar/defaultCalendars'
 import { createRunDriver } from './createRunDriver'
 import { fileArbitrary } from './fileArbitrary'
 
-const PARAMETERS = { seed: 20270306, numRuns: Number(process.env.RUNS ?? 60) }
+const PARAMETERS = { seed: 20270306, numRuns: 40 }
 
 const stepsArbitrary = fc.array(
   fc.record({

@@ -37,8 +37,8 @@ export const searchEvent = async (
   return null
 }
 
-/** Finds the `known` event after an iOS sync has given it another id. */
-export const searchReidentifiedEvent = (known: DeviceEvent, options: SearchOptions) =>
+/** `searchEvent` with the location as further evidence, for an id that an iOS sync has changed. */
+export const searchReidentifiedEvent = (known: Omit<DeviceEvent, 'id'>, options: SearchOptions) =>
   searchEvent(known, {
     ...options,
     isCandidate: occurrence =>

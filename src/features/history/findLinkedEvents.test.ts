@@ -61,6 +61,27 @@ it('does not take the event of another link for a missing one', async () => {
   expect(await findLinkedEvents([STALE_LINK, link], calendar)).toMatchObject([null, { id }])
 })
 
+describe('an interrupted create', () => {
+  const createInterruptedLink = existingEventIds =>
+    createLink({
+      state: 'writing',
+      calendarEventId: null,
+      attempt: { before: null, after: createSnapshot(), existingEventIds },
+    })
+
+  it('finds its event', async () => {
+    const { calendar, id } = createCalendarWithEvent()
+
+    expect(await findLinkedEvents([createInterruptedLink([])], calendar)).toMatchObject([{ id }])
+  })
+
+  it('does not find an event that existed before', async () => {
+    const { calendar, id } = createCalendarWithEvent()
+
+    expect(await findLinkedEvents([createInterruptedLink([id])], calendar)).toEqual([null])
+  })
+})
+
 it('rejects when the lookup fails', async () => {
   const calendar = createFakeCalendarGateway({ permission: 'denied' })
 

@@ -4,6 +4,10 @@ import type { EventChange, ImportedEventLink, WriteAttempt, WriteError } from '@
 export const isApplied = ({ state }: ImportedEventLink) =>
   state === 'written' || state === 'undoing'
 
+/** Whether the link may have created an event whose id was never stored. */
+export const isUnresolvedCreate = (link: ImportedEventLink) =>
+  link.action === 'created' && link.attempt !== undefined && !isApplied(link)
+
 export const getNextChange = (link: ImportedEventLink): EventChange =>
   isApplied(link)
     ? { before: link.writtenSnapshot, after: link.previousSnapshot }

@@ -2,7 +2,7 @@ import { groupByKey } from '@/features/collections/maps'
 import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
 import { DAY_MS, formatIsoInstant } from '@/features/timeZone/isoDate'
 import type { CalendarGateway } from '@/services/calendar/CalendarGateway'
-import type { DeviceEvent, DeviceOccurrence } from '@/types/device'
+import type { DeviceOccurrence } from '@/types/device'
 import type { IsoDate } from '@/types/event'
 import type { EventSnapshot } from '@/types/snapshot'
 

@@ -23,7 +23,10 @@ export interface StoredSchedule {
   id: string
   /** Records that are not undone, newest first. */
   records: ImportRecord[]
-  /** For each device event that was not deleted: its latest written link, with its current id. */
+  /**
+   * For each device event that was not deleted: its latest written link, with its current id. An
+   * interrupted create is included without an id, since its event may exist.
+   */
   links: ImportedEventLink[]
   /** The deselections of each element of `records`, in the same order. */
   deselectedEvents: DeselectedEvent[][]

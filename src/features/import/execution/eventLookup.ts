@@ -31,7 +31,7 @@ export const findCurrentEvent = async (
   if (event || id === null) return event
 
   return searchReidentifiedEvent(
-    { id, calendarId, snapshot },
+    { calendarId, snapshot },
     {
       calendar: run.calendar,
       occurrences: run.occurrences,

@@ -81,6 +81,18 @@ it('counts the operations of one item as one event', async () => {
   expect(record.counts.created).toBe(1)
 })
 
+it('does not double an occurrence of an expanded series that is in the calendar', async () => {
+  const driver = createRunDriver()
+  const { start, end } = createSnapshot()
+  driver.device.user.addEvent(FAMILY_CALENDAR.id, createSnapshot())
+
+  await driver.runImport([
+    { ...createCreateOperation(), parentSeries: { start, end, rrule: null } },
+  ])
+
+  expect(driver.device.getContents()).toHaveLength(1)
+})
+
 it('stores an interrupted record before the first write', async () => {
   const driver = createRunDriver()
   let storedRecords

@@ -5,6 +5,7 @@ import type { ImportPlan } from '@/types/plan'
 import type { RunOptions } from './createRun'
 import { executeRun, type RunResult } from './executeRun'
 import { writeLinks } from './processLinks'
+import { skipExistingOccurrences } from './skipSupersededLinks'
 
 const createRecordId = () => `${Date.now().toString(36)}${Math.random().toString(36).slice(2, 8)}`
 
@@ -62,6 +63,8 @@ export const executePlan = async (
 
   return executeRun({ direction: 'import', record, content, services, options }, async run => {
     await run.journal.createRecord()
-    await writeLinks(run, links)
+    await skipExistingOccurrences(run)
+    const pendingLinks = run.journal.links.filter(link => link.state === 'pending')
+    await writeLinks(run, pendingLinks)
   })
 }

@@ -6,9 +6,8 @@ export interface OtherImports {
   /** Ids of the device events for which the record itself has no link. */
   eventIds: ReadonlySet<string | null>
   earlierLinks: ImportedEventLink[]
-  laterLinks: ImportedEventLink[]
-  /** The device events that a later import has written. */
-  laterEventKeys: ReadonlySet<string>
+  /** By `eventKey`. */
+  laterLinks: ReadonlyMap<string, ImportedEventLink>
 }
 
 export const readOtherImports = async (
@@ -32,7 +31,6 @@ export const readOtherImports = async (
   return {
     eventIds: new Set(unrelatedLinks.map(link => link.calendarEventId)),
     earlierLinks: otherLinks.filter(link => !laterRecordIds.has(link.recordId)),
-    laterLinks,
-    laterEventKeys: new Set(laterLinks.map(link => link.eventKey)),
+    laterLinks: new Map(laterLinks.map(link => [link.eventKey, link])),
   }
 }

@@ -37,6 +37,39 @@ it('does not adopt an equal event of another link', async () => {
   expect(outcomes).toMatchObject([{ status: 'created' }, { status: 'failed' }])
 })
 
+describe('an unresolved write on which a later import has built', () => {
+  /** Storage fails as soon as the write has taken effect. */
+  const runUnresolvedWrite = async ({ device, services, runImport }, operation) => {
+    const unsubscribe = device.subscribe(() => services.history.setWriteFailure(true))
+    const { record } = await runImport([operation])
+    unsubscribe()
+    services.history.setWriteFailure(false)
+    return record
+  }
+
+  it.each([
+    ['created', async () => createCreateOperation()],
+    [
+      'updated',
+      async ({ importEvents }) =>
+        createUpdateOperation((await importEvents({})).links[0], { location: 'Pitch 2' }),
+    ],
+  ])('is %s after a retry', async (status, buildOperation) => {
+    const driver = createRunDriver()
+    const record = await runUnresolvedWrite(driver, await buildOperation(driver))
+    const [link] = await driver.readLinks(record)
+    const [{ id }] = driver.device.listStoredEvents()
+    await driver.runImport([
+      createUpdateOperation({ ...link, calendarEventId: id }, { title: 'Replay' }),
+    ])
+
+    const { outcomes } = await driver.runRetry(record)
+
+    expect(outcomes).toMatchObject([{ status }])
+    expect(driver.listTitles()).toEqual(['Replay'])
+  })
+})
+
 describe('a replacement whose original could not be deleted', () => {
   // iOS replaces a series with exclusions when its rule changes.
   const SERIES = { rrule: 'FREQ=WEEKLY;COUNT=3', exDates: ['2027-03-13T09:00:00Z'] }

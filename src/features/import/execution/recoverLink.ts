@@ -1,5 +1,5 @@
 import { searchEvent } from '@/features/history/eventIdentity'
-import { isApplied, markNotStarted, markSucceeded } from '@/features/history/linkState'
+import { markNotStarted, markSucceeded } from '@/features/history/linkState'
 import { createOccurrenceIndex } from '@/features/history/occurrenceIndex'
 import { copyFields, findChangedFields } from '@/features/snapshot/snapshotFields'
 import type { DeviceEvent } from '@/types/device'
@@ -8,6 +8,7 @@ import type { ImportedEventLink, WriteAttempt } from '@/types/history'
 import type { EventSnapshot } from '@/types/snapshot'
 import type { Run } from './createRun'
 import { findCurrentEvent, findEventById, isEventLinked } from './eventLookup'
+import { hasLaterWrite, isConfirmedByLaterWrite } from './laterWrites'
 import { LinkError } from './runErrors'
 
 /** The id of the event after a completed write, or null when the write had no effect. */
@@ -32,11 +33,6 @@ const completeExclusions = async (run: Run, event: DeviceEvent) => {
   if (exDates.length === snapshot.exDates.length) return
   await run.calendar.updateEvent({ ...event, snapshot: { ...snapshot, exDates } }, snapshot)
 }
-
-/** Whether the link's operation is outdated: a later import has written or deleted its event. */
-const hasLaterWrite = async (run: Run, link: ImportedEventLink) =>
-  link.calendarEventId === null ||
-  (!isApplied(link) && (await run.loadOtherImports()).laterEventKeys.has(link.eventKey))
 
 const recoverUpdate = async (
   run: Run,
@@ -120,6 +116,12 @@ export const recoverLink = async (
   link: ImportedEventLink,
   attempt: WriteAttempt,
 ): Promise<boolean> => {
+  if (await isConfirmedByLaterWrite(run, link, attempt)) {
+    const { calendarEventId, latestStart } = link
+    await run.journal.saveLink({ ...markSucceeded(link, calendarEventId), latestStart })
+    return true
+  }
+
   // The run's own index may be older than the write.
   const occurrences = createOccurrenceIndex(run.calendar, 'day')
   const recovery = await recoverAttempt({ ...run, occurrences }, link, attempt)

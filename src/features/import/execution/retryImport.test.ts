@@ -97,6 +97,18 @@ it('creates the other event of a shared UID that a later import left out', async
   expect(driver.listTitles()).toEqual(['A', 'B'])
 })
 
+it('skips the delete of a file event whose create a later import has superseded', async () => {
+  const driver = createRunDriver()
+  const [link] = (await driver.importEvents({ title: 'B' })).links
+  const plan = createPlan([CREATE_A], { operations: [CREATE_A, createDeleteOperation(link)] })
+  const { record } = await driver.runPlan(plan, { cancelAfter: 0 })
+  await driver.runImport([CREATE_MOVED_A])
+
+  await driver.runRetry(record)
+
+  expect(driver.listTitles()).toEqual(['A', 'B'])
+})
+
 it('creates the second of two equal events', async () => {
   const driver = createRunDriver()
   const { record } = await driver.runImport([CREATE_A, CREATE_A], { cancelAfter: 1 })

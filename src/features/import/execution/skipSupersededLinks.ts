@@ -4,10 +4,12 @@ import { findLinkedEvents } from '@/features/history/findLinkedEvents'
 import { getNextChange, markSuperseded } from '@/features/history/linkState'
 import { classifyUid } from '@/features/matching/classifyUid'
 import { getUidKey } from '@/features/matching/pairing'
+import { mapInSlices } from '@/features/scheduling/timeSlicer'
 import { DAY_MS, parseIsoDate } from '@/features/timeZone/isoDate'
 import type { ImportedEventLink } from '@/types/history'
 import type { EventSnapshot } from '@/types/snapshot'
 import type { Run } from './createRun'
+import { hasLaterWrite } from './laterWrites'
 import type { OtherImports } from './readOtherImports'
 
 const WEEK_MS = 7 * DAY_MS
@@ -32,7 +34,7 @@ const createUidMatcher = async (run: Run, links: ImportedEventLink[], others: Ot
       getUidKey,
     )
   }
-  const laterGroups = await groupExistingLinks(others.laterLinks)
+  const laterGroups = await groupExistingLinks([...others.laterLinks.values()])
   const earlierGroups = await groupExistingLinks(others.earlierLinks)
   const ownGroups = groupByKey(run.journal.links, getUidKey)
 
@@ -53,8 +55,7 @@ const createUidMatcher = async (run: Run, links: ImportedEventLink[], others: Ot
 }
 
 /** Returns a predicate that pairs each link with at most one equal event of another origin. */
-const createContentMatcher = (run: Run, { earlierLinks }: OtherImports) => {
-  const earlierIds = new Set(earlierLinks.map(link => link.calendarEventId))
+const createContentMatcher = (run: Run, ignoredIds: ReadonlySet<string | null>) => {
   const pairedIds = new Set<string>()
 
   return async (link: ImportedEventLink, snapshot: EventSnapshot) => {
@@ -65,8 +66,7 @@ const createContentMatcher = (run: Run, { earlierLinks }: OtherImports) => {
         isRecurring === (snapshot.rrule !== null) &&
         !pairedIds.has(eventId) &&
         !run.journal.hasEventId(eventId) &&
-        // An equal event of an earlier import existed beside the deleted one.
-        !(link.action === 'deleted' && earlierIds.has(eventId)),
+        !ignoredIds.has(eventId),
     )
     if (match) pairedIds.add(match.eventId)
     return match !== undefined
@@ -80,17 +80,49 @@ const createContentMatcher = (run: Run, { earlierLinks }: OtherImports) => {
 export const skipSupersededLinks = async (run: Run, links: ImportedEventLink[]) => {
   if (links.length === 0) return
   const others = await run.loadOtherImports()
-  const hasEqualEvent = createContentMatcher(run, others)
-  const hasOtherVersion = await createUidMatcher(run, links, others)
+  // An equal event of an earlier import existed beside the event that an undo restores.
+  const ignoredLinks = run.direction === 'undo' ? others.earlierLinks : []
+  const hasEqualEvent = createContentMatcher(
+    run,
+    new Set(ignoredLinks.map(link => link.calendarEventId)),
+  )
+  const createLinks = links.filter(link => getNextChange(link).before === null)
+  const hasOtherVersion = await createUidMatcher(run, createLinks, others)
+  // The other version decides the whole file event, so its updates and deletes are outdated too.
+  const outdatedItemIndexes = new Set(
+    await mapInSlices(
+      createLinks,
+      link => (hasOtherVersion(link) ? link.itemIndex : null),
+      run.slicer,
+    ),
+  )
 
   for (const link of links) {
     if (run.slicer.isExpired()) await run.slicer.yieldControl()
     if (run.options.signal.aborted) return
     const { before, after } = getNextChange(link)
-    const isSuperseded =
-      after && !before
-        ? (await hasEqualEvent(link, after)) || hasOtherVersion(link)
-        : others.laterEventKeys.has(link.eventKey) || link.calendarEventId === null
-    if (isSuperseded) await run.journal.saveLink(markSuperseded(link))
+    const isOutdated = await (after && !before
+      ? hasEqualEvent(link, after)
+      : hasLaterWrite(run, link))
+    if (isOutdated || outdatedItemIndexes.has(link.itemIndex)) {
+      await run.journal.saveLink(markSuperseded(link))
+    }
+  }
+}
+
+/**
+ * Closes the creates of an expanded series whose occurrence is in the calendar without a link, as
+ * after an interrupted write. The plan makes this check only for whole file events.
+ */
+export const skipExistingOccurrences = async (run: Run) => {
+  const links = run.journal.links.filter(link => link.action === 'created' && link.parentSeries)
+  if (links.length === 0) return
+  const hasEqualEvent = createContentMatcher(run, (await run.loadOtherImports()).eventIds)
+
+  for (const link of links) {
+    if (run.slicer.isExpired()) await run.slicer.yieldControl()
+    if (run.options.signal.aborted) return
+    if (await hasEqualEvent(link, link.fileSnapshot))
+      await run.journal.saveLink(markSuperseded(link))
   }
 }

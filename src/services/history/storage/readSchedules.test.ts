@@ -63,6 +63,15 @@ it('returns the earlier link when the newest is corrupt', async () => {
   expect(await findLinks(store)).toMatchObject([{ recordId: 'v1' }])
 })
 
+it('returns an interrupted create', async () => {
+  const attempt = { before: null, after: createLink().writtenSnapshot, existingEventIds: [] }
+  const store = await createStoreWithVersions({
+    link: { state: 'writing', calendarEventId: null, attempt },
+  })
+
+  expect(await findLinks(store)).toMatchObject([{ calendarEventId: null }])
+})
+
 it('omits a deleted event', async () => {
   const store = await createStoreWithVersions({}, { link: { action: 'deleted' } })
 

@@ -1,4 +1,4 @@
-import { isApplied } from '@/features/history/linkState'
+import { isApplied, isUnresolvedCreate } from '@/features/history/linkState'
 import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
 import type { DeselectedEvent, ImportedEventLink, ImportRecord } from '@/types/history'
 import type { ScheduleQuery, StoredSchedule } from '../HistoryStore'
@@ -21,11 +21,12 @@ const readLatestLinks = async (database: Database, records: IndexedRecord[]) => 
       if (!latestLinks.has(eventKey)) indexes.push(index)
     })
     for (const link of await readLinks(database, record.id, indexes)) {
-      if (isApplied(link)) latestLinks.set(link.eventKey, link)
+      if (isApplied(link) || isUnresolvedCreate(link)) latestLinks.set(link.eventKey, link)
     }
   }
   return [...latestLinks.values()].filter(
-    link => link.action !== 'deleted' && link.calendarEventId !== null,
+    link =>
+      link.action !== 'deleted' && (link.calendarEventId !== null || isUnresolvedCreate(link)),
   )
 }
 
