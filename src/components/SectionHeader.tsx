@@ -11,7 +11,12 @@ interface SectionHeaderProps {
 
 export const SectionHeader = ({ title, action }: SectionHeaderProps) => (
   <View style={styles.header}>
-    <AppText role="heading" variant="detailStrong" color="secondaryText" style={styles.title}>
+    <AppText
+      role="heading"
+      variant="detailStrong"
+      color="secondaryText"
+      numberOfLines={3}
+      style={styles.title}>
       {title}
     </AppText>
     {action}

@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useCallback, useEffect, useLayoutEffect } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
+import { AppText } from '@/components/AppText'
 import { HeaderTextButton } from '@/components/HeaderTextButton'
 import { NoticeBanner } from '@/components/NoticeBanner'
 import { ScreenContainer } from '@/components/ScreenContainer'
@@ -25,6 +26,13 @@ const DISCARD_DIALOG: DialogRequest = {
   cancelLabel: 'Keep editing',
   actions: [{ id: 'discard', label: 'Discard', isDestructive: true }],
 }
+
+// Android scales a centred title with the text size, which would overlap the two header buttons.
+const renderTitle = ({ children }: { children: string }) => (
+  <AppText role="heading" variant="bodyStrong" allowFontScaling={false}>
+    {children}
+  </AppText>
+)
 
 export const NewCalendarScreen = ({ navigation }: ScreenProps<'NewCalendar'>) => {
   const { system } = useServices()
@@ -55,7 +63,11 @@ export const NewCalendarScreen = ({ navigation }: ScreenProps<'NewCalendar'>) =>
 
   // The actions are in the header, where the keyboard cannot cover them.
   useLayoutEffect(() => {
-    navigation.setOptions({ headerLeft: renderCancelButton, headerRight: renderCreateButton })
+    navigation.setOptions({
+      headerTitle: renderTitle,
+      headerLeft: renderCancelButton,
+      headerRight: renderCreateButton,
+    })
   }, [navigation, renderCancelButton, renderCreateButton])
 
   useEffect(() => {

@@ -23,7 +23,7 @@ export const needsFileAgain = (record: ImportRecord) =>
 export const describeStop = (record: ImportRecord): string | null => {
   if (!record.stopReason) return null
   const message = STOP_MESSAGES[record.stopReason]
-  return needsFileAgain(record) ? `${message} Open the file again to start over.` : message
+  return needsFileAgain(record) ? `${message} Open the file again to retry.` : message
 }
 
 /** "104 of 800 events" */

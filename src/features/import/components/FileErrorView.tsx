@@ -36,7 +36,7 @@ const describeFileError = (errorCode: FileErrorCode, fileName: string): StatusCo
     case 'tooLarge':
       return {
         icon: 'file-cancel-outline',
-        title: `This file is larger than ${MAX_FILE_BYTES / BYTES_PER_MEGABYTE} MB`,
+        title: `This file is larger than ${MAX_FILE_BYTES / BYTES_PER_MEGABYTE}\u00A0MB`,
         message: `Export ${fileName} again in smaller parts, such as one year at a time.`,
       }
     case 'tooManyEvents':

@@ -8,6 +8,7 @@ import { formatTitle } from '@/features/formatting/eventFormat'
 import type { WriteRun } from '@/store/StoreState'
 import { SPACE } from '@/theme/metrics'
 import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout'
+import { useIsShortLayout } from '@/theme/useIsShortLayout'
 import { ProgressBar } from './ProgressBar'
 import { describeRemainingTime, getRunText } from './runText'
 
@@ -21,6 +22,7 @@ export const RunProgress = ({
   run: { kind, progress, calendarTitle, startedAt },
 }: RunProgressProps) => {
   const { title, activity } = getRunText(kind)
+  const isShort = useIsShortLayout()
   const separator = useIsNarrowLayout() ? '\n' : ' · '
   const hasStarted = progress.totalCount > 0
   const percentage = hasStarted ? (100 * progress.completedCount) / progress.totalCount : 0
@@ -35,7 +37,7 @@ export const RunProgress = ({
   return (
     <CenteredScrollView>
       <View style={styles.content}>
-        <StatusTile icon={kind === 'undo' ? 'undo' : 'calendar-import'} />
+        {!isShort && <StatusTile icon={kind === 'undo' ? 'undo' : 'calendar-import'} />}
         <AppText variant="counter" align="center" style={styles.counter}>
           {completedText}
           <AppText variant="counterTotal" color="secondaryText" align="center">

@@ -4,6 +4,7 @@ import type { WriteProgress } from '@/types/plan'
 
 /** An estimate from a shorter run varies too much to show. */
 const MIN_ELAPSED_MS = 2000
+const MIN_COMPLETED_COUNT = 20
 const ROUNDING_SECONDS = 5
 
 const IMPORT_TEXT = {
@@ -27,9 +28,8 @@ export const describeRemainingTime = (
   { completedCount, totalCount }: WriteProgress,
   elapsedMs: number,
 ): string | null => {
-  if (elapsedMs < MIN_ELAPSED_MS || completedCount === 0 || completedCount === totalCount) {
-    return null
-  }
+  const hasEnoughSamples = elapsedMs >= MIN_ELAPSED_MS && completedCount >= MIN_COMPLETED_COUNT
+  if (!hasEnoughSamples || completedCount === totalCount) return null
 
   const exactSeconds = ((totalCount - completedCount) * elapsedMs) / completedCount / 1000
   const seconds = Math.ceil(exactSeconds / ROUNDING_SECONDS) * ROUNDING_SECONDS
