@@ -12,15 +12,19 @@ export const assertEventLimit = (eventCount: number): void => {
   )
 }
 
+export const assertDateLimit = (dateCount: number): void => {
+  if (dateCount <= MAX_LISTED_DATE_COUNT) return
+  throw new FileError(
+    'tooManyEvents',
+    `dateCount ${dateCount} exceeds MAX_LISTED_DATE_COUNT ${MAX_LISTED_DATE_COUNT}`,
+  )
+}
+
 /** Returns a function that adds up extra and excluded dates, and throws past their limit. */
 export const createDateCounter = (): ((event: FileEvent) => void) => {
   let dateCount = 0
   return ({ rDates, exDates }) => {
     dateCount += rDates.length + exDates.length
-    if (dateCount <= MAX_LISTED_DATE_COUNT) return
-    throw new FileError(
-      'tooManyEvents',
-      `dateCount ${dateCount} exceeds MAX_LISTED_DATE_COUNT ${MAX_LISTED_DATE_COUNT}`,
-    )
+    assertDateLimit(dateCount)
   }
 }

@@ -5,6 +5,7 @@ import type { Alarm } from '@/types/event'
 
 import { getChildren, getKeyword, getProperty, type Component } from '../syntax/component'
 import type { ContentLine } from '../syntax/contentLine'
+import { getTriggerRelation } from '../syntax/parameters'
 import { getInstant, readDateValue } from '../values/dateValue'
 import { parseDuration } from '../values/duration'
 import type { ZoneResolver } from '../zones/zone'
@@ -18,7 +19,7 @@ const readLeadTime = (
 ): number | null => {
   const duration = parseDuration(trigger.value)
   if (duration) {
-    const anchor = trigger.parameters.get('RELATED') === 'END' ? (end ?? start) : start
+    const anchor = getTriggerRelation(trigger) === 'END' ? (end ?? start) : start
     return start - (anchor + duration.dayCount * DAY_MS + duration.exactMs)
   }
   const triggerValue = readDateValue(trigger, resolveZone)

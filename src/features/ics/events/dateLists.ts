@@ -1,5 +1,6 @@
 import type { EventSchedule, IsoDate, Occurrence } from '@/types/event'
 
+import { assertDateLimit } from '../limits'
 import { WARNINGS } from '../messages'
 import { getProperties, type Component } from '../syntax/component'
 import type { ContentLine } from '../syntax/contentLine'
@@ -12,11 +13,12 @@ import { alignStart, createStartFinder, sortDistinctDates } from './seriesDates'
 /** Returns one line for each comma-separated value (RFC 5545 §3.1.1) of the property `name`. */
 const splitListValues = (component: Component, name: 'RDATE' | 'EXDATE'): ContentLine[] =>
   getProperties(component, name).flatMap(line => {
-    const { parameters, value: values } = repairUnquotedTzidColon(line)
+    const { parameterText, value: list } = repairUnquotedTzidColon(line)
+    const values = list.split(',')
+    assertDateLimit(values.length)
     return values
-      .split(',')
       .filter(value => value.trim() !== '')
-      .map(value => ({ name, parameters, value }))
+      .map(value => ({ name, parameterText, value }))
   })
 
 /** RFC 5545 §3.3.9: a PERIOD has its own end or duration. Another RDATE lasts as the event does. */
@@ -68,11 +70,12 @@ export const readExcludedDates = (
   if (lines.length === 0) return []
 
   const findStarts = createStartFinder(schedule)
-  return sortDistinctDates(
-    lines.flatMap(line => {
-      const value = parseDateValue(line, context.resolveZone)
-      if (!value) context.addWarning(WARNINGS.invalidExclusion)
-      return value ? findStarts(value) : []
-    }),
-  )
+  const exDates: IsoDate[] = []
+  for (const line of lines) {
+    const value = parseDateValue(line, context.resolveZone)
+    if (value) exDates.push(...findStarts(value))
+    else context.addWarning(WARNINGS.invalidExclusion)
+    assertDateLimit(exDates.length)
+  }
+  return sortDistinctDates(exDates)
 }

@@ -5,6 +5,7 @@ import { createDateCounter } from '../limits'
 import { getKeyword, type Component } from '../syntax/component'
 import { createZoneRegistry } from '../zones/zoneRegistry'
 import { updateEvent, type EventDraft } from './eventDraft'
+import { createParticipantReader } from './participants'
 import { readEvent } from './readEvent'
 
 /** Reads each VEVENT as soon as it ends, so that its content lines need not stay in memory. */
@@ -26,6 +27,7 @@ export const isDropped = (result: EventDraft | DroppedEvent): result is DroppedE
 
 export const createEventCollector = (): EventCollector => {
   const zoneRegistry = createZoneRegistry()
+  const participants = createParticipantReader()
   const countDates = createDateCounter()
   const entries: Entry[] = []
 
@@ -36,7 +38,7 @@ export const createEventCollector = (): EventCollector => {
       isFinal &&= lookup.isFinal
       return lookup.zone
     }
-    const result = readEvent(component, { resolveZone, isCancellation })
+    const result = readEvent(component, { resolveZone, participants, isCancellation })
     return { result, calendar, pendingComponent: isFinal && !isDropped(result) ? null : component }
   }
 

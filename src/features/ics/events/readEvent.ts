@@ -5,6 +5,7 @@ import type { DroppedEvent, IsoDate } from '@/types/event'
 import { DROP_REASONS, WARNINGS } from '../messages'
 import { getKeyword, getProperty, type Component } from '../syntax/component'
 import { copyTrimmed } from '../syntax/copyTrimmed'
+import { getRange } from '../syntax/parameters'
 import { getInstant, readDateValue, type DateValue } from '../values/dateValue'
 import { convertHtmlToText } from '../values/html'
 import { readText } from '../values/text'
@@ -12,12 +13,13 @@ import type { ZoneResolver } from '../zones/zone'
 import { readAlarms } from './alarms'
 import type { EventContext, EventDraft } from './eventDraft'
 import { readEventTimes, type EventTimes } from './eventTimes'
-import { readAttendees, readOrganizer } from './participants'
+import type { ParticipantReader } from './participants'
 import { createSingleSchedule, readSchedule } from './readSchedule'
 
 /** What a VEVENT takes from its VCALENDAR. */
 export interface CalendarContext {
   resolveZone: ZoneResolver
+  participants: ParticipantReader
   /** METHOD is CANCEL (RFC 5546 §3.2.5). */
   isCancellation: boolean
 }
@@ -70,7 +72,8 @@ export const readEvent = (
   const recurrenceId = readDateValue(recurrenceIdLine, context.resolveZone)
   // Without its RECURRENCE-ID, an override would replace or cancel the whole series.
   if (recurrenceIdLine && !recurrenceId) return { title, reason: DROP_REASONS.invalidRecurrenceId }
-  const isThisAndFuture = recurrenceIdLine?.parameters.get('RANGE') === 'THISANDFUTURE'
+  const isThisAndFuture =
+    recurrenceIdLine !== undefined && getRange(recurrenceIdLine) === 'THISANDFUTURE'
 
   // RFC 5546 §3.2.5: a cancellation identifies its event by UID, and may omit DTSTART.
   const startLine = getProperty(component, 'DTSTART')
@@ -107,8 +110,8 @@ export const readEvent = (
       location: readText(component, 'LOCATION'),
       description: readDescription(component),
       url: readText(component, 'URL'),
-      organizer: readOrganizer(component),
-      attendees: readAttendees(component),
+      organizer: calendar.participants.readOrganizer(component),
+      attendees: calendar.participants.readAttendees(component),
       alarms: readAlarms(component, times, calendar.resolveZone),
       status: isCancelled ? 'cancelled' : 'confirmed',
       sequence: readSequence(component),

@@ -8,16 +8,19 @@ it.each(['20280229', '2028-02-29', '20280229Z', ' 20280229T '])('parses the date
   })
 })
 
-it.each(['20270306T093000', '20270306T0930', '2027-03-06T093000', '2027-03-06 09:30:00'])(
-  'parses the local time %j',
-  text => {
-    expect(parseDateTime(text)).toEqual({
-      localTime: Date.UTC(2027, 2, 6, 9, 30),
-      isDate: false,
-      isUtc: false,
-    })
-  },
-)
+it.each([
+  '20270306T093000',
+  '20270306T0930',
+  '202703 06T093000',
+  '2027-03-06T093000',
+  '2027-03-06 09:30:00',
+])('parses the local time %j', text => {
+  expect(parseDateTime(text)).toEqual({
+    localTime: Date.UTC(2027, 2, 6, 9, 30),
+    isDate: false,
+    isUtc: false,
+  })
+})
 
 it.each([
   ['20270306T093000Z', '2027-03-06T09:30:00Z'],

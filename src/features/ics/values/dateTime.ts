@@ -13,7 +13,7 @@ export interface DateTime {
 
 const STANDARD_FORM = /^\d{8}(?:T\d{6}Z?)?$/
 const ISO_FORM =
-  /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d):?(\d\d)(?::?(\d\d)(?:\.\d+)?)?(Z+|[+-][\d:]+)?|T?Z?)$/
+  /^(\d{4})-?(\d\d)-?(\d\d)(?:T?(\d\d):?(\d\d)(?::?(\d\d)(?:\.\d+)?)?(Z+|[+-][\d:]+)?|T?Z?)$/
 const SHORTEST_MONTH_LENGTH = 28
 
 /** `digits` is `YYYYMMDD` as a number. Returns NaN for a day that does not exist. */
@@ -49,7 +49,8 @@ const parseStandardForm = (text: string): DateTime | null => {
 
 /** Producers borrow from ISO 8601: separators, fractions, omitted seconds and numeric offsets. */
 const parseIsoForm = (text: string): DateTime | null => {
-  const match = ISO_FORM.exec(text.trim().toUpperCase())
+  // A trailing space before a fold ends up inside the value.
+  const match = ISO_FORM.exec(text.replace(/\s+/g, '').toUpperCase())
   if (!match) return null
   const [, year, month, day, hour, minute, second = '00', suffix] = match
   const dateTime = parseStandardForm(

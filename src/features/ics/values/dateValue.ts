@@ -2,6 +2,7 @@ import { convertToInstant } from '@/features/timeZone/localTime'
 import type { TimeZoneRules } from '@/types/event'
 
 import type { ContentLine } from '../syntax/contentLine'
+import { getTzid, getValueType } from '../syntax/parameters'
 import { UTC_ZONE, type Zone, type ZoneResolver } from '../zones/zone'
 import { parseDateTime } from './dateTime'
 
@@ -15,19 +16,19 @@ export interface DateValue {
 /** In `TZID=GMT+09:30:20270820T060000` the value starts after the second colon. */
 export const repairUnquotedTzidColon = (line: ContentLine): ContentLine => {
   if (!line.value.includes(':')) return line
-  const tzid = line.parameters.get('TZID')
+  const tzid = getTzid(line)
   const colonIndex = line.value.search(/:\d{8}/)
   if (tzid === undefined || colonIndex < 0) return line
   return {
     name: line.name,
-    parameters: new Map(line.parameters).set('TZID', `${tzid}:${line.value.slice(0, colonIndex)}`),
+    parameterText: `;TZID="${tzid}:${line.value.slice(0, colonIndex)}"`,
     value: line.value.slice(colonIndex + 1),
   }
 }
 
 /** Some producers append a midnight time to a value that they declare as a date. */
 const isDateWithMidnight = (line: ContentLine): boolean =>
-  line.parameters.get('VALUE') === 'DATE' && line.value.includes('T000000')
+  line.value.includes('T000000') && getValueType(line) === 'DATE'
 
 /** Returns null when the value of `line` is malformed. */
 export const parseDateValue = (line: ContentLine, resolveZone: ZoneResolver): DateValue | null => {
@@ -37,7 +38,7 @@ export const parseDateValue = (line: ContentLine, resolveZone: ZoneResolver): Da
   if (dateTime.isDate || isDateWithMidnight(line)) return { localTime, isDate: true, zone: null }
   // RFC 5545 §3.2.19: TZID does not apply to a UTC time.
   if (dateTime.isUtc) return { localTime, isDate: false, zone: UTC_ZONE }
-  const tzid = line.parameters.get('TZID')
+  const tzid = getTzid(line)
   return { localTime, isDate: false, zone: tzid ? resolveZone(tzid) : null }
 }
 

@@ -3,6 +3,7 @@ import { fromHex } from '@exodus/bytes/hex.js'
 
 import { getProperty, type Component } from '../syntax/component'
 import { copyTrimmed } from '../syntax/copyTrimmed'
+import { getCharset, isQuotedPrintable } from '../syntax/parameters'
 import type { PropertyName } from '../syntax/propertyNames'
 
 /** RFC 5545 §3.3.11. Any other backslash is kept, as in an unescaped Windows path. */
@@ -22,28 +23,26 @@ export const unescapeText = (text: string): string => {
   return copiedLength === 0 ? text : result + text.slice(copiedLength)
 }
 
-const decodeOctets = (escapes: string, charset: string | undefined): string => {
-  try {
-    return legacyHookDecode(fromHex(escapes.replaceAll('=', '')), charset)
-  } catch {
-    // The decoder does not support `charset`.
-    return '\uFFFD'
-  }
-}
+const ESCAPED_OCTETS = /(?:=[0-9A-F]{2})+/gi
 
 /** RFC 2045 §6.7, as vCalendar 1.0 producers use it. */
-const decodeQuotedPrintable = (text: string, charset: string | undefined): string =>
-  text
-    .replace(/(?:=[0-9A-F]{2})+/gi, escapes => decodeOctets(escapes, charset))
-    .replace(/\r\n?/g, '\n')
+const decodeQuotedPrintable = (text: string, charset: string | undefined): string => {
+  const decodeOctets = (escapes: string) =>
+    legacyHookDecode(fromHex(escapes.replaceAll('=', '')), charset)
+  try {
+    return text.replace(ESCAPED_OCTETS, decodeOctets).replace(/\r\n?/g, '\n')
+  } catch {
+    // The decoder does not support `charset`.
+    return text.replace(ESCAPED_OCTETS, '\uFFFD')
+  }
+}
 
 /** Returns the trimmed TEXT value of the property `name`, or null when it is missing or blank. */
 export const readText = (component: Component, name: PropertyName): string | null => {
   const line = getProperty(component, name)
   if (!line) return null
-  const value =
-    line.parameters.get('ENCODING') === 'QUOTED-PRINTABLE'
-      ? decodeQuotedPrintable(line.value, line.parameters.get('CHARSET'))
-      : line.value
+  const value = isQuotedPrintable(line)
+    ? decodeQuotedPrintable(line.value, getCharset(line))
+    : line.value
   return copyTrimmed(unescapeText(value)) || null
 }
