@@ -82,3 +82,9 @@ dialog button {
 dialog button.destructive {
   color: light-dark(#c9261c, #ff6b62);
 }
+
+/* A covered screen keeps its size, as on a phone. At size zero, FlashList would render every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -15,9 +15,14 @@ interface RecoveryBoundaryProps {
 export const RecoveryBoundary = ({ children }: RecoveryBoundaryProps) => {
   const cancelRun = useAppStore(state => state.cancelRun)
   const closeSession = useAppStore(state => state.closeSession)
+  const sessionId = useAppStore(state => state.session?.id)
+
+  const handleReset = () => {
+    if (sessionId !== undefined) closeSession(sessionId)
+  }
 
   return (
-    <ErrorBoundary FallbackComponent={RecoveryFallback} onError={cancelRun} onReset={closeSession}>
+    <ErrorBoundary FallbackComponent={RecoveryFallback} onError={cancelRun} onReset={handleReset}>
       {children}
     </ErrorBoundary>
   )

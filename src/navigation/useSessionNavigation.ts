@@ -22,13 +22,11 @@ export const useSessionNavigation = (
   useEffect(() => {
     if (!isReady || sessionId === undefined) return
     navigation.resetRoot({ index: 1, routes: [{ name: 'Home' }, { name: 'Parsing' }] })
-  }, [isReady, navigation, sessionId])
 
-  useEffect(
-    () =>
-      navigation.addListener('state', ({ data: { state } }) => {
-        if (!state?.routes.some(route => SESSION_ROUTE_NAMES.has(route.name))) closeSession()
-      }),
-    [closeSession, navigation],
-  )
+    // The event follows the render, by which time another file may have replaced this session.
+    return navigation.addListener('state', () => {
+      const routes = navigation.getRootState()?.routes ?? []
+      if (!routes.some(route => SESSION_ROUTE_NAMES.has(route.name))) closeSession(sessionId)
+    })
+  }, [closeSession, isReady, navigation, sessionId])
 }

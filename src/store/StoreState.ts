@@ -16,8 +16,8 @@ export interface SessionSlice {
   chooseFile: () => Promise<void>
   /** Opens a file from another app: after the current write, and after confirmation in a preview. */
   receiveFile: (file: IncomingFile) => Promise<void>
-  /** Stops parsing and releases the events. The navigator calls it when the flow is left. */
-  closeSession: () => void
+  /** Stops parsing and releases the events, unless another session has replaced `sessionId`. */
+  closeSession: (sessionId: string) => void
 }
 
 export interface MatchSlice {

@@ -25,7 +25,7 @@ afterEach(() => jest.restoreAllMocks())
 it('reports the count before parsing has finished', async () => {
   const store = await startSlowParse()
   const { progress } = store.getState().session
-  store.getState().closeSession()
+  store.getState().closeSession(store.getState().session.id)
 
   expect(progress).toBeLessThan(EVENT_COUNT)
 })
@@ -33,7 +33,7 @@ it('reports the count before parsing has finished', async () => {
 it('stops parsing when the session is closed', async () => {
   const store = await startSlowParse()
 
-  store.getState().closeSession()
+  store.getState().closeSession(store.getState().session.id)
   Date.now.mockClear()
   await waitForNextTask()
   await waitForNextTask()
@@ -50,4 +50,16 @@ it('opens one picker on a double tap', async () => {
   await Promise.all([chooseFile(), chooseFile()])
 
   expect(services.files.pickFile).toHaveBeenCalledTimes(1)
+})
+
+it('keeps a session when an earlier one is closed', async () => {
+  const services = createFakeServices()
+  const store = createAppStore(services)
+  await store.getState().receiveFile(services.files.addFile('first.ics', ''))
+  const firstSessionId = store.getState().session.id
+  await store.getState().receiveFile(services.files.addFile('second.ics', ''))
+
+  store.getState().closeSession(firstSessionId)
+
+  expect(store.getState().session.fileName).toBe('second.ics')
 })

@@ -107,8 +107,8 @@ export const createSessionSlice: SliceCreator<SessionSlice> = (store, services) 
       return incomingFileQueue
     },
 
-    closeSession: () => {
-      if (store.getState().session) replaceSession(null)
+    closeSession: sessionId => {
+      if (store.getState().session?.id === sessionId) replaceSession(null)
     },
   }
 }
