@@ -25,7 +25,8 @@ export interface StoredSchedule {
   records: ImportRecord[]
   /**
    * For each device event that was not deleted: its latest written link, with its current id. An
-   * interrupted create is included without an id, since its event may exist.
+   * interrupted create is included without an id, since its event may exist. A link has an `attempt`
+   * when any write to its event was interrupted: that write, not the user, may have deleted it.
    */
   links: ImportedEventLink[]
   /** The deselections of each element of `records`, in the same order. */

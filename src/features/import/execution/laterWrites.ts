@@ -1,5 +1,5 @@
-import { isApplied } from '@/features/history/linkState'
-import { findChangedFields } from '@/features/snapshot/snapshotFields'
+import { isApplied, markSucceeded } from '@/features/history/linkState'
+import { copyFields, findChangedFields } from '@/features/snapshot/snapshotFields'
 import type { EventChange, ImportedEventLink } from '@/types/history'
 import type { Run } from './createRun'
 
@@ -10,15 +10,26 @@ const findLaterLink = async (run: Run, link: ImportedEventLink) =>
 export const hasLaterWrite = async (run: Run, link: ImportedEventLink) =>
   link.calendarEventId === null || (await findLaterLink(run, link)) !== undefined
 
-/** Whether a later import found the effect of an unresolved write and has built on it. */
-export const isConfirmedByLaterWrite = async (
+/**
+ * Returns the link as written when a later import found the effect of its unresolved write and has
+ * built on it; otherwise null.
+ */
+export const confirmByLaterWrite = async (
   run: Run,
   link: ImportedEventLink,
   { before, after }: EventChange,
-) => {
-  if (!before) return link.calendarEventId !== null
+): Promise<ImportedEventLink | null> => {
+  const { calendarEventId, latestStart } = link
+  const writtenLink = { ...markSucceeded(link, calendarEventId), latestStart }
+  // Only a later write can have stored an id for an unresolved create.
+  if (!before) return calendarEventId === null ? null : writtenLink
+
   const foundSnapshot = (await findLaterLink(run, link))?.previousSnapshot
-  if (!foundSnapshot || !after) return false
+  if (!foundSnapshot || !after) return null
   const differentFields = findChangedFields(foundSnapshot, after)
-  return findChangedFields(before, after).some(field => !differentFields.includes(field))
+  const writtenFields = findChangedFields(before, after).filter(
+    field => !differentFields.includes(field),
+  )
+  if (writtenFields.length === 0) return null
+  return { ...writtenLink, writtenSnapshot: copyFields(before, after, writtenFields) }
 }

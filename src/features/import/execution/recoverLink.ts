@@ -8,7 +8,7 @@ import type { ImportedEventLink, WriteAttempt } from '@/types/history'
 import type { EventSnapshot } from '@/types/snapshot'
 import type { Run } from './createRun'
 import { findCurrentEvent, findEventById, isEventLinked } from './eventLookup'
-import { hasLaterWrite, isConfirmedByLaterWrite } from './laterWrites'
+import { confirmByLaterWrite, hasLaterWrite } from './laterWrites'
 import { LinkError } from './runErrors'
 
 /** The id of the event after a completed write, or null when the write had no effect. */
@@ -116,9 +116,9 @@ export const recoverLink = async (
   link: ImportedEventLink,
   attempt: WriteAttempt,
 ): Promise<boolean> => {
-  if (await isConfirmedByLaterWrite(run, link, attempt)) {
-    const { calendarEventId, latestStart } = link
-    await run.journal.saveLink({ ...markSucceeded(link, calendarEventId), latestStart })
+  const confirmedLink = await confirmByLaterWrite(run, link, attempt)
+  if (confirmedLink) {
+    await run.journal.saveLink(confirmedLink)
     return true
   }
 

@@ -122,7 +122,8 @@ export const skipExistingOccurrences = async (run: Run) => {
   for (const link of links) {
     if (run.slicer.isExpired()) await run.slicer.yieldControl()
     if (run.options.signal.aborted) return
-    if (await hasEqualEvent(link, link.fileSnapshot))
+    if (await hasEqualEvent(link, link.fileSnapshot)) {
       await run.journal.saveLink(markSuperseded(link))
+    }
   }
 }

@@ -53,13 +53,21 @@ const splitText = (text: string) => {
   return parts
 }
 
-const serializeEntry = ([key, data]: Entry): [string, string][] => {
-  const text = JSON.stringify({ version: FORMAT_VERSION, data })
-  if (text.length <= MAX_VALUE_LENGTH) return [[key, text]]
-
-  const parts = splitText(text).map((part, index): [string, string] => [`${key}#${index}`, part])
-  const partKeys = parts.map(([partKey]) => partKey)
-  return [[key, JSON.stringify({ version: FORMAT_VERSION, partKeys })], ...parts]
+const serializeEntries = (entries: Entry[]) => {
+  const texts: Record<string, string> = Object.create(null)
+  for (const [key, data] of entries) {
+    const text = JSON.stringify({ version: FORMAT_VERSION, data })
+    if (text.length <= MAX_VALUE_LENGTH) {
+      texts[key] = text
+      continue
+    }
+    const parts = Object.fromEntries(
+      splitText(text).map((part, index) => [`${key}#${index}`, part]),
+    )
+    texts[key] = JSON.stringify({ version: FORMAT_VERSION, partKeys: Object.keys(parts) })
+    Object.assign(texts, parts)
+  }
+  return texts
 }
 
 const parseEnvelope = (text: string) => {
@@ -102,7 +110,7 @@ export const createDatabase = (storage: KeyValueStorage): Database => {
     listKeys: () => storage.getAllKeys(),
     readValues,
     readValue: async (key, schema) => (await readValues([key], schema))[0]?.data,
-    writeValues: entries => storage.setMany(Object.fromEntries(entries.flatMap(serializeEntry))),
+    writeValues: entries => storage.setMany(serializeEntries(entries)),
     removeKeys: async keys => {
       for (const batch of splitIntoBatches(keys)) await storage.removeMany(batch)
     },

@@ -1,5 +1,6 @@
 import { createTimeSlicer, mapInSlices } from '@/features/scheduling/timeSlicer'
 import type { ImportedEventLink } from '@/types/history'
+import type { EventSnapshot } from '@/types/snapshot'
 import type { Database, Entry } from './createDatabase'
 import {
   eventStateSchema,
@@ -7,6 +8,7 @@ import {
   linkIndexSchema,
   linkSchema,
   ownerSchema,
+  type StoredLink,
 } from './schemas'
 import { getEventStateKey, getOwnerKey, getRecordKey } from './storageKeys'
 
@@ -26,12 +28,28 @@ export const readLinkIndex = (database: Database, recordId: string) =>
 const hasVerifiedEventId = ({ state, error }: ImportedEventLink) =>
   error === null && state !== 'pending' && state !== 'superseded'
 
+const compactLink = (link: ImportedEventLink) => {
+  const { fileSnapshot, attempt } = link
+  const omitFileSnapshot = (snapshot: EventSnapshot | null) =>
+    snapshot === fileSnapshot ? undefined : snapshot
+  return {
+    ...link,
+    writtenSnapshot: omitFileSnapshot(link.writtenSnapshot),
+    attempt: attempt && {
+      ...attempt,
+      before: omitFileSnapshot(attempt.before),
+      after: omitFileSnapshot(attempt.after),
+    },
+    latestStart: undefined,
+  }
+}
+
+const restoreAttempt = ({ attempt, fileSnapshot }: StoredLink) =>
+  attempt && { before: fileSnapshot, after: fileSnapshot, ...attempt }
+
 export const buildLinkEntries = (link: ImportedEventLink): Entry[] => {
   const { eventKey, calendarEventId, latestStart } = link
-  const writtenSnapshot =
-    link.writtenSnapshot === link.fileSnapshot ? undefined : link.writtenSnapshot
-  const storedLink = { ...link, writtenSnapshot, latestStart: undefined }
-  const entries: Entry[] = [[getRecordKey(link.recordId, `link/${link.index}`), storedLink]]
+  const entries: Entry[] = [[getRecordKey(link.recordId, `link/${link.index}`), compactLink(link)]]
   if (hasVerifiedEventId(link)) {
     entries.push([getEventStateKey(eventKey), { calendarEventId, latestStart }])
     if (calendarEventId !== null) entries.push([getOwnerKey(calendarEventId), eventKey])
@@ -63,7 +81,13 @@ export const readLinks = async (
       const isOwner = (owners[index]?.data ?? eventKey) === eventKey
       const calendarEventId = isOwner ? (eventIds[index] ?? null) : null
       const latestStart = states[index]?.data?.latestStart
-      return { ...link, writtenSnapshot, calendarEventId, latestStart }
+      return {
+        ...link,
+        writtenSnapshot,
+        attempt: restoreAttempt(link),
+        calendarEventId,
+        latestStart,
+      }
     },
     createTimeSlicer(),
   )

@@ -72,6 +72,14 @@ it('returns an interrupted create', async () => {
   expect(await findLinks(store)).toMatchObject([{ calendarEventId: null }])
 })
 
+it('marks the link of an event whose delete was interrupted', async () => {
+  const attempt = { before: createLink().writtenSnapshot, after: null, existingEventIds: [] }
+  const link = { action: 'deleted', state: 'writing', attempt }
+  const store = await createStoreWithVersions({}, { link })
+
+  expect(await findLinks(store)).toMatchObject([{ recordId: 'v1', attempt }])
+})
+
 it('omits a deleted event', async () => {
   const store = await createStoreWithVersions({}, { link: { action: 'deleted' } })
 

@@ -1,6 +1,11 @@
 import { isApplied, isUnresolvedCreate } from '@/features/history/linkState'
 import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
-import type { DeselectedEvent, ImportedEventLink, ImportRecord } from '@/types/history'
+import type {
+  DeselectedEvent,
+  ImportedEventLink,
+  ImportRecord,
+  WriteAttempt,
+} from '@/types/history'
 import type { ScheduleQuery, StoredSchedule } from '../HistoryStore'
 import type { Database } from './createDatabase'
 import { getFingerprintPrefix, readLinkIndex, readLinks } from './linkStorage'
@@ -15,13 +20,19 @@ interface IndexedRecord {
 /** Reads a link of an older record only when no newer record has written its event. */
 const readLatestLinks = async (database: Database, records: IndexedRecord[]) => {
   const latestLinks = new Map<string, ImportedEventLink>()
+  const laterAttempts = new Map<string, WriteAttempt>()
   for (const { record, eventKeys } of records) {
     const indexes: number[] = []
     eventKeys.forEach((eventKey, index) => {
       if (!latestLinks.has(eventKey)) indexes.push(index)
     })
     for (const link of await readLinks(database, record.id, indexes)) {
-      if (isApplied(link) || isUnresolvedCreate(link)) latestLinks.set(link.eventKey, link)
+      const attempt = laterAttempts.get(link.eventKey)
+      if (isApplied(link) || isUnresolvedCreate(link)) {
+        latestLinks.set(link.eventKey, attempt ? { attempt, ...link } : link)
+      } else if (link.attempt) {
+        laterAttempts.set(link.eventKey, link.attempt)
+      }
     }
   }
   return [...latestLinks.values()].filter(

@@ -26,6 +26,8 @@ const snapshotSchema: v.GenericSchema<EventSnapshot> = v.object({
   alarms: v.array(v.number()),
 })
 const nullableSnapshot = v.nullable(snapshotSchema)
+/** Omitted when it is the link's `fileSnapshot`. */
+const optionalSnapshot = v.optional(nullableSnapshot)
 
 /** Creation order of a record. Unlike `createdAt`, it does not depend on the device clock. */
 export const ordinalSchema = v.number()
@@ -114,15 +116,15 @@ export const linkSchema = v.object({
   calendarEventId: nullableString,
   fileSnapshot: snapshotSchema,
   previousSnapshot: nullableSnapshot,
-  /** Omitted when it is `fileSnapshot`. */
-  writtenSnapshot: v.optional(nullableSnapshot),
+  writtenSnapshot: optionalSnapshot,
   state: v.picklist(['pending', 'writing', 'written', 'failed', 'undoing', 'undone', 'superseded']),
   error: v.nullable(v.picklist(['rejected', 'missing', 'readOnly', 'edited'])),
   attempt: v.optional(
     v.object({
-      before: nullableSnapshot,
-      after: nullableSnapshot,
+      before: optionalSnapshot,
+      after: optionalSnapshot,
       existingEventIds: v.array(v.string()),
     }),
   ),
 })
+export type StoredLink = v.InferOutput<typeof linkSchema>
