@@ -17,7 +17,7 @@ import type { ParticipantReader } from './participants'
 import { createSingleSchedule, readSchedule } from './readSchedule'
 
 /** What a VEVENT takes from its VCALENDAR. */
-export interface CalendarContext {
+interface CalendarContext {
   resolveZone: ZoneResolver
   participants: ParticipantReader
   /** METHOD is CANCEL (RFC 5546 §3.2.5). */

@@ -14,7 +14,7 @@ interface CalendarComponent {
 }
 
 /** Builds the component tree from content lines in file order. */
-export interface ComponentStack {
+interface ComponentStack {
   /** Unnamed parent of every VCALENDAR. It serves as the calendar of components outside one. */
   root: Component
   beginComponent: (name: string) => void

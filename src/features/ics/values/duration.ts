@@ -6,7 +6,7 @@ import { convertToInstant, convertToLocalTime } from '@/features/timeZone/localT
 import type { TimeZoneRules } from '@/types/event'
 
 /** RFC 5545 §3.3.6: days follow the wall clock, while hours, minutes and seconds are exact. */
-export interface Duration {
+interface Duration {
   dayCount: number
   exactMs: number
 }

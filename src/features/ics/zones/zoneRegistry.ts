@@ -12,7 +12,7 @@ interface ZoneLookup {
 }
 
 /** The zones of one file. */
-export interface ZoneRegistry {
+interface ZoneRegistry {
   addDefinition: (definition: Component, calendar: Component) => void
   /** Prefers a VTIMEZONE of `calendar`, then one anywhere else in the file. */
   findZone: (tzid: string, calendar: Component) => ZoneLookup
