@@ -27,11 +27,11 @@ const readLatestLinks = async (database: Database, records: IndexedRecord[]) => 
       if (!latestLinks.has(eventKey)) indexes.push(index)
     })
     for (const link of await readLinks(database, record.id, indexes)) {
-      const attempt = laterAttempts.get(link.eventKey)
+      const attempt = link.attempt ?? laterAttempts.get(link.eventKey)
       if (isApplied(link) || isUnresolvedCreate(link)) {
-        latestLinks.set(link.eventKey, attempt ? { attempt, ...link } : link)
-      } else if (link.attempt) {
-        laterAttempts.set(link.eventKey, link.attempt)
+        latestLinks.set(link.eventKey, attempt ? { ...link, attempt } : link)
+      } else if (attempt) {
+        laterAttempts.set(link.eventKey, attempt)
       }
     }
   }
