@@ -68,6 +68,8 @@ export interface PlanOperation extends EventIdentity {
   action: WriteAction
   /** Index into the plan's `items`. The operations of an expanded series share it. */
   itemIndex: number
+  /** Further items that this write serves: overrides of the series that it changes. */
+  sharedItemIndexes?: number[]
   /** Identity of the device event across updates and id changes. Null for a create. */
   eventKey: string | null
   /**

@@ -1,8 +1,12 @@
+/** SQLite's limit on the variables of one statement, before version 3.32. */
+const MAX_KEY_COUNT = 999
+
 /** The AsyncStorage methods that the history store uses, on the map `values`. */
 export const createFakeAsyncStorage = (failures = { reads: false, writes: false }) => {
   const values = new Map<string, string>()
 
-  const checkAccess = (access: 'reads' | 'writes') => {
+  const checkAccess = (access: 'reads' | 'writes', keyCount = 0) => {
+    if (keyCount > MAX_KEY_COUNT) throw new Error(`keyCount ${keyCount} exceeds ${MAX_KEY_COUNT}`)
     if (failures[access]) throw new Error(`Storage ${access} are set to fail`)
   }
 
@@ -13,15 +17,16 @@ export const createFakeAsyncStorage = (failures = { reads: false, writes: false 
       return [...values.keys()]
     },
     getMany: async (keys: string[]) => {
-      checkAccess('reads')
+      checkAccess('reads', keys.length)
       return Object.fromEntries(keys.map(key => [key, values.get(key) ?? null]))
     },
     setMany: async (entries: Record<string, string>) => {
-      checkAccess('writes')
-      for (const [key, value] of Object.entries(entries)) values.set(key, value)
+      const keys = Object.keys(entries)
+      checkAccess('writes', keys.length)
+      for (const key of keys) values.set(key, entries[key])
     },
     removeMany: async (keys: string[]) => {
-      checkAccess('writes')
+      checkAccess('writes', keys.length)
       for (const key of keys) values.delete(key)
     },
   }

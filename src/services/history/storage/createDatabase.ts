@@ -1,11 +1,12 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage'
 import * as v from 'valibot'
-import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
+import { createTimeSlicer, mapInSlices } from '@/features/scheduling/timeSlicer'
 
 const FORMAT_VERSION = 1
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, so a value stays under 500 KB.
 const MAX_VALUE_LENGTH = 160_000
-// Older SQLite versions bind at most 999 variables in one statement.
+// async-storage binds all keys of a call in one statement, also in `setMany`, which reads its
+// entries back. SQLite before 3.32 allows 999.
 const MAX_BATCH_SIZE = 500
 
 export type KeyValueStorage = Pick<
@@ -25,20 +26,22 @@ export interface Database {
   readValues: <Data>(keys: string[], schema: v.GenericSchema<Data>) => Promise<ReadResult<Data>[]>
   /** Undefined when the value is absent or unreadable. */
   readValue: <Data>(key: string, schema: v.GenericSchema<Data>) => Promise<Data | undefined>
-  /** Writes all entries in one transaction. */
+  /** `readValue` for a long array, which is validated in time slices. */
+  readList: <Data>(key: string, schema: v.GenericSchema<Data>) => Promise<Data[] | undefined>
+  /** Writes at most `MAX_BATCH_SIZE` entries in one transaction. */
   writeValues: (entries: Entry[]) => Promise<void>
   removeKeys: (keys: string[]) => Promise<void>
 }
 
-const envelopeSchema = v.object({
-  version: v.literal(FORMAT_VERSION),
-  data: v.optional(v.unknown()),
-  partKeys: v.optional(v.array(v.string())),
-})
+const versionSchema = v.literal(FORMAT_VERSION)
+const splitValueSchema = v.object({ version: versionSchema, partKeys: v.array(v.string()) })
 
-export const splitIntoBatches = <Element>(elements: Element[]): Element[][] =>
-  Array.from({ length: Math.ceil(elements.length / MAX_BATCH_SIZE) }, (_, index) =>
-    elements.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE),
+export const splitIntoBatches = <Element>(
+  elements: Element[],
+  size = MAX_BATCH_SIZE,
+): Element[][] =>
+  Array.from({ length: Math.ceil(elements.length / size) }, (_, index) =>
+    elements.slice(index * size, (index + 1) * size),
   )
 
 const splitText = (text: string) => {
@@ -70,9 +73,9 @@ const serializeEntries = (entries: Entry[]) => {
   return texts
 }
 
-const parseEnvelope = (text: string) => {
+const parseJson = (text: string): unknown => {
   try {
-    return v.parse(envelopeSchema, JSON.parse(text))
+    return JSON.parse(text)
   } catch {
     return null
   }
@@ -82,10 +85,11 @@ export const createDatabase = (storage: KeyValueStorage): Database => {
   const readParts = async (partKeys: string[]) => {
     const texts = await storage.getMany(partKeys)
     const parts = partKeys.map(partKey => texts[partKey])
-    return parts.every(Boolean) ? parseEnvelope(parts.join('')) : null
+    return parts.every(Boolean) ? parseJson(parts.join('')) : null
   }
 
   const readValues = async <Data>(keys: string[], schema: v.GenericSchema<Data>) => {
+    const valueSchema = v.object({ version: versionSchema, data: schema })
     const slicer = createTimeSlicer()
     const results: ReadResult<Data>[] = []
     for (const batch of splitIntoBatches(keys)) {
@@ -96,20 +100,36 @@ export const createDatabase = (storage: KeyValueStorage): Database => {
           results.push({ status: 'absent' })
           continue
         }
-        const head = parseEnvelope(text)
-        const envelope = head?.partKeys ? await readParts(head.partKeys) : head
-        const { success, output } = v.safeParse(schema, envelope?.data)
-        results.push(success ? { status: 'valid', data: output } : { status: 'unreadable' })
+        const value = parseJson(text)
+        let result = v.safeParse(valueSchema, value)
+        if (!result.success && v.is(splitValueSchema, value)) {
+          result = v.safeParse(valueSchema, await readParts(value.partKeys))
+        }
+        results.push(
+          result.success ? { status: 'valid', data: result.output.data } : { status: 'unreadable' },
+        )
         if (slicer.isExpired()) await slicer.yieldControl()
       }
     }
     return results
   }
 
+  const readValue = async <Data>(key: string, schema: v.GenericSchema<Data>) =>
+    (await readValues([key], schema))[0]?.data
+
+  const readList = async <Data>(key: string, schema: v.GenericSchema<Data>) => {
+    const elements = await readValue(key, v.array(v.unknown()))
+    const parseElement = (element: unknown) => v.parse(schema, element)
+    return (
+      elements && mapInSlices(elements, parseElement, createTimeSlicer()).catch(() => undefined)
+    )
+  }
+
   return {
     listKeys: () => storage.getAllKeys(),
     readValues,
-    readValue: async (key, schema) => (await readValues([key], schema))[0]?.data,
+    readValue,
+    readList,
     writeValues: entries => storage.setMany(serializeEntries(entries)),
     removeKeys: async keys => {
       for (const batch of splitIntoBatches(keys)) await storage.removeMany(batch)

@@ -137,7 +137,7 @@ describe('saveRecord', () => {
     await store.saveRecord(createRecord(), [createLink({ state: 'failed', error: 'rejected' })])
 
     expect(setMany.mock.calls.map(([entries]) => Object.keys(entries))).toEqual([
-      ['record/record-1/header', 'record/record-1/link/0'],
+      ['record/record-1/header', 'record/record-1/state/0'],
     ])
   })
 
@@ -150,9 +150,9 @@ describe('saveRecord', () => {
 })
 
 describe('readRecordContent', () => {
-  it('rejects when a link is corrupt', async () => {
+  it.each(['link/0', 'state/0', 'items', 'index'])('rejects when %s is invalid', async name => {
     const store = await createStoreWithRecords(createRecord())
-    store.storage.content.values.set('record/record-1/link/0', '{}')
+    store.storage.content.values.set(`record/record-1/${name}`, '{"version":1,"data":[{}]}')
 
     await expect(store.readRecordContent('record-1')).rejects.toThrow('unreadable')
   })

@@ -1,11 +1,17 @@
 import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
 import type { ImportRecord } from '@/types/history'
 import type { HistoryStore, RecordContent } from '../HistoryStore'
-import { createDatabase, type KeyValueStorage, splitIntoBatches } from './createDatabase'
-import { buildLinkEntries, buildLinkIndex, readLinkIndex, readLinks } from './linkStorage'
+import { createDatabase, type KeyValueStorage } from './createDatabase'
+import {
+  buildLinkIndex,
+  buildStateEntries,
+  createLinks,
+  readLinkIndex,
+  readLinks,
+} from './linkStorage'
 import { purgeRecord } from './purgeRecord'
-import { readSchedules } from './readSchedules'
-import { deselectedEventsSchema, itemsSchema, ordinalSchema, recordSchema } from './schemas'
+import { readDeselectedEvents, readSchedules } from './readSchedules'
+import { itemSchema, ordinalSchema, recordSchema } from './schemas'
 import { getRecordKey } from './storageKeys'
 
 interface HistoryStorage {
@@ -55,12 +61,8 @@ export const createHistoryStore = (storage: HistoryStorage): HistoryStore => {
 
   const writeRecord = async (record: ImportRecord, recordContent: RecordContent) => {
     const { items, links, deselectedEvents } = recordContent
-    const slicer = createTimeSlicer()
     await catalog.writeValues([[record.id, await readNextOrdinal()]])
-    for (const batch of splitIntoBatches(links)) {
-      await content.writeValues(batch.flatMap(buildLinkEntries))
-      if (slicer.isExpired()) await slicer.yieldControl()
-    }
+    await createLinks(content, record.id, links)
     await content.writeValues([
       [getRecordKey(record.id, 'items'), items],
       [getRecordKey(record.id, 'deselected'), deselectedEvents],
@@ -90,12 +92,11 @@ export const createHistoryStore = (storage: HistoryStorage): HistoryStore => {
     },
 
     readRecordContent: async recordId => {
-      const [items, deselectedEvents, index] = await Promise.all([
-        content.readValue(getRecordKey(recordId, 'items'), itemsSchema),
-        content.readValue(getRecordKey(recordId, 'deselected'), deselectedEventsSchema),
-        readLinkIndex(content, recordId),
-      ])
-      const links = index ? await readLinks(content, recordId, [...index.eventKeys.keys()]) : []
+      const index = await readLinkIndex(content, recordId)
+      const linkIndexes = [...(index?.eventKeys.keys() ?? [])]
+      const links = await readLinks(content, recordId, linkIndexes, createTimeSlicer())
+      const items = await content.readList(getRecordKey(recordId, 'items'), itemSchema)
+      const deselectedEvents = await readDeselectedEvents(content, recordId)
       if (!items || !deselectedEvents || links.length !== index?.eventKeys.length) {
         throw new Error(`A value of recordId ${recordId} is absent or unreadable`)
       }
@@ -122,7 +123,7 @@ export const createHistoryStore = (storage: HistoryStorage): HistoryStore => {
       if (!writableIds.has(record.id)) await verifyRecord(record.id)
       await content.writeValues([
         [getRecordKey(record.id, 'header'), record],
-        ...changedLinks.flatMap(buildLinkEntries),
+        ...buildStateEntries(changedLinks),
       ])
     },
 

@@ -1,16 +1,19 @@
-import { createTimeSlicer, mapInSlices } from '@/features/scheduling/timeSlicer'
+import { createTimeSlicer, type TimeSlicer } from '@/features/scheduling/timeSlicer'
 import type { ImportedEventLink } from '@/types/history'
-import type { EventSnapshot } from '@/types/snapshot'
-import type { Database, Entry } from './createDatabase'
+import { type Database, type Entry, splitIntoBatches } from './createDatabase'
+import { decodeLink, decodeLinkPage, encodeLinkPage, encodeLinkState } from './linkEncoding'
 import {
   eventStateSchema,
   type LinkIndex,
   linkIndexSchema,
-  linkSchema,
+  linkPageSchema,
+  linkStateSchema,
   ownerSchema,
-  type StoredLink,
 } from './schemas'
 import { getEventStateKey, getOwnerKey, getRecordKey } from './storageKeys'
+
+/** Part of the storage format. */
+const LINKS_PER_PAGE = 100
 
 // A prefix collision only loads one schedule too many: matching compares whole fingerprints.
 export const getFingerprintPrefix = (fingerprint: string) => fingerprint.slice(0, 12)
@@ -28,67 +31,81 @@ export const readLinkIndex = (database: Database, recordId: string) =>
 const hasVerifiedEventId = ({ state, error }: ImportedEventLink) =>
   error === null && state !== 'pending' && state !== 'superseded'
 
-const compactLink = (link: ImportedEventLink) => {
-  const { fileSnapshot, attempt } = link
-  const omitFileSnapshot = (snapshot: EventSnapshot | null) =>
-    snapshot === fileSnapshot ? undefined : snapshot
-  return {
-    ...link,
-    writtenSnapshot: omitFileSnapshot(link.writtenSnapshot),
-    attempt: attempt && {
-      ...attempt,
-      before: omitFileSnapshot(attempt.before),
-      after: omitFileSnapshot(attempt.after),
-    },
-    latestStart: undefined,
-  }
-}
+const getStateKey = ({ recordId, index }: Pick<ImportedEventLink, 'recordId' | 'index'>) =>
+  getRecordKey(recordId, `state/${index}`)
 
-const restoreAttempt = ({ attempt, fileSnapshot }: StoredLink) =>
-  attempt && { before: fileSnapshot, after: fileSnapshot, ...attempt }
-
-export const buildLinkEntries = (link: ImportedEventLink): Entry[] => {
-  const { eventKey, calendarEventId, latestStart } = link
-  const entries: Entry[] = [[getRecordKey(link.recordId, `link/${link.index}`), compactLink(link)]]
-  if (hasVerifiedEventId(link)) {
+export const buildStateEntries = (links: ImportedEventLink[]): Entry[] => {
+  const entries: Entry[] = []
+  for (const link of links) {
+    entries.push([getStateKey(link), encodeLinkState(link)])
+    if (!hasVerifiedEventId(link)) continue
+    const { eventKey, calendarEventId, latestStart } = link
     entries.push([getEventStateKey(eventKey), { calendarEventId, latestStart }])
     if (calendarEventId !== null) entries.push([getOwnerKey(calendarEventId), eventKey])
   }
   return entries
 }
 
-/**
- * Returns the readable links among `indexes`, each with the current id of its device event. The id
- * is null when the platform has since given it to another imported event.
- */
+export const createLinks = async (
+  database: Database,
+  recordId: string,
+  links: ImportedEventLink[],
+) => {
+  const slicer = createTimeSlicer()
+  for (const [pageIndex, page] of splitIntoBatches(links, LINKS_PER_PAGE).entries()) {
+    await database.writeValues([
+      [getRecordKey(recordId, `link/${pageIndex}`), encodeLinkPage(page)],
+      ...buildStateEntries(page),
+    ])
+    if (slicer.isExpired()) await slicer.yieldControl()
+  }
+}
+
+const readPageEntries = async (database: Database, recordId: string, indexes: number[]) => {
+  const pageIndexes = [...new Set(indexes.map(index => Math.floor(index / LINKS_PER_PAGE)))]
+  const keys = pageIndexes.map(pageIndex => getRecordKey(recordId, `link/${pageIndex}`))
+  const pages = await database.readValues(keys, linkPageSchema)
+  const requestedIndexes = new Set(indexes)
+  return pageIndexes
+    .flatMap((pageIndex, offset) => {
+      const page = pages[offset]?.data
+      return page ? decodeLinkPage(page, recordId, pageIndex * LINKS_PER_PAGE) : []
+    })
+    .filter(entry => requestedIndexes.has(entry.index))
+}
+
+/** The id becomes null when the platform has since given it to another imported event. */
+const loadCurrentIds = async (database: Database, links: ImportedEventLink[]) => {
+  const eventKeys = links.map(link => getEventStateKey(link.eventKey))
+  const eventStates = await database.readValues(eventKeys, eventStateSchema)
+  links.forEach((link, offset) => Object.assign(link, eventStates[offset]?.data))
+
+  const ownerKeys = links.map(link => getOwnerKey(link.calendarEventId ?? ''))
+  const owners = await database.readValues(ownerKeys, ownerSchema)
+  links.forEach((link, offset) => {
+    if ((owners[offset]?.data ?? link.eventKey) !== link.eventKey) link.calendarEventId = null
+  })
+}
+
+/** Returns the readable links among `indexes`, each with the current id of its device event. */
 export const readLinks = async (
   database: Database,
   recordId: string,
   indexes: number[],
+  slicer: TimeSlicer,
 ): Promise<ImportedEventLink[]> => {
-  const linkKeys = indexes.map(index => getRecordKey(recordId, `link/${index}`))
-  const links = (await database.readValues(linkKeys, linkSchema)).flatMap(({ data }) => data ?? [])
-  const stateKeys = links.map(link => getEventStateKey(link.eventKey))
-  const states = await database.readValues(stateKeys, eventStateSchema)
-  const eventIds = links.map((link, index) => (states[index]?.data ?? link).calendarEventId)
-  const ownerKeys = eventIds.map(eventId => getOwnerKey(eventId ?? ''))
-  const owners = await database.readValues(ownerKeys, ownerSchema)
-
-  return mapInSlices(
-    links,
-    (link, index) => {
-      const { eventKey, writtenSnapshot = link.fileSnapshot } = link
-      const isOwner = (owners[index]?.data ?? eventKey) === eventKey
-      const calendarEventId = isOwner ? (eventIds[index] ?? null) : null
-      const latestStart = states[index]?.data?.latestStart
-      return {
-        ...link,
-        writtenSnapshot,
-        attempt: restoreAttempt(link),
-        calendarEventId,
-        latestStart,
-      }
-    },
-    createTimeSlicer(),
-  )
+  const links: ImportedEventLink[] = []
+  for (const batch of splitIntoBatches(indexes)) {
+    const entries = await readPageEntries(database, recordId, batch)
+    if (slicer.isExpired()) await slicer.yieldControl()
+    const states = await database.readValues(entries.map(getStateKey), linkStateSchema)
+    const batchLinks = entries.flatMap((entry, offset) => {
+      const state = states[offset]?.data
+      return state ? decodeLink(entry, state) : []
+    })
+    await loadCurrentIds(database, batchLinks)
+    links.push(...batchLinks)
+    if (slicer.isExpired()) await slicer.yieldControl()
+  }
+  return links
 }

@@ -1,5 +1,5 @@
 import { isApplied, isUnresolvedCreate } from '@/features/history/linkState'
-import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
+import { createTimeSlicer, type TimeSlicer } from '@/features/scheduling/timeSlicer'
 import type {
   DeselectedEvent,
   ImportedEventLink,
@@ -9,7 +9,7 @@ import type {
 import type { ScheduleQuery, StoredSchedule } from '../HistoryStore'
 import type { Database } from './createDatabase'
 import { getFingerprintPrefix, readLinkIndex, readLinks } from './linkStorage'
-import { deselectedEventsSchema } from './schemas'
+import { deselectedEventSchema } from './schemas'
 import { getRecordKey } from './storageKeys'
 
 interface IndexedRecord {
@@ -18,7 +18,11 @@ interface IndexedRecord {
 }
 
 /** Reads a link of an older record only when no newer record has written its event. */
-const readLatestLinks = async (database: Database, records: IndexedRecord[]) => {
+const readLatestLinks = async (
+  database: Database,
+  records: IndexedRecord[],
+  slicer: TimeSlicer,
+) => {
   const latestLinks = new Map<string, ImportedEventLink>()
   const laterAttempts = new Map<string, WriteAttempt>()
   for (const { record, eventKeys } of records) {
@@ -26,7 +30,7 @@ const readLatestLinks = async (database: Database, records: IndexedRecord[]) => 
     eventKeys.forEach((eventKey, index) => {
       if (!latestLinks.has(eventKey)) indexes.push(index)
     })
-    for (const link of await readLinks(database, record.id, indexes)) {
+    for (const link of await readLinks(database, record.id, indexes, slicer)) {
       const attempt = link.attempt ?? laterAttempts.get(link.eventKey)
       if (isApplied(link) || isUnresolvedCreate(link)) {
         latestLinks.set(link.eventKey, attempt ? { ...link, attempt } : link)
@@ -41,13 +45,8 @@ const readLatestLinks = async (database: Database, records: IndexedRecord[]) => 
   )
 }
 
-const readDeselectedEvents = async (
-  database: Database,
-  records: ImportRecord[],
-): Promise<DeselectedEvent[][]> => {
-  const keys = records.map(record => getRecordKey(record.id, 'deselected'))
-  return (await database.readValues(keys, deselectedEventsSchema)).map(({ data }) => data ?? [])
-}
+export const readDeselectedEvents = (database: Database, recordId: string) =>
+  database.readList(getRecordKey(recordId, 'deselected'), deselectedEventSchema)
 
 /** `activeRecords` are newest first. An unreadable index or link is left out. */
 export const readSchedules = async (
@@ -74,12 +73,12 @@ export const readSchedules = async (
   for (const id of scheduleIds) {
     const scheduleRecords = indexedRecords.filter(({ record }) => record.scheduleId === id)
     const records = scheduleRecords.map(({ record }) => record)
-    schedules.push({
-      id,
-      records,
-      links: await readLatestLinks(database, scheduleRecords),
-      deselectedEvents: await readDeselectedEvents(database, records),
-    })
+    const links = await readLatestLinks(database, scheduleRecords, slicer)
+    const deselectedEvents: DeselectedEvent[][] = []
+    for (const record of records) {
+      deselectedEvents.push((await readDeselectedEvents(database, record.id)) ?? [])
+    }
+    schedules.push({ id, records, links, deselectedEvents })
   }
   return schedules
 }

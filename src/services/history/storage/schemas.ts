@@ -1,7 +1,6 @@
 import * as v from 'valibot'
 import type { DeselectedEvent, ImportRecord } from '@/types/history'
 import type { PlanItem } from '@/types/plan'
-import type { EventSnapshot } from '@/types/snapshot'
 
 const nullableString = v.nullable(v.string())
 const actionSchema = v.picklist(['created', 'updated', 'deleted'])
@@ -12,7 +11,7 @@ const longStringArray = v.custom<string[]>(
   input => Array.isArray(input) && input.every(element => typeof element === 'string'),
 )
 
-const snapshotSchema: v.GenericSchema<EventSnapshot> = v.object({
+const snapshotSchema = v.object({
   title: v.string(),
   start: v.string(),
   end: nullableString,
@@ -25,9 +24,8 @@ const snapshotSchema: v.GenericSchema<EventSnapshot> = v.object({
   exDates: v.array(v.string()),
   alarms: v.array(v.number()),
 })
-const nullableSnapshot = v.nullable(snapshotSchema)
-/** Omitted when it is the link's `fileSnapshot`. */
-const optionalSnapshot = v.optional(nullableSnapshot)
+const deltaSchema = v.partial(snapshotSchema)
+const nullableDelta = v.nullable(deltaSchema)
 
 /** Creation order of a record. Unlike `createdAt`, it does not depend on the device clock. */
 export const ordinalSchema = v.number()
@@ -64,31 +62,25 @@ export const recordSchema: v.GenericSchema<ImportRecord> = v.object({
   ),
 })
 
-export const itemsSchema: v.GenericSchema<PlanItem[]> = v.array(
-  v.object({
-    title: v.string(),
-    start: v.string(),
-    allDay: v.boolean(),
-    rrule: nullableString,
-    action: v.nullable(actionSchema),
-    skipReason: v.nullable(
-      v.picklist([
-        'duplicate',
-        'changeSkipped',
-        'alreadyInCalendar',
-        'noOccurrences',
-        'superseded',
-      ]),
-    ),
-    changedFields: v.array(
-      v.picklist(['title', 'time', 'location', 'notes', 'url', 'rrule', 'exDates', 'alarms']),
-    ),
-  }),
-)
+export const itemSchema: v.GenericSchema<PlanItem> = v.object({
+  title: v.string(),
+  start: v.string(),
+  allDay: v.boolean(),
+  rrule: nullableString,
+  action: v.nullable(actionSchema),
+  skipReason: v.nullable(
+    v.picklist(['duplicate', 'changeSkipped', 'alreadyInCalendar', 'noOccurrences', 'superseded']),
+  ),
+  changedFields: v.array(
+    v.picklist(['title', 'time', 'location', 'notes', 'url', 'rrule', 'exDates', 'alarms']),
+  ),
+})
 
-export const deselectedEventsSchema: v.GenericSchema<DeselectedEvent[]> = v.array(
-  v.object({ ...identityEntries, title: v.string(), start: v.string() }),
-)
+export const deselectedEventSchema: v.GenericSchema<DeselectedEvent> = v.object({
+  ...identityEntries,
+  title: v.string(),
+  start: v.string(),
+})
 
 export const linkIndexSchema = v.object({
   /** The `eventKey` of each link, in link order. */
@@ -98,11 +90,12 @@ export const linkIndexSchema = v.object({
 })
 export type LinkIndex = v.InferOutput<typeof linkIndexSchema>
 
-export const linkSchema = v.object({
+/** The part of a link that never changes. */
+const linkContentSchema = v.object({
   ...identityEntries,
-  recordId: v.string(),
-  index: v.number(),
+  action: actionSchema,
   itemIndex: v.number(),
+  sharedItemIndexes: v.optional(v.array(v.number())),
   eventKey: v.string(),
   groupKey: nullableString,
   parentSeries: v.nullable(
@@ -110,21 +103,32 @@ export const linkSchema = v.object({
   ),
   hasChosenReminder: v.boolean(),
   canDiscardOccurrenceEdits: v.optional(v.boolean()),
-  action: actionSchema,
   sequence: v.number(),
-  calendarId: v.string(),
-  calendarEventId: nullableString,
-  fileSnapshot: snapshotSchema,
-  previousSnapshot: nullableSnapshot,
-  writtenSnapshot: optionalSnapshot,
+  /** Relative to the preceding link, so an expanded series stores its notes once per page. */
+  fileDelta: deltaSchema,
+})
+export type LinkContent = v.InferOutput<typeof linkContentSchema>
+
+export const linkPageSchema = v.object({
+  firstSnapshot: snapshotSchema,
+  links: v.array(linkContentSchema),
+})
+export type LinkPage = v.InferOutput<typeof linkPageSchema>
+
+/** The part of a link that a run changes. Each delta is relative to the link's `fileSnapshot`. */
+export const linkStateSchema = v.object({
   state: v.picklist(['pending', 'writing', 'written', 'failed', 'undoing', 'undone', 'superseded']),
   error: v.nullable(v.picklist(['rejected', 'missing', 'readOnly', 'edited'])),
+  calendarId: v.string(),
+  calendarEventId: nullableString,
+  previousDelta: nullableDelta,
+  writtenDelta: nullableDelta,
   attempt: v.optional(
     v.object({
-      before: optionalSnapshot,
-      after: optionalSnapshot,
+      beforeDelta: nullableDelta,
+      afterDelta: nullableDelta,
       existingEventIds: v.array(v.string()),
     }),
   ),
 })
-export type StoredLink = v.InferOutput<typeof linkSchema>
+export type LinkState = v.InferOutput<typeof linkStateSchema>

@@ -10,5 +10,5 @@ export const getRecordPrefix = (recordId: string) => `record/${recordId}/`
 
 export const getRecordKey = (
   recordId: string,
-  name: 'header' | 'items' | 'deselected' | 'index' | `link/${number}`,
+  name: 'header' | 'items' | 'deselected' | 'index' | `link/${number}` | `state/${number}`,
 ) => `${getRecordPrefix(recordId)}${name}`
