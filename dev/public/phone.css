@@ -88,3 +88,31 @@ dialog button.destructive {
   display: flex !important;
   visibility: hidden;
 }
+
+/* On a phone the switch is the platform's own. This draws react-native-web's like that of iOS. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+  border-radius: 16px;
+  background: light-dark(#e4e4e9, #39393d);
+
+  > :first-child {
+    visibility: hidden;
+  }
+
+  > :nth-child(2) {
+    left: 2px !important;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    background: #fff !important;
+  }
+
+  &:has(:checked) {
+    background: #34c759;
+
+    > :nth-child(2) {
+      left: 22px !important;
+    }
+  }
+}
