@@ -1,5 +1,17 @@
 const SLICE_DURATION_MS = 12
 
+/** A global of React Native. Node, which runs the tests and the tools, lacks it. */
+declare const requestIdleCallback:
+  ((callback: () => void, options: { timeout: number }) => unknown) | undefined
+
+// Android fires timers once per frame and not at all in the background, which would stall an import
+// when the screen turns off. React Native's setImmediate is a microtask and would not let input run.
+const waitForIdleTask = () =>
+  new Promise<void>(resolve => {
+    if (typeof requestIdleCallback === 'undefined') setTimeout(resolve, 0)
+    else requestIdleCallback(() => resolve(), { timeout: SLICE_DURATION_MS })
+  })
+
 export class AbortError extends Error {
   constructor() {
     super('The task was aborted through its AbortSignal')
@@ -20,8 +32,7 @@ export const createTimeSlicer = (signal?: AbortSignal): TimeSlicer => {
   return {
     isExpired: () => Date.now() >= deadline,
     yieldControl: async () => {
-      // React Native implements setImmediate as a microtask, which would not let input run.
-      await new Promise<void>(resolve => setTimeout(resolve, 0))
+      await waitForIdleTask()
       if (signal?.aborted) throw new AbortError()
       deadline = Date.now() + SLICE_DURATION_MS
     },
