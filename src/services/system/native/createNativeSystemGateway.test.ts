@@ -1,5 +1,8 @@
-import { Alert, Linking } from 'react-native'
+import { waitFor } from '@testing-library/react-native'
+import { Alert, AppState, Linking } from 'react-native'
 import { trigger } from 'react-native-haptic-feedback'
+
+import { returnToForeground } from '@test/support/userActions'
 
 import { createNativeSystemGateway } from './createNativeSystemGateway'
 
@@ -10,23 +13,42 @@ jest.mock('react-native-haptic-feedback', () => {
 
 const alertSpy = jest.spyOn(Alert, 'alert').mockImplementation()
 
-const showUndoDialog = () => {
-  const result = createNativeSystemGateway().showDialog({
-    title: 'Undo this import?',
-    message: '2 events were edited since.',
-    cancelLabel: 'Cancel',
-    actions: [
-      { id: 'keepEdited', label: 'Keep edited' },
-      { id: 'undoAll', label: 'Undo all', isDestructive: true },
-    ],
-  })
+const UNDO_DIALOG = {
+  title: 'Undo this import?',
+  message: '2 events were edited since.',
+  cancelLabel: 'Cancel',
+  actions: [
+    { id: 'keepEdited', label: 'Keep edited' },
+    { id: 'undoAll', label: 'Undo all', isDestructive: true },
+  ],
+}
+
+const showUndoDialog = async () => {
+  const result = createNativeSystemGateway().showDialog(UNDO_DIALOG)
+  await waitFor(() => expect(alertSpy).toHaveBeenCalled())
   const [title, message, buttons, options] = alertSpy.mock.lastCall
   return { result, title, message, buttons, options }
 }
 
 describe('showDialog', () => {
-  it('shows the request as an alert with the cancel button first', () => {
-    expect(showUndoDialog()).toMatchObject({
+  beforeEach(() => {
+    alertSpy.mockClear()
+    AppState.currentState = 'active'
+  })
+
+  it('waits until the app is in the foreground', async () => {
+    AppState.currentState = 'background'
+    createNativeSystemGateway().showDialog(UNDO_DIALOG)
+    await new Promise(setImmediate)
+    expect(alertSpy).not.toHaveBeenCalled()
+
+    await returnToForeground()
+
+    expect(alertSpy).toHaveBeenCalledTimes(1)
+  })
+
+  it('shows the request as an alert with the cancel button first', async () => {
+    expect(await showUndoDialog()).toMatchObject({
       title: 'Undo this import?',
       message: '2 events were edited since.',
       buttons: [
@@ -43,7 +65,7 @@ describe('showDialog', () => {
     ['Undo all', 'undoAll'],
     ['Cancel', null],
   ])('resolves a press on "%s" to %p', async (label, expectedId) => {
-    const { result, buttons } = showUndoDialog()
+    const { result, buttons } = await showUndoDialog()
 
     buttons.find(button => button.text === label).onPress()
 
@@ -51,7 +73,7 @@ describe('showDialog', () => {
   })
 
   it('resolves to null when Android dismisses the alert', async () => {
-    const { result, options } = showUndoDialog()
+    const { result, options } = await showUndoDialog()
 
     options.onDismiss()
 

@@ -1,4 +1,4 @@
-import { Alert, type AlertButton, Linking } from 'react-native'
+import { Alert, type AlertButton, AppState, Linking } from 'react-native'
 import { HapticFeedbackTypes, trigger } from 'react-native-haptic-feedback'
 
 import type { DialogRequest, HapticType, SystemGateway } from '@/services/system/SystemGateway'
@@ -9,7 +9,19 @@ const FEEDBACK_TYPES: Record<HapticType, HapticFeedbackTypes> = {
   warning: HapticFeedbackTypes.notificationWarning,
 }
 
-const showDialog = ({ title, message, cancelLabel, actions }: DialogRequest) =>
+// iOS gives an alert no window while the scene is in the background, and Android keeps only the
+// latest one. The promise of such an alert would never settle.
+const waitUntilForeground = () =>
+  new Promise<void>(resolve => {
+    if (AppState.currentState !== 'background') return resolve()
+    const subscription = AppState.addEventListener('change', status => {
+      if (status !== 'active') return
+      subscription.remove()
+      resolve()
+    })
+  })
+
+const showAlert = ({ title, message, cancelLabel, actions }: DialogRequest) =>
   new Promise<string | null>(resolve => {
     const handleCancel = () => resolve(null)
     const actionButtons = actions.map(({ id, label, isDestructive }): AlertButton => ({
@@ -27,7 +39,7 @@ const showDialog = ({ title, message, cancelLabel, actions }: DialogRequest) =>
   })
 
 export const createNativeSystemGateway = (): SystemGateway => ({
-  showDialog,
+  showDialog: request => waitUntilForeground().then(() => showAlert(request)),
   openSettings: () => Linking.openSettings(),
   playHaptic: type => trigger(FEEDBACK_TYPES[type]),
 })
