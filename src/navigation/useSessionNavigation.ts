@@ -21,12 +21,18 @@ export const useSessionNavigation = (
 
   useEffect(() => {
     if (!isReady || sessionId === undefined) return
-    navigation.resetRoot({ index: 1, routes: [{ name: 'Home' }, { name: 'Parsing' }] })
+    const getRoutes = () => navigation.getRootState()?.routes ?? []
+    const showParsing = () =>
+      navigation.resetRoot({ index: 1, routes: [{ name: 'Home' }, { name: 'Parsing' }] })
+    const previousHomeKey = getRoutes()[0]?.key
+    showParsing()
 
     // The event follows the render, by which time another file may have replaced this session.
     return navigation.addListener('state', () => {
-      const routes = navigation.getRootState()?.routes ?? []
-      if (!routes.some(route => SESSION_ROUTE_NAMES.has(route.name))) closeSession(sessionId)
+      const routes = getRoutes()
+      // A form with unsaved text can prevent the reset, which is repeated when the form is left.
+      if (routes[0]?.key === previousHomeKey) showParsing()
+      else if (!routes.some(route => SESSION_ROUTE_NAMES.has(route.name))) closeSession(sessionId)
     })
   }, [closeSession, isReady, navigation, sessionId])
 }

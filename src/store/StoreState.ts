@@ -14,7 +14,7 @@ export interface SessionSlice {
   session: ImportSession | null
   /** Opens the picker, then the chosen file. The navigator shows Parsing for each new session. */
   chooseFile: () => Promise<void>
-  /** Opens a file from another app: after the current write, and after confirmation in a preview. */
+  /** Opens a file from another app: after the current write, and after asking if another is open. */
   receiveFile: (file: IncomingFile) => Promise<void>
   /** Stops parsing and releases the events, unless another session has replaced `sessionId`. */
   closeSession: (sessionId: string) => void
@@ -22,9 +22,9 @@ export interface SessionSlice {
 
 export interface MatchSlice {
   overlaps: OverlapMap
-  /** Marks the matches as stale and refreshes them: the device calendar may have changed. */
+  /** Refreshes the matches and the plan, because the device calendar may have changed. */
   invalidateMatches: () => Promise<void>
-  /** Matches a stale session again, keeping the user's choices, and then finds overlaps. */
+  /** With permission, matches a stale session again and keeps the user's choices. */
   refreshMatches: () => Promise<void>
   refreshOverlaps: () => Promise<void>
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { createTitledCalendarText } from '@test/factories/sampleCalendars'
 import { pauseCreateEvent } from '@test/support/pauseCreateEvent'
 import { renderApp } from '@test/support/renderApp'
@@ -41,6 +41,32 @@ describe('a second file during Preview', () => {
 
     expect(services.files.countTemporaryFiles()).toBe(0)
   })
+})
+
+it('finishes a write that starts before the dialog of a second file appears', async () => {
+  const resumeCreateEvent = pauseCreateEvent(services.calendar, 'Training')
+  await openSummary()
+  await shareSecondFile()
+  await pressButton(/^Confirm/)
+
+  await answerDialog(services, 'Open')
+  await resumeCreateEvent()
+
+  expect(await screen.findByRole('checkbox', { name: 'Flight' })).toBeOnTheScreen()
+  expect(listStoredTitles(services)).toEqual(['Training'])
+})
+
+it('previews a second file after a form that stayed open is submitted', async () => {
+  await pressButton(/^Next/)
+  await pressButton(/^New calendar/)
+  fireEvent.changeText(screen.getByDisplayValue('club'), 'Football')
+  await shareSecondFile()
+  await answerDialog(services, 'Open')
+  await answerDialog(services, 'Keep editing')
+
+  await pressButton('Create')
+
+  expect(await screen.findByRole('checkbox', { name: 'Flight' })).toBeOnTheScreen()
 })
 
 describe('a second file during a write', () => {

@@ -6,6 +6,7 @@ import type { StoreState } from './StoreState'
 
 const waitUntilWriteEnds = (store: StoreApi<StoreState>) =>
   new Promise<void>(resolve => {
+    if (!selectIsWriting(store.getState())) return resolve()
     const removeListener = store.subscribe(state => {
       if (selectIsWriting(state)) return
       removeListener()
@@ -26,6 +27,8 @@ export const confirmIncomingFile = async (
       cancelLabel: 'Not now',
       actions: [{ id: 'open', label: 'Open' }],
     })
+    // A tap on Confirm can arrive between the request for the dialog and its appearance.
+    await waitUntilWriteEnds(store)
     return actionId !== null
   }
 
@@ -34,8 +37,9 @@ export const confirmIncomingFile = async (
     await waitUntilWriteEnds(store)
     return askToOpen('It arrived while your calendar was being changed. The result is in History.')
   }
-  if (state.session?.state === 'preview') {
-    return askToOpen(`${state.session.fileName} has not been imported yet and will be closed.`)
+  const { session } = state
+  if (session?.state === 'preview' || (session?.state === 'parsing' && !session.errorCode)) {
+    return askToOpen(`${session.fileName} has not been imported yet and will be closed.`)
   }
   return true
 }

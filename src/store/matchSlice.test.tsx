@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { createTitledCalendarText } from '@test/factories/sampleCalendars'
 import { renderApp } from '@test/support/renderApp'
 import { listStoredTitles } from '@test/support/screenQueries'
@@ -8,6 +8,7 @@ import {
   openPreview,
   openSummary,
   returnToForeground,
+  shareFile,
   toggleEvent,
 } from '@test/support/userActions'
 
@@ -57,4 +58,45 @@ it('matches again when the app returns to the foreground', async () => {
   await returnToForeground()
 
   await waitFor(() => expect(screen.queryAllByText('Duplicate')).toHaveLength(0))
+})
+
+describe('a calendar edit while matching is running', () => {
+  /** Holds back the next lookup's result. Returns the function that delivers it. */
+  const pauseNextLookup = () => {
+    const { findEvents } = services.calendar
+    let resolvePause
+    const pause = new Promise(resolve => (resolvePause = resolve))
+    jest.spyOn(services.calendar, 'findEvents').mockImplementationOnce(async knownEvents => {
+      const deviceEvents = await findEvents(knownEvents)
+      await pause
+      return deviceEvents
+    })
+    return () => act(async () => resolvePause())
+  }
+
+  const deleteEventsDuringLookup = async startMatching => {
+    const resumeLookup = pauseNextLookup()
+    await startMatching()
+    await waitFor(() => expect(services.calendar.findEvents).toHaveBeenCalled())
+    deleteAllEvents(services)
+    await returnToForeground()
+    await resumeLookup()
+  }
+
+  it('is found after the first matching', async () => {
+    await deleteEventsDuringLookup(() => shareFile(services, CLUB_TEXT))
+
+    await openSummary()
+
+    expect(screen.getByLabelText('2 New')).toBeOnTheScreen()
+  })
+
+  it('is found after a later matching', async () => {
+    await openPreview(services, CLUB_TEXT)
+    await deleteEventsDuringLookup(returnToForeground)
+
+    await openSummary()
+
+    expect(screen.getByLabelText('2 New')).toBeOnTheScreen()
+  })
 })

@@ -3,12 +3,11 @@ import { matchEvents } from '@/features/matching/matchEvents'
 import { createTimeSlicer, type TimeSlicer } from '@/features/scheduling/timeSlicer'
 import type { DataServices } from '@/services/Services'
 import type { ParsedEvent } from '@/types/event'
-import type { ImportSession } from '@/types/session'
 import type { MatchSlice, SliceCreator } from './StoreState'
 import { transferChoices } from './transferChoices'
 import { updateSession } from './updateSession'
 
-const hasCalendarPermission = ({ calendar }: DataServices) =>
+export const hasCalendarPermission = ({ calendar }: DataServices) =>
   calendar.getPermissionStatus().then(
     status => status === 'granted',
     () => false,
@@ -20,45 +19,48 @@ export const matchSessionEvents = async (
   services: DataServices,
   slicer: TimeSlicer,
 ) => {
-  const isMatchStale = !(await hasCalendarPermission(services))
   const result = await matchEvents(unmatchedEvents, services, slicer)
   return {
     defaultEvents: result.events,
     eventIndexById: new Map(result.events.map((event, index) => [event.id, index])),
     schedule: result.schedule,
     isHistoryUnreadable: result.isHistoryUnreadable,
-    isMatchStale,
   }
 }
 
 export const createMatchSlice: SliceCreator<MatchSlice> = (store, services) => {
   let matchQueue = Promise.resolve()
 
-  const rematchSession = async ({ id, unmatchedEvents, abortController }: ImportSession) => {
-    const slicer = createTimeSlicer(abortController.signal)
-    const matchState = await matchSessionEvents(unmatchedEvents, services, slicer)
-    // Read the session again: the user can change choices while matching runs.
-    const { session, refreshOverlaps } = store.getState()
-    if (session?.state !== 'preview') return
-    const events = transferChoices(session, matchState.defaultEvents)
-    updateSession(store, id, { ...matchState, events })
-    refreshOverlaps()
-  }
-
   const rematchStaleSession = async () => {
     const { session } = store.getState()
     if (session?.state !== 'preview' || !session.isMatchStale) return
-    // After a failure the session stays stale, and refreshPlan reports that.
-    await rematchSession(session).catch(() => {})
+    if (!(await hasCalendarPermission(services))) return
+
+    // Cleared before matching, so that an invalidation during matching is kept.
+    updateSession(store, session.id, { isMatchStale: false })
+    try {
+      const slicer = createTimeSlicer(session.abortController.signal)
+      const matchState = await matchSessionEvents(session.unmatchedEvents, services, slicer)
+      // The user can change choices while matching runs.
+      const latestSession = store.getState().session
+      if (latestSession?.id !== session.id) return
+      const events = transferChoices(latestSession, matchState.defaultEvents)
+      updateSession(store, session.id, { ...matchState, events })
+      store.getState().refreshOverlaps()
+    } catch {
+      // refreshPlan reports a session that stays stale.
+      updateSession(store, session.id, { isMatchStale: true })
+    }
   }
 
   return {
     overlaps: new Map(),
 
-    invalidateMatches: () => {
-      const { session, refreshMatches } = store.getState()
-      if (session) updateSession(store, session.id, { isMatchStale: true })
-      return refreshMatches()
+    invalidateMatches: async () => {
+      const { session, refreshMatches, refreshPlan } = store.getState()
+      if (!session) return
+      updateSession(store, session.id, { isMatchStale: true })
+      await (session.targetCalendarId === null ? refreshMatches() : refreshPlan())
     },
 
     refreshMatches: () => {

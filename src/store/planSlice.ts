@@ -12,10 +12,11 @@ export const createPlanSlice: SliceCreator<PlanSlice> = (store, services) => {
   let abortController = new AbortController()
 
   const buildSessionPlan = async (signal: AbortSignal) => {
+    await store.getState().loadCalendars({ shouldPrompt: false })
     await store.getState().refreshMatches()
     const { session, calendars, importOptions } = store.getState()
     const calendar = calendars.find(({ id }) => id === session?.targetCalendarId)
-    if (!session || session.isMatchStale || !calendar) return null
+    if (!session || session.isMatchStale || !calendar?.isWritable) return null
 
     const input = {
       fileName: session.fileName,

@@ -12,7 +12,8 @@ const startSlowParse = async () => {
   jest.spyOn(Date, 'now').mockImplementation(() => (now += 1000))
   const services = createFakeServices()
   const store = createAppStore(services)
-  const titles = Array.from({ length: EVENT_COUNT }, (_, index) => `Lecture ${index}`)
+  // The parser counts a block of text at a time, so the file spans several blocks.
+  const titles = Array.from({ length: EVENT_COUNT }, (_, index) => `Lecture ${index} `.repeat(100))
   const file = services.files.addFile('timetable.ics', createTitledCalendarText(...titles))
 
   await store.getState().receiveFile(file)
@@ -42,6 +43,29 @@ it('stops parsing when the session is closed', async () => {
   expect(Date.now).not.toHaveBeenCalled()
 })
 
+it('asks before a second file replaces one that is being parsed', async () => {
+  const services = createFakeServices()
+  jest.spyOn(services.files, 'readFile').mockReturnValue(new Promise(() => {}))
+  jest.spyOn(services.system, 'showDialog').mockResolvedValue(null)
+  const store = createAppStore(services)
+
+  await store.getState().receiveFile(services.files.addFile('first.ics', ''))
+  await store.getState().receiveFile(services.files.addFile('second.ics', ''))
+
+  expect(store.getState().session.fileName).toBe('first.ics')
+})
+
+it('does not carry a denied calendarStatus over to the next file', async () => {
+  const services = createFakeServices()
+  const store = createAppStore(services)
+  services.calendar.setPermission('denied')
+  await store.getState().loadCalendars({ shouldPrompt: true })
+
+  await store.getState().receiveFile(services.files.addFile('club.ics', ''))
+
+  expect(store.getState().calendarStatus).toBe('loading')
+})
+
 it('opens one picker on a double tap', async () => {
   const services = createFakeServices()
   jest.spyOn(services.files, 'pickFile')
@@ -57,6 +81,7 @@ it('keeps a session when an earlier one is closed', async () => {
   const store = createAppStore(services)
   await store.getState().receiveFile(services.files.addFile('first.ics', ''))
   const firstSessionId = store.getState().session.id
+  while (!store.getState().session.errorCode) await waitForNextTask()
   await store.getState().receiveFile(services.files.addFile('second.ics', ''))
 
   store.getState().closeSession(firstSessionId)

@@ -7,7 +7,7 @@ import type { IncomingFile } from '@/services/file/FileGateway'
 import { FileError } from '@/types/FileError'
 import type { ImportSession } from '@/types/session'
 import { confirmIncomingFile } from './confirmIncomingFile'
-import { matchSessionEvents } from './matchSlice'
+import { hasCalendarPermission, matchSessionEvents } from './matchSlice'
 import { INITIAL_PLAN_STATE } from './planSlice'
 import type { SessionSlice, SliceCreator } from './StoreState'
 import { updateSession } from './updateSession'
@@ -39,7 +39,12 @@ export const createSessionSlice: SliceCreator<SessionSlice> = (store, services) 
 
   const replaceSession = (session: ImportSession | null) => {
     store.getState().session?.abortController.abort()
-    store.setState({ session, overlaps: new Map(), ...INITIAL_PLAN_STATE })
+    store.setState({
+      session,
+      overlaps: new Map(),
+      calendarStatus: 'loading',
+      ...INITIAL_PLAN_STATE,
+    })
   }
 
   const loadSession = async ({ id, abortController }: ImportSession, file: IncomingFile) => {
@@ -53,6 +58,7 @@ export const createSessionSlice: SliceCreator<SessionSlice> = (store, services) 
       updateSession(store, id, { progress: calendar.events.length })
 
       const unmatchedEvents = await prepareEvents(calendar.events, slicer)
+      updateSession(store, id, { isMatchStale: !(await hasCalendarPermission(services)) })
       const matchState = await matchSessionEvents(unmatchedEvents, services, slicer)
       updateSession(store, id, {
         ...matchState,
@@ -63,6 +69,7 @@ export const createSessionSlice: SliceCreator<SessionSlice> = (store, services) 
         droppedEvents: calendar.droppedEvents,
         hasUndecodableText: calendar.hasUndecodableText,
       })
+      store.getState().refreshMatches()
       store.getState().refreshOverlaps()
     } catch (error) {
       updateSession(store, id, {

@@ -36,6 +36,26 @@ it('resets a chosen update that would overwrite a newly found edit', () => {
   expect(row.dupAction).toBe('skip')
 })
 
+it('resets a chosen update when matching finds a reviewReason', () => {
+  const row = transferRowChoice({
+    defaults: { dupState: 'changed', match: { conflictingFields: [] } },
+    choice: { dupAction: 'update' },
+    rematched: { match: { conflictingFields: [], reviewReason: 'renamedOrMoved' } },
+  })
+
+  expect(row.dupAction).toBe('skip')
+})
+
+it('keeps an update that was chosen with its reviewReason shown', () => {
+  const match = { conflictingFields: [], reviewReason: 'otherSchedule' }
+  const row = transferRowChoice({
+    defaults: { dupState: 'changed', match },
+    choice: { dupAction: 'update' },
+  })
+
+  expect(row.dupAction).toBe('update')
+})
+
 it('deselects a chosen removal whose event is gone', () => {
   const row = transferRowChoice({
     defaults: { status: 'cancelled', selected: false, match: { conflictingFields: [] } },

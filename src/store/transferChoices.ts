@@ -4,14 +4,15 @@ import type { ImportSession } from '@/types/session'
 
 type SessionRows = Pick<ImportSession, 'events' | 'defaultEvents' | 'eventIndexById'>
 
-const hasUnseenConflict = (reviewed: ParsedEvent, rematched: ParsedEvent) =>
-  (rematched.match?.conflictingFields ?? []).some(
-    field => !reviewed.match?.conflictingFields.includes(field),
-  )
+const hasUnseenConflict = ({ match: reviewedMatch }: ParsedEvent, { match }: ParsedEvent) => {
+  if (!match) return false
+  if (match.reviewReason && match.reviewReason !== reviewedMatch?.reviewReason) return true
+  return match.conflictingFields.some(field => !reviewedMatch?.conflictingFields.includes(field))
+}
 
 /**
- * Applies the choices that the user made in `session` to newly matched rows. A choice that would
- * overwrite an edit that the user has not been shown returns to its default.
+ * Applies the choices that the user made in `session` to newly matched rows. A row with a conflict
+ * or a `reviewReason` that the user has not been shown returns to its default, or stays deselected.
  */
 export const transferChoices = (session: SessionRows, rematchedEvents: ParsedEvent[]) =>
   rematchedEvents.map(rematched => {
