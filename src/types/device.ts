@@ -30,5 +30,7 @@ export interface DeviceOccurrence {
   allDay: boolean
   location: string | null
   isRecurring: boolean
+  /** The user edited this occurrence separately from its series. */
+  isDetached: boolean
   isBusy: boolean
 }

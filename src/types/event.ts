@@ -45,10 +45,18 @@ export interface EventSchedule {
   exDates: IsoDate[]
   /** Sorted RDATE occurrences. */
   rDates?: Occurrence[]
+  /** The days in the DURATION of a timed event, whose length varies with DST (RFC 5545 §3.3.6). */
+  nominalDayCount?: number
+}
+
+/** A schedule as a file states it. */
+export interface FileSchedule extends EventSchedule {
+  customTimeZone: TimeZoneRules | null
+  rDates: Occurrence[]
 }
 
 /** One VEVENT as the parser returns it. `exDates` includes the occurrences that have overrides. */
-export interface FileEvent extends Required<EventSchedule> {
+export interface FileEvent extends FileSchedule {
   /** Empty when the VEVENT has no UID. */
   uid: string
   /** Original start of the occurrence that this event overrides. */

@@ -10,7 +10,7 @@ const MAX_OCCURRENCES_PER_YEAR = 367
 const MAX_MOVE_MS = 7 * DAY_MS
 
 interface OccurrenceEdits {
-  /** The user moved an occurrence or changed its title or location. */
+  /** The user changed any field of an occurrence. */
   hasChangedOccurrence: boolean
   /** Occurrences that the calendar no longer shows at their own start. */
   absentStarts: IsoDate[]
@@ -24,14 +24,13 @@ const listComparedYears = (start: IsoDate) => {
   return new Set(years.filter(year => year >= firstYear))
 }
 
-/** iOS lists a changed occurrence under an id of its own, with no reference to its series. */
-const isDetachedOccurrence = (
-  group: DeviceOccurrence[],
+/** iOS relates a detached occurrence to its series only when an unedited one is listed with it. */
+const mayBeDetachedFromSeries = (
+  occurrence: DeviceOccurrence,
   title: string,
   absentStarts: IsoDate[],
 ) => {
-  const [occurrence] = group
-  if (group.length > 1 || !occurrence?.isRecurring) return false
+  if (!occurrence.isDetached) return false
   const instant = parseIsoDate(occurrence.start)
   return (
     isSameText(occurrence.title, title) ||
@@ -51,13 +50,11 @@ export const findOccurrenceEdits = async (
   for (const year of listComparedYears(snapshot.start)) {
     const range = { from: Date.UTC(year, 0), to: Date.UTC(year + 1, 0) }
     const groups = await occurrences.groupByEvent(event.calendarId, formatIsoDay(range.from))
-    // Android lists nothing for a hidden calendar, so an empty year proves no deletion.
-    if (groups.size === 0) continue
-
     const expansion = expandOccurrences(snapshot, { ...range, limit: MAX_OCCURRENCES_PER_YEAR })
     const endByStart = new Map(expansion.occurrences.map(({ start, end }) => [start, end ?? start]))
-    for (const { start, end, title, location } of groups.get(event.id) ?? []) {
+    for (const { start, end, title, location, isDetached } of groups.get(event.id) ?? []) {
       edits.hasChangedOccurrence ||=
+        isDetached ||
         endByStart.get(start) !== end ||
         !isSameText(title, snapshot.title) ||
         !isSameText(location, snapshot.location)
@@ -67,8 +64,8 @@ export const findOccurrenceEdits = async (
 
     const absentStarts = [...endByStart.keys()]
     edits.absentStarts.push(...absentStarts)
-    edits.hasChangedOccurrence ||= [...groups].some(
-      ([id, group]) => id !== event.id && isDetachedOccurrence(group, snapshot.title, absentStarts),
+    edits.hasChangedOccurrence ||= [...groups.values()].some(group =>
+      group.every(occurrence => mayBeDetachedFromSeries(occurrence, snapshot.title, absentStarts)),
     )
   }
   return edits

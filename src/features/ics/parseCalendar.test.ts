@@ -32,7 +32,12 @@ it.each([
   ['truncated', 'a cut between events', createFileText(2).replace('END:VCALENDAR', '')],
   ['tooManyEvents', 'one event too many', createFileText(MAX_EVENT_COUNT + 1)],
   [
-    'tooManyEvents',
+    'tooManyDates',
+    'too many dates in one event',
+    createFileText(1, `RDATE:${'20270306,'.repeat(5001)}`),
+  ],
+  [
+    'tooManyDates',
     'too many expanded dates',
     createFileText(251, 'RRULE:FREQ=DAILY', 'RRULE:FREQ=HOURLY'),
   ],

@@ -2,6 +2,7 @@ import { mapInSlices, type TimeSlicer } from '@/features/scheduling/timeSlicer'
 import type { ParsedCalendar } from '@/types/event'
 
 import { createEventCollector, isDropped } from './events/eventCollector'
+import type { EventDraft } from './events/eventDraft'
 import { mergeDrafts } from './series/mergeDrafts'
 import type { Component } from './syntax/component'
 import { parseComponents } from './syntax/parseComponents'
@@ -17,6 +18,14 @@ interface ParseOptions {
 // RFC 7986 §5.1 standardised X-WR-CALNAME as NAME.
 const readCalendarName = (calendar: Component): string | null =>
   readText(calendar, 'NAME') ?? readText(calendar, 'X-WR-CALNAME')
+
+const hasReplacementCharacter = (text: string | null): boolean => text?.includes('\uFFFD') ?? false
+
+/** A quoted-printable value is decoded after the file. */
+const hasUndecodableValue = ({ event }: EventDraft): boolean =>
+  hasReplacementCharacter(event.title) ||
+  hasReplacementCharacter(event.location) ||
+  hasReplacementCharacter(event.description)
 
 /** Parses iCalendar text (RFC 5545). Rejects with `FileError` or `AbortError`. */
 export const parseCalendar = async (
@@ -34,6 +43,7 @@ export const parseCalendar = async (
     name: calendars.map(readCalendarName).find(name => name !== null) ?? null,
     events: await mapInSlices(mergeResult.drafts, assignIanaZone, slicer),
     droppedEvents: [...results.filter(isDropped), ...mergeResult.droppedEvents],
-    hasUndecodableText: text.includes('\uFFFD'),
+    hasUndecodableText:
+      hasReplacementCharacter(text) || mergeResult.drafts.some(hasUndecodableValue),
   }
 }

@@ -34,6 +34,14 @@ describe('expandNearestOccurrences', () => {
     ])
   })
 
+  it('ends an endless yearly series after 100 years', () => {
+    const event = createFileEvent({ rrule: 'FREQ=YEARLY' })
+
+    const { occurrences } = expandNearestOccurrences(event, { now: EVENING, limit: 1000 })
+
+    expect(occurrences).toHaveLength(100)
+  })
+
   it('keeps the last occurrences of a series that has ended', () => {
     expect(expandDailyEvent('FREQ=DAILY;UNTIL=20001231').days).toEqual([
       '2000-12-29',

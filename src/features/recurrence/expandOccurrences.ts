@@ -1,4 +1,6 @@
 import { formatIsoDay, formatIsoInstant, parseIsoDate } from '@/features/timeZone/isoDate'
+import { addLocalDays } from '@/features/timeZone/localTime'
+import { getScheduleRules } from '@/features/timeZone/zoneRules'
 import type { EventSchedule, IsoDate, Occurrence } from '@/types/event'
 
 import { iterateSeriesStarts, parseSeries } from './seriesStarts'
@@ -20,13 +22,16 @@ export interface Expansion {
 /** Bounds a search through the instances of a series: over 50 years of a daily rule. */
 export const MAX_SEARCHED_INSTANCE_COUNT = 20_000
 
-/** RFC 5545 §3.8.5.3: every instance has the exact duration of the first. */
-export const createOccurrenceBuilder = ({ start, end, allDay }: EventSchedule) => {
+/** RFC 5545 §3.8.5.3: every instance has the same nominal days, then the same exact duration. */
+export const createOccurrenceBuilder = (schedule: EventSchedule) => {
+  const { start, end, allDay, nominalDayCount = 0 } = schedule
   const formatValue = allDay ? formatIsoDay : formatIsoInstant
-  const duration = end === null ? null : parseIsoDate(end) - parseIsoDate(start)
+  const rules = getScheduleRules(schedule)
+  const addNominalDays = (instant: number) => addLocalDays(instant, nominalDayCount, rules)
+  const exactMs = end === null ? null : parseIsoDate(end) - addNominalDays(parseIsoDate(start))
   return (instant: number): Occurrence => ({
     start: formatValue(instant),
-    end: duration === null ? null : formatValue(instant + duration),
+    end: exactMs === null ? null : formatValue(addNominalDays(instant) + exactMs),
   })
 }
 

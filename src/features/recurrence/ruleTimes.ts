@@ -22,6 +22,10 @@ export const isSubDaily = (parts: RuleParts) => parts.frequency in SUB_DAILY_PER
 export const hasTimeParts = ({ byHour, byMinute, bySecond }: RuleParts) =>
   byHour.length + byMinute.length + bySecond.length > 0
 
+export const repeatsWithinDay = (parts: RuleParts) =>
+  isSubDaily(parts) ||
+  [parts.byHour, parts.byMinute, parts.bySecond].some(values => values.length > 1)
+
 const computeModulo = (value: number, divisor: number) => ((value % divisor) + divisor) % divisor
 
 const getFieldValue = (time: number, { unitMs, valueCount }: TimeField) =>

@@ -13,7 +13,7 @@ import {
   type Series,
 } from './seriesStarts'
 
-interface ScheduleParts {
+export interface ScheduleParts {
   /**
    * `start` is an instance of `rrule`, which has at most one of COUNT and UNTIL. Every element of
    * `exDates` is an instance, and at least one instance is not excluded.

@@ -1,8 +1,11 @@
 import { expandNearestOccurrences } from '@/features/recurrence/expandNearestOccurrences'
+import { separateIrregularOccurrences } from '@/features/recurrence/separateIrregularOccurrences'
 import { splitSchedule } from '@/features/recurrence/splitSchedule'
 import type { CalendarGateway } from '@/services/calendar/CalendarGateway'
 import type { Alarm, FileEvent, Occurrence } from '@/types/event'
 import type { EventSnapshot } from '@/types/snapshot'
+
+import { hasOccurrence } from './findOccurrence'
 
 /** The most device events that one file event is written as. */
 const MAX_SNAPSHOT_COUNT = 1000
@@ -48,11 +51,14 @@ const buildSeriesSnapshots = (
 ): EventSnapshot[] | null => {
   // A native series names its zone, so it cannot follow custom rules.
   const scheduleParts = event.customTimeZone ? null : splitSchedule(event)
-  if (!scheduleParts || scheduleParts.extraOccurrences.length >= MAX_SNAPSHOT_COUNT) return null
+  if (!scheduleParts) return null
+  const { series, extraOccurrences } = separateIrregularOccurrences(event, scheduleParts)
+  if (extraOccurrences.length >= MAX_SNAPSHOT_COUNT) return null
 
-  const seriesSnapshot = { ...snapshot, ...scheduleParts.series }
-  if (!canStoreSeries(seriesSnapshot)) return null
-  return [seriesSnapshot, ...buildSingleSnapshots(snapshot, scheduleParts.extraOccurrences)]
+  const seriesSnapshot = { ...snapshot, ...series }
+  const isEmpty = extraOccurrences.length > 0 && !hasOccurrence(seriesSnapshot)
+  if (isEmpty || !canStoreSeries(seriesSnapshot)) return null
+  return [seriesSnapshot, ...buildSingleSnapshots(snapshot, extraOccurrences)]
 }
 
 /**

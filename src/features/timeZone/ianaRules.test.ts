@@ -27,3 +27,10 @@ it('calls Intl at most 60 times for all the hours of a year', () => {
 it('reports a zone that the platform does not know', () => {
   expect(isSupportedZone('Europe/Atlantis')).toBe(false)
 })
+
+it('finds a transition in a distant year', () => {
+  const { getOffset } = createIanaRules('Europe/London')
+  const transition = Date.UTC(3000, 2, 30, 1)
+
+  expect([getOffset(transition - 1), getOffset(transition)]).toEqual([0, HOUR_MS])
+})

@@ -11,6 +11,10 @@ const INTERVAL_MS = 14 * DAY_MS
 /** No zone has an earlier transition, and platforms disagree on the calendar of older dates. */
 const EARLIEST_INSTANT = Date.UTC(1800, 0, 1)
 
+/** From here on, every zone repeats one yearly rule. The last listed transitions are in 2087. */
+const FIRST_REGULAR_YEAR = 2101
+const FIRST_REGULAR_INSTANT = Date.UTC(FIRST_REGULAR_YEAR, 0, 1)
+
 interface OffsetInterval {
   startOffset: number
   endOffset: number
@@ -44,6 +48,26 @@ export const isSupportedZone = memoizeFunction((timeZone: string): boolean => {
   }
 })
 
+/** The weekdays of 1 January and 1 March determine the weekday of every date in `year`. */
+const getLayoutKey = memoizeFunction((year: number) =>
+  [0, 2].map(monthIndex => new Date(Date.UTC(year, monthIndex)).getUTCDay()).join(),
+)
+
+/** Returns the time since the first regular year that has the same weekdays and leap day. */
+const getYearShift = memoizeFunction((year: number): number => {
+  const layoutKey = getLayoutKey(year)
+  let equivalentYear = FIRST_REGULAR_YEAR
+  while (equivalentYear < year && getLayoutKey(equivalentYear) !== layoutKey) equivalentYear++
+  return Date.UTC(year, 0) - Date.UTC(equivalentYear, 0)
+})
+
+/** Returns an instant with the same offset in every zone, from a bounded range of years. */
+const reduceInstant = (instant: number): number => {
+  if (instant < FIRST_REGULAR_INSTANT) return Math.max(instant, EARLIEST_INSTANT)
+  const clampedInstant = clampInstant(instant)
+  return clampedInstant - getYearShift(new Date(clampedInstant).getUTCFullYear())
+}
+
 /** Each Intl call crosses into platform code, so offsets are queried once per interval. */
 export const createIanaRules = (timeZone: string): TimeZoneRules => {
   const intervals = new Map<number, OffsetInterval>()
@@ -62,9 +86,10 @@ export const createIanaRules = (timeZone: string): TimeZoneRules => {
 
   return {
     getOffset: instant => {
-      const index = Math.floor(clampInstant(Math.max(instant, EARLIEST_INSTANT)) / INTERVAL_MS)
+      const reducedInstant = reduceInstant(instant)
+      const index = Math.floor(reducedInstant / INTERVAL_MS)
       const interval = intervals.get(index) ?? loadInterval(index)
-      return instant < interval.transition ? interval.startOffset : interval.endOffset
+      return reducedInstant < interval.transition ? interval.startOffset : interval.endOffset
     },
   }
 }

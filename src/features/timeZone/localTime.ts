@@ -2,7 +2,7 @@
 
 import type { IsoDate, TimeZoneRules } from '@/types/event'
 
-import { DAY_MS, formatIsoDay, isIsoDay, parseIsoDate } from './isoDate'
+import { clampInstant, DAY_MS, formatIsoDay, isIsoDay, parseIsoDate } from './isoDate'
 import { getZoneRules } from './zoneRules'
 
 /**
@@ -19,6 +19,12 @@ export const convertToInstant = (localTime: number, rules: TimeZoneRules): numbe
 
 export const convertToLocalTime = (instant: number, rules: TimeZoneRules): number =>
   instant + rules.getOffset(instant)
+
+/** Returns the instant with the wall-clock time of `instant`, `dayCount` days later. */
+export const addLocalDays = (instant: number, dayCount: number, rules: TimeZoneRules): number =>
+  dayCount === 0
+    ? instant
+    : convertToInstant(clampInstant(convertToLocalTime(instant, rules) + dayCount * DAY_MS), rules)
 
 /** Returns the midnight that starts the day of `localTime`. */
 export const getLocalMidnight = (localTime: number): number =>

@@ -7,6 +7,11 @@ import { parseUtcOffset } from './utcOffset'
 
 /** The CLDR territory whose entry is the default IANA zone of a Windows zone. */
 const DEFAULT_TERRITORY = '001'
+/** `windows-iana` names Chihuahua and Almaty, which left these zones in 2022 and 2024. */
+const CORRECTED_NAMES = new Map([
+  ['Mountain Standard Time (Mexico)', 'America/Mazatlan'],
+  ['Central Asia Standard Time', 'Asia/Bishkek'],
+])
 const OFFSET_PREFIX = /^\((?:UTC|GMT) ?([+-][\d:.]+)?\)/i
 
 interface WindowsZoneIndex {
@@ -37,7 +42,8 @@ export const parseOffsetPrefix = (displayName: string): number | null => {
 const indexWindowsZones = (): WindowsZoneIndex => {
   const namesByKey = new Map<string, string>()
   for (const { windowsName, territory, iana } of WINDOWS_TO_IANA_MAP) {
-    if (territory === DEFAULT_TERRITORY) namesByKey.set(getNameKey(windowsName), iana[0])
+    if (territory !== DEFAULT_TERRITORY) continue
+    namesByKey.set(getNameKey(windowsName), CORRECTED_NAMES.get(windowsName) ?? iana[0])
   }
   const defaultNames = new Set(namesByKey.values())
 

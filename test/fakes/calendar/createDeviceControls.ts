@@ -131,6 +131,7 @@ export const createDeviceControls = (state: DeviceState, database: EventDatabase
           allDay: snapshot.allDay,
           location: snapshot.location,
           isRecurring: snapshot.rrule !== null || seriesId !== null,
+          isDetached: seriesId !== null,
           isBusy,
         })),
       )

@@ -1,25 +1,28 @@
-import type { EventSchedule, IsoDate, Occurrence } from '@/types/event'
+import { addLocalDays } from '@/features/timeZone/localTime'
+import type { FileSchedule, IsoDate, Occurrence } from '@/types/event'
 
-import { assertDateLimit } from '../limits'
+import { assertEventDateLimit } from '../limits'
 import { WARNINGS } from '../messages'
 import { getProperties, type Component } from '../syntax/component'
 import type { ContentLine } from '../syntax/contentLine'
-import { getInstant, parseDateValue, repairUnquotedTzidColon } from '../values/dateValue'
+import { getInstant, parseDateValue, repairDateParameters } from '../values/dateValue'
 import { addDuration, parseDuration } from '../values/duration'
 import type { EventContext } from './eventDraft'
 import { formatInStartForm, getAllDayEnd, type EventTimes } from './eventTimes'
 import { alignStart, createStartFinder, sortDistinctDates } from './seriesDates'
 
 /** Returns one line for each comma-separated value (RFC 5545 §3.1.1) of the property `name`. */
-const splitListValues = (component: Component, name: 'RDATE' | 'EXDATE'): ContentLine[] =>
-  getProperties(component, name).flatMap(line => {
-    const { parameterText, value: list } = repairUnquotedTzidColon(line)
-    const values = list.split(',')
-    assertDateLimit(values.length)
-    return values
-      .filter(value => value.trim() !== '')
-      .map(value => ({ name, parameterText, value }))
-  })
+const splitListValues = (component: Component, name: 'RDATE' | 'EXDATE'): ContentLine[] => {
+  const lines: ContentLine[] = []
+  for (const line of getProperties(component, name)) {
+    const { parameterText, value: list } = repairDateParameters(line)
+    for (const value of list.split(',')) {
+      if (value.trim() !== '') lines.push({ name, parameterText, value })
+      assertEventDateLimit(lines.length)
+    }
+  }
+  return lines
+}
 
 /** RFC 5545 §3.3.9: a PERIOD has its own end or duration. Another RDATE lasts as the event does. */
 const parseExtraDate = (
@@ -39,7 +42,10 @@ const parseExtraDate = (
     return endValue && getInstant(endValue, times.rules)
   }
   const periodEnd = readPeriodEnd()
-  const defaultEnd = times.end === null ? null : start + times.end - times.start
+  const addNominalDays = (instant: number) =>
+    addLocalDays(instant, times.nominalDayCount ?? 0, times.rules)
+  const defaultEnd =
+    times.end === null ? null : addNominalDays(start) + times.end - addNominalDays(times.start)
   const timedEnd = periodEnd !== null && periodEnd >= start ? periodEnd : defaultEnd
   const end = times.allDay ? getAllDayEnd(start, timedEnd) : timedEnd
   return {
@@ -63,7 +69,7 @@ export const readExtraDates = (
 /** Reads EXDATE (RFC 5545 §3.8.5.1). */
 export const readExcludedDates = (
   component: Component,
-  schedule: Required<EventSchedule>,
+  schedule: FileSchedule,
   context: EventContext,
 ): IsoDate[] => {
   const lines = splitListValues(component, 'EXDATE')
@@ -75,7 +81,7 @@ export const readExcludedDates = (
     const value = parseDateValue(line, context.resolveZone)
     if (value) exDates.push(...findStarts(value))
     else context.addWarning(WARNINGS.invalidExclusion)
-    assertDateLimit(exDates.length)
+    assertEventDateLimit(exDates.length)
   }
   return sortDistinctDates(exDates)
 }

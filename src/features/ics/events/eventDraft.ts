@@ -11,7 +11,7 @@ export interface EventDraft {
   zone: Zone | null
   recurrenceId: DateValue | null
   isThisAndFuture: boolean
-  /** A cancellation without DTSTART, whose `event.start` is a substitute. */
+  /** A cancellation or override without DTSTART, whose `event.start` is a substitute. */
   isUndated: boolean
   /** DTSTAMP as written. Its values are in UTC, so they compare correctly as strings. */
   timestamp: string

@@ -22,6 +22,7 @@ export interface EventTimes extends StartForm {
   end: number | null
   /** DTSTART as written, which can be a time that a DST gap skips. */
   localStart: number
+  nominalDayCount: number | undefined
 }
 
 export const formatInStartForm = (instant: number, { allDay }: { allDay: boolean }): IsoDate =>
@@ -35,14 +36,14 @@ const readStatedEnd = (
   component: Component,
   { start, allDay, rules }: EventTimes,
   context: EventContext,
-): number | null => {
+): { instant: number; dayCount?: number } | null => {
   const endLine = getProperty(component, 'DTEND')
   const endValue = readDateValue(endLine, context.resolveZone)
-  if (endValue) return allDay ? endValue.localTime : getInstant(endValue, rules)
+  if (endValue) return { instant: allDay ? endValue.localTime : getInstant(endValue, rules) }
 
   const durationLine = getProperty(component, 'DURATION')
   const duration = durationLine && parseDuration(durationLine.value)
-  if (duration) return addDuration(start, duration, rules)
+  if (duration) return { instant: addDuration(start, duration, rules), dayCount: duration.dayCount }
 
   if (endLine || durationLine) context.addWarning(WARNINGS.invalidEnd)
   return null
@@ -56,11 +57,22 @@ export const readEventTimes = (
   const allDay = startValue.isDate
   const rules = allDay ? UTC_ZONE.rules : (startValue.zone?.rules ?? getZoneRules(null))
   const start = getInstant(startValue, rules)
-  const times: EventTimes = { allDay, rules, start, end: null, localStart: startValue.localTime }
+  const times: EventTimes = {
+    allDay,
+    rules,
+    start,
+    end: null,
+    localStart: startValue.localTime,
+    nominalDayCount: undefined,
+  }
 
   const statedEnd = readStatedEnd(component, times, context)
-  if (statedEnd !== null && statedEnd < start) context.addWarning(WARNINGS.endBeforeStart)
-  else times.end = statedEnd
+  if (statedEnd && statedEnd.instant < start) {
+    context.addWarning(WARNINGS.endBeforeStart)
+  } else if (statedEnd) {
+    times.end = statedEnd.instant
+    if (!allDay && statedEnd.dayCount) times.nominalDayCount = statedEnd.dayCount
+  }
   if (allDay) times.end = getAllDayEnd(start, times.end)
   return times
 }

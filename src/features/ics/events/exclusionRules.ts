@@ -5,7 +5,7 @@ import {
   parseSeries,
 } from '@/features/recurrence/seriesStarts'
 import { parseIsoDate, SECOND_MS } from '@/features/timeZone/isoDate'
-import type { EventSchedule } from '@/types/event'
+import type { FileSchedule } from '@/types/event'
 
 import { WARNINGS } from '../messages'
 import { MAX_EXPANDED_COUNT, sliceSchedule } from '../series/sliceSchedule'
@@ -20,10 +20,10 @@ const MAX_EXCLUDED_INSTANT_COUNT = 10 * MAX_EXPANDED_COUNT
  * continues past the dates that were checked ends there, so that no excluded date is written.
  */
 export const applyExclusionRules = (
-  schedule: Required<EventSchedule>,
+  schedule: FileSchedule,
   exclusionRules: string[],
   context: EventContext,
-): Required<EventSchedule> => {
+): FileSchedule => {
   const { occurrences, isTruncated } = expandOccurrences(schedule, { limit: MAX_EXPANDED_COUNT })
   const expandedEnd = parseIsoDate(occurrences.at(-1)?.start ?? schedule.start) + SECOND_MS
   let checkedEnd = expandedEnd

@@ -76,9 +76,10 @@ export const readEvent = (
     recurrenceIdLine !== undefined && getRange(recurrenceIdLine) === 'THISANDFUTURE'
 
   // RFC 5546 §3.2.5: a cancellation identifies its event by UID, and may omit DTSTART.
+  // An override without DTSTART leaves its occurrence at the original time.
   const startLine = getProperty(component, 'DTSTART')
   const timestampLine = getProperty(component, 'DTSTAMP')
-  const isUndated = !startLine && isCancelled && uid !== ''
+  const isUndated = !startLine && (isCancelled || recurrenceId !== null) && uid !== ''
   const start = isUndated
     ? (recurrenceId ?? readDateValue(timestampLine, context.resolveZone))
     : readDateValue(startLine, context.resolveZone)
@@ -107,6 +108,7 @@ export const readEvent = (
       rrule: schedule.rrule,
       exDates: schedule.exDates,
       rDates: schedule.rDates,
+      nominalDayCount: schedule.nominalDayCount,
       location: readText(component, 'LOCATION'),
       description: readDescription(component),
       url: readText(component, 'URL'),

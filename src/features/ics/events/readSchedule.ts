@@ -7,7 +7,7 @@ import {
 } from '@/features/recurrence/recurrenceRule'
 import { isSubDaily } from '@/features/recurrence/ruleTimes'
 import { convertToLocalTime } from '@/features/timeZone/localTime'
-import type { EventSchedule, Occurrence } from '@/types/event'
+import type { FileSchedule, Occurrence } from '@/types/event'
 
 import { WARNINGS } from '../messages'
 import { MAX_EXPANDED_COUNT } from '../series/sliceSchedule'
@@ -22,8 +22,6 @@ import { formatInStartForm, type EventTimes } from './eventTimes'
 import { applyExclusionRules } from './exclusionRules'
 import { alignUntil, formatUntil } from './seriesDates'
 
-type Schedule = Required<EventSchedule>
-
 /** Each rule after the first is expanded while parsing, so their number is bounded. */
 const MAX_RULE_COUNT = 10
 const UNTIL_PART = /UNTIL=([^;]+)/i
@@ -36,6 +34,16 @@ const keepSkippedStartTime = (parts: RuleParts, times: EventTimes): RuleParts =>
   return { ...parts, byHour: [localStart.getUTCHours()], byMinute: [localStart.getUTCMinutes()] }
 }
 
+/** RFC 5545 §3.3.10: `FREQ=YEARLY;BYMONTHDAY=2` takes its month from DTSTART, as a birthday does. */
+const addImpliedMonth = (parts: RuleParts, times: EventTimes): RuleParts => {
+  if (parts.frequency !== 'YEARLY' || parts.byMonthDay.length !== 1) return parts
+  const { byMonth, byDay, byYearDay, byWeekNo, bySetPos } = parts
+  const hasOtherParts = [byMonth, byDay, byYearDay, byWeekNo, bySetPos].flat().length > 0
+  const localStart = new Date(times.localStart)
+  if (hasOtherParts || parts.byMonthDay[0] !== localStart.getUTCDate()) return parts
+  return { ...parts, byMonth: [localStart.getUTCMonth() + 1] }
+}
+
 // Apart from UNTIL, the series of a file have few distinct rules.
 const parseRuleWithoutUntil = memoizeFunction(parseRecurrenceRule)
 
@@ -45,7 +53,7 @@ const normalizeRule = (value: string, times: EventTimes): string | null => {
   const untilText = UNTIL_PART.exec(text)?.[1]
   const fileParts = parseRuleWithoutUntil(copyTrimmed(text.replace(UNTIL_PART, '')))
   if (!fileParts) return null
-  const parts = keepSkippedStartTime(fileParts, times)
+  const parts = keepSkippedStartTime(addImpliedMonth(fileParts, times), times)
   if (untilText === undefined) return formatRecurrenceRule(parts)
 
   const until = parseDateTime(untilText)
@@ -78,7 +86,7 @@ const sortDistinctOccurrences = (occurrences: Occurrence[]): Occurrence[] =>
     (left, right) => (left.start < right.start ? -1 : 1),
   )
 
-export const createSingleSchedule = (times: EventTimes, zone: Zone | null): Schedule => ({
+export const createSingleSchedule = (times: EventTimes, zone: Zone | null): FileSchedule => ({
   start: formatInStartForm(times.start, times),
   end: times.end === null ? null : formatInStartForm(times.end, times),
   allDay: times.allDay,
@@ -87,6 +95,7 @@ export const createSingleSchedule = (times: EventTimes, zone: Zone | null): Sche
   rrule: null,
   exDates: [],
   rDates: [],
+  nominalDayCount: times.nominalDayCount,
 })
 
 /** Reads the recurrence set (RFC 5545 §3.8.5) as one rule with extra and excluded dates. */
@@ -95,7 +104,7 @@ export const readSchedule = (
   times: EventTimes,
   zone: Zone | null,
   context: EventContext,
-): Schedule => {
+): FileSchedule => {
   const schedule = createSingleSchedule(times, zone)
   if (!component.properties.has('RRULE') && !component.properties.has('RDATE')) return schedule
 

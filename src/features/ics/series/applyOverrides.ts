@@ -5,17 +5,18 @@ import type { FileEvent } from '@/types/event'
 
 import { isRecurring, updateEvent, type EventDraft } from '../events/eventDraft'
 import { createStartFinder, sortDistinctDates } from '../events/seriesDates'
-import { selectCurrentOverrides } from './revisions'
+import { selectCurrentOverrides, selectLastOverrides } from './revisions'
 import { splitSeries } from './splitSeries'
 
-/** A cancelled occurrence often has only its RECURRENCE-ID; the rest is that of its master. */
-const completeCancellation = (override: EventDraft, master: EventDraft): EventDraft => {
+/** A cancelled or undated override can have only its RECURRENCE-ID; the rest is its master's. */
+const completeOverride = (override: EventDraft, master: EventDraft): EventDraft => {
   const { title, location, recurrenceId } = override.event
   const details = {
     title: title || master.event.title,
     location: location ?? master.event.location,
   }
-  if (!override.isUndated || !recurrenceId) return updateEvent(override, details)
+  const hasOwnEnd = !override.event.allDay && override.event.end !== null
+  if (!override.isUndated || hasOwnEnd || !recurrenceId) return updateEvent(override, details)
 
   const { allDay, timeZone, customTimeZone } = master.event
   const occurrence = createOccurrenceBuilder(master.event)(parseIsoDate(recurrenceId))
@@ -29,11 +30,10 @@ const completeCancellation = (override: EventDraft, master: EventDraft): EventDr
   return { ...updateEvent(override, changes), zone: master.zone }
 }
 
-const inheritCancellation = (override: EventDraft, master: EventDraft): EventDraft => {
-  if (override.event.status === 'cancelled') return completeCancellation(override, master)
-  return master.event.status === 'cancelled'
-    ? updateEvent(override, { status: 'cancelled' })
-    : override
+const inheritFromMaster = (override: EventDraft, master: EventDraft): EventDraft => {
+  const isPartial = override.isUndated || override.event.status === 'cancelled'
+  const draft = isPartial ? completeOverride(override, master) : override
+  return master.event.status === 'cancelled' ? updateEvent(draft, { status: 'cancelled' }) : draft
 }
 
 /** RFC 5545 §3.8.4.4: returns `master` without its overridden occurrences, and the overrides. */
@@ -46,12 +46,10 @@ export const applyOverrides = async (
   const alignOverride = (override: EventDraft) => {
     const recurrenceId = override.recurrenceId && findStarts(override.recurrenceId)[0]
     const isAligned = !recurrenceId || recurrenceId === override.event.recurrenceId
-    return inheritCancellation(
-      isAligned ? override : updateEvent(override, { recurrenceId }),
-      master,
-    )
+    return inheritFromMaster(isAligned ? override : updateEvent(override, { recurrenceId }), master)
   }
-  const overrides = selectCurrentOverrides(await mapInSlices(fileOverrides, alignOverride, slicer))
+  const alignedOverrides = await mapInSlices(fileOverrides, alignOverride, slicer)
+  const overrides = selectLastOverrides(selectCurrentOverrides(alignedOverrides))
 
   if (!isRecurring(master)) {
     const isReplaced = overrides.some(({ event }) => event.recurrenceId === master.event.start)

@@ -8,7 +8,12 @@ import { appendWarning, isRecurring, type EventDraft } from '../events/eventDraf
 import { createDateCounter } from '../limits'
 import { DROP_REASONS, WARNINGS } from '../messages'
 import { applyOverrides } from './applyOverrides'
-import { removeIdenticalRepeats, selectCurrentMasters, selectCurrentOverrides } from './revisions'
+import {
+  cancelDeletedOverrides,
+  removeIdenticalRepeats,
+  selectCurrentMasters,
+  selectCurrentOverrides,
+} from './revisions'
 
 interface MergeResult {
   drafts: EventDraft[]
@@ -78,7 +83,11 @@ const mergeUidGroup = async (group: EventDraft[], slicer: TimeSlicer): Promise<M
   }
 
   const masters = selectCurrentMasters(revisions)
-  const overridesByMaster = await groupByMaster(masters, overrides, slicer)
+  const overridesByMaster = await groupByMaster(
+    masters,
+    cancelDeletedOverrides(overrides, revisions),
+    slicer,
+  )
   const drafts: EventDraft[] = []
   for (const master of masters) {
     const masterOverrides = overridesByMaster.get(master)

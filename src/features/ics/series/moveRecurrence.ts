@@ -14,7 +14,7 @@ import {
   getLocalMidnight,
 } from '@/features/timeZone/localTime'
 import { getScheduleRules } from '@/features/timeZone/zoneRules'
-import type { EventSchedule, IsoDate } from '@/types/event'
+import type { EventSchedule, FileSchedule, IsoDate } from '@/types/event'
 
 import { MAX_EXPANDED_COUNT, sliceSchedule, replaceRuleEnd, type Recurrence } from './sliceSchedule'
 
@@ -39,7 +39,7 @@ const moveRule = (parts: RuleParts, isDayChanged: boolean): RuleParts | null => 
  * occurrence in `range` moves by the same wall-clock difference as the one at `range.from`.
  */
 export const moveRecurrence = (
-  master: Required<EventSchedule>,
+  master: FileSchedule,
   override: EventSchedule,
   range: InstantRange,
 ): { recurrence: Recurrence; isTruncated: boolean } => {

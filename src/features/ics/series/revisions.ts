@@ -81,6 +81,36 @@ export const selectCurrentMasters = (masters: EventDraft[]): EventDraft[] => {
 export const selectCurrentOverrides = (overrides: EventDraft[]): EventDraft[] =>
   selectInGroups(overrides, ({ event }) => event.recurrenceId, selectLatest)
 
+/**
+ * Cancels each override whose occurrence a later revision of its master deleted. EXDATE alone does
+ * not mean that, because some producers list every overridden occurrence in it.
+ */
+export const cancelDeletedOverrides = (
+  overrides: EventDraft[],
+  revisions: EventDraft[],
+): EventDraft[] => {
+  const [latest, previous] = revisions
+    .map(({ event }) => event)
+    .sort((left, right) => right.sequence - left.sequence)
+  if (!latest || !previous || latest.sequence === previous.sequence) return overrides
+
+  const deletedStarts = new Set<string | null>(latest.exDates)
+  previous.exDates.forEach(start => deletedStarts.delete(start))
+  return overrides.map(override =>
+    override.event.sequence < latest.sequence && deletedStarts.has(override.event.recurrenceId)
+      ? updateEvent(override, { status: 'cancelled' })
+      : override,
+  )
+}
+
+/** An occurrence has one override, so the order in the file decides between equal revisions. */
+export const selectLastOverrides = (overrides: EventDraft[]): EventDraft[] =>
+  selectInGroups(
+    overrides,
+    ({ event }) => event.recurrenceId,
+    group => group.slice(-1),
+  )
+
 /** Events without a UID have no revisions; only identical repeats collapse. */
 export const removeIdenticalRepeats = (drafts: EventDraft[]): EventDraft[] =>
   selectInGroups(drafts, getTitleAndStart, selectDistinct)

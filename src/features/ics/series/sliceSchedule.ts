@@ -6,11 +6,11 @@ import {
   type Series,
 } from '@/features/recurrence/seriesStarts'
 import { parseIsoDate, SECOND_MS } from '@/features/timeZone/isoDate'
-import type { EventSchedule, IsoDate } from '@/types/event'
+import type { EventSchedule, FileSchedule, IsoDate } from '@/types/event'
 
 import { formatUntil } from '../events/seriesDates'
 
-export type Recurrence = Pick<Required<EventSchedule>, 'rrule' | 'exDates' | 'rDates'>
+export type Recurrence = Pick<FileSchedule, 'rrule' | 'exDates' | 'rDates'>
 
 /** The most dates into which the parser expands a recurrence that one rule cannot express. */
 export const MAX_EXPANDED_COUNT = 1000
@@ -43,10 +43,7 @@ export const replaceRuleEnd = (
   })
 
 /** Returns the recurrence of the occurrences in `range`, for a DTSTART that is the first of them. */
-export const sliceSchedule = (
-  schedule: Required<EventSchedule>,
-  { from, to }: InstantRange,
-): Recurrence => {
+export const sliceSchedule = (schedule: FileSchedule, { from, to }: InstantRange): Recurrence => {
   const isInRange = (start: IsoDate) => parseIsoDate(start) >= from && parseIsoDate(start) < to
   const series = parseSeries(schedule)
   const until = series ? findLastStart(series, to) : -Infinity

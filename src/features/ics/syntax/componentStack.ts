@@ -25,8 +25,8 @@ interface ComponentStack {
   takeClosedComponents: () => CalendarComponent[]
 }
 
-const isMisspelledName = (name: string): boolean =>
-  name !== 'VCALENDAR' && !CALENDAR_CHILD_NAMES.has(name) && !SUBCOMPONENT_NAMES.has(name)
+export const isStandardName = (name: string): boolean =>
+  name === 'VCALENDAR' || CALENDAR_CHILD_NAMES.has(name) || SUBCOMPONENT_NAMES.has(name)
 
 /** Files that are concatenated without a line break give `END:VCALENDARBEGIN:VCALENDAR`. */
 const isJoinedToNextCalendar = (name: string): boolean => name.endsWith('BEGIN:VCALENDAR')
@@ -71,7 +71,8 @@ export const createComponentStack = (): ComponentStack => {
       closeCurrent()
     } else if (isJoinedToNextCalendar(name)) {
       beginComponent('VCALENDAR')
-    } else if (isMisspelledName(name)) {
+    } else if (!isStandardName(name)) {
+      // The name is misspelled.
       closeCurrent()
     }
   }

@@ -4,7 +4,7 @@ import { FileError } from '@/types/FileError'
 
 import { assertEventLimit } from '../limits'
 import { getChildren, type Component } from './component'
-import { createComponentStack } from './componentStack'
+import { createComponentStack, isStandardName } from './componentStack'
 import { createContentLineParser, type ContentLine } from './contentLine'
 import { copyTrimmed } from './copyTrimmed'
 import { unfoldLines } from './unfoldLines'
@@ -14,6 +14,12 @@ const repairUnescapedLineBreak = (previousLine: ContentLine | null, malformedTex
   if (previousLine?.name === 'DESCRIPTION' && malformedText !== '') {
     previousLine.value += `\n${malformedText}`
   }
+}
+
+/** Returns null for the value of a stray line of text, such as `End: 22:00` or `Begin: noon`. */
+const parseComponentName = (value: string): string | null => {
+  const name = copyTrimmed(value).toUpperCase()
+  return isStandardName(name) || /^[A-Z]\S*\s*$/i.test(value) ? name : null
 }
 
 interface ComponentOptions {
@@ -35,19 +41,23 @@ export const parseComponents = async (
 
   const parseContentLine = createContentLineParser()
   const stack = createComponentStack()
-  const normalizeName = memoizeFunction((name: string) => copyTrimmed(name).toUpperCase())
+  const readComponentName = memoizeFunction(parseComponentName)
   let eventCount = 0
   let previousLine: ContentLine | null = null
 
   const addLine = (lineText: string) => {
     const line = parseContentLine(lineText)
     if (!line) return repairUnescapedLineBreak(previousLine, lineText)
-    previousLine = line
     const { name, value } = line
-    if (name === null || value === '') return
-    if (name !== 'BEGIN' && name !== 'END') return stack.addProperty(name, line)
+    if (name !== 'BEGIN' && name !== 'END') {
+      previousLine = line
+      if (name !== null && value !== '') stack.addProperty(name, line)
+      return
+    }
 
-    const componentName = normalizeName(value)
+    const componentName = readComponentName(value)
+    if (componentName === null) return repairUnescapedLineBreak(previousLine, lineText)
+    previousLine = line
     if (name === 'END') return stack.endComponent(componentName)
     if (componentName === 'VEVENT') assertEventLimit(++eventCount)
     stack.beginComponent(componentName)

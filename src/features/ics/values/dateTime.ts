@@ -49,8 +49,8 @@ const parseStandardForm = (text: string): DateTime | null => {
 
 /** Producers borrow from ISO 8601: separators, fractions, omitted seconds and numeric offsets. */
 const parseIsoForm = (text: string): DateTime | null => {
-  // A trailing space before a fold ends up inside the value.
-  const match = ISO_FORM.exec(text.replace(/\s+/g, '').toUpperCase())
+  // A trailing space before a fold, or the misplaced closing quote of a TZID, ends up in the value.
+  const match = ISO_FORM.exec(text.replace(/[\s"]+/g, '').toUpperCase())
   if (!match) return null
   const [, year, month, day, hour, minute, second = '00', suffix] = match
   const dateTime = parseStandardForm(

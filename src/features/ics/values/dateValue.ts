@@ -13,15 +13,18 @@ export interface DateValue {
   zone: Zone | null
 }
 
-/** In `TZID=GMT+09:30:20270820T060000` the value starts after the second colon. */
-export const repairUnquotedTzidColon = (line: ContentLine): ContentLine => {
+/**
+ * Moves the text before the date into the parameters, where an unquoted or mistyped colon ended
+ * them early: `DTSTART;TZID=GMT+09:30:20270820T060000` and `DTSTART:VALUE=DATE:20270820`.
+ */
+export const repairDateParameters = (line: ContentLine): ContentLine => {
   if (!line.value.includes(':')) return line
-  const tzid = getTzid(line)
-  const colonIndex = line.value.search(/:\d{8}/)
-  if (tzid === undefined || colonIndex < 0) return line
+  const colonIndex = line.value.search(/:\d{4}-?\d\d-?\d\d/)
+  if (colonIndex < 0) return line
+  const separator = /^(?:TZID|VALUE)=/i.test(line.value) ? ';' : ':'
   return {
     name: line.name,
-    parameterText: `;TZID="${tzid}:${line.value.slice(0, colonIndex)}"`,
+    parameterText: line.parameterText + separator + line.value.slice(0, colonIndex),
     value: line.value.slice(colonIndex + 1),
   }
 }
@@ -46,7 +49,7 @@ export const parseDateValue = (line: ContentLine, resolveZone: ZoneResolver): Da
 export const readDateValue = (
   line: ContentLine | undefined,
   resolveZone: ZoneResolver,
-): DateValue | null => (line ? parseDateValue(repairUnquotedTzidColon(line), resolveZone) : null)
+): DateValue | null => (line ? parseDateValue(repairDateParameters(line), resolveZone) : null)
 
 /** A value without a zone is read in `defaultRules`. */
 export const getInstant = (value: DateValue, defaultRules: TimeZoneRules): number =>

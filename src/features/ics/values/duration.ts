@@ -1,8 +1,8 @@
 import { daysInWeek } from 'date-fns/constants'
 
 import { memoizeFunction } from '@/features/collections/memoizeFunction'
-import { clampInstant, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/features/timeZone/isoDate'
-import { convertToInstant, convertToLocalTime } from '@/features/timeZone/localTime'
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/features/timeZone/isoDate'
+import { addLocalDays } from '@/features/timeZone/localTime'
 import type { TimeZoneRules } from '@/types/event'
 
 /** RFC 5545 §3.3.6: days follow the wall clock, while hours, minutes and seconds are exact. */
@@ -11,8 +11,10 @@ interface Duration {
   exactMs: number
 }
 
+// Producers also omit or misplace the `T`, and borrow fractions and zero years and months from
+// ISO 8601. `P1M` is refused, because it can mean a month or a minute.
 const DURATION =
-  /^([+-])?P(?=T?\d)(?:(\d{1,9})W)?(?:(\d{1,9})D)?(?:T(?:(\d{1,9})H)?(?:(\d{1,9})M)?(?:(\d{1,9})S)?)?$/i
+  /^([+-])?P(?:0Y0M)?(?!\d+M)(?=T?\d)T?(?:(\d{1,9})W)?(?:(\d{1,9})D)?T?(?:(\d{1,9}(?:\.\d+)?)H)?(?:(\d{1,9})M)?(?:(\d{1,9})(?:\.\d+)?S)?$/i
 
 export const parseDuration = memoizeFunction((text: string): Duration | null => {
   const match = DURATION.exec(text.trim())
@@ -23,12 +25,11 @@ export const parseDuration = memoizeFunction((text: string): Duration | null => 
     dayCount: direction * (Number(weeks) * daysInWeek + Number(days)),
     exactMs:
       direction *
-      (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS + Number(seconds) * SECOND_MS),
+      (Math.round(Number(hours) * HOUR_MS) +
+        Number(minutes) * MINUTE_MS +
+        Number(seconds) * SECOND_MS),
   }
 })
 
-export const addDuration = (instant: number, duration: Duration, rules: TimeZoneRules): number => {
-  if (duration.dayCount === 0) return instant + duration.exactMs
-  const localTime = clampInstant(convertToLocalTime(instant, rules) + duration.dayCount * DAY_MS)
-  return convertToInstant(localTime, rules) + duration.exactMs
-}
+export const addDuration = (instant: number, duration: Duration, rules: TimeZoneRules): number =>
+  addLocalDays(instant, duration.dayCount, rules) + duration.exactMs

@@ -1,6 +1,7 @@
 import { getOrCreate } from '@/features/collections/maps'
 import { expandRule } from '@/features/recurrence/expandRule'
 import { parseRecurrenceRule, type RuleParts } from '@/features/recurrence/recurrenceRule'
+import { repeatsWithinDay } from '@/features/recurrence/ruleTimes'
 import { getYearIndex, YEAR_MS, type CustomZoneRules } from '@/features/timeZone/equivalentZone'
 import { clampInstant } from '@/features/timeZone/isoDate'
 import { parseUtcOffset } from '@/features/timeZone/utcOffset'
@@ -30,26 +31,31 @@ interface YearOffsets {
 
 /** The longest history in the zone database has under 400 transitions. */
 const MAX_ONSET_COUNT = 1000
+const MAX_RULE_COUNT = 100
+/** An observance with a larger COUNT is treated as endless. */
+const MAX_COUNTED_ONSET_COUNT = 500
 const NEARBY_YEAR_COUNT = 3
 const MAX_NEARBY_ONSET_COUNT = 4 * NEARBY_YEAR_COUNT
 /** The DTSTART that Outlook writes for an observance that has always applied. */
 const DEFAULT_START = Date.UTC(1601, 0, 1)
 
 const findRuleEnd = (rule: RuleParts, start: number, offsetFrom: number): number => {
-  if (rule.count !== null) {
-    return expandRule(rule, start, { to: Infinity, limit: MAX_ONSET_COUNT }).pop() ?? start
+  if (rule.count !== null && rule.count <= MAX_COUNTED_ONSET_COUNT) {
+    return expandRule(rule, start, { to: Infinity, limit: rule.count }).pop() ?? start
   }
   // UNTIL should be in UTC, but some producers write the local onset with a `Z`.
   const until = parseDateTime(rule.until ?? '')
   return until ? until.localTime + Math.max(offsetFrom, 0) : Infinity
 }
 
+const readRule = (component: Component) => parseRecurrenceRule(getKeyword(component, 'RRULE'))
+
 const readObservance = (component: Component): Observance | null => {
   const offsetTo = parseUtcOffset(getKeyword(component, 'TZOFFSETTO'))
   if (offsetTo === null) return null
   const offsetFrom = parseUtcOffset(getKeyword(component, 'TZOFFSETFROM')) ?? offsetTo
   const start = parseDateTime(getKeyword(component, 'DTSTART'))?.localTime ?? DEFAULT_START
-  const rule = parseRecurrenceRule(getKeyword(component, 'RRULE'))
+  const rule = readRule(component)
   return {
     offsetFrom,
     offsetTo,
@@ -97,6 +103,8 @@ const computeYearOffsets = (observances: Observance[], yearIndex: number): YearO
 /** Reads a VTIMEZONE (RFC 5545 §3.6.5). Returns null when it is empty, malformed or oversized. */
 export const readTimeZoneDefinition = (definition: Component): CustomZoneRules | null => {
   if (definition.children.length > MAX_ONSET_COUNT) return null
+  const rules = definition.children.flatMap(child => readRule(child) ?? [])
+  if (rules.length > MAX_RULE_COUNT || rules.some(repeatsWithinDay)) return null
   const observances = definition.children.flatMap(child => readObservance(child) ?? [])
   const rDateCount = observances.flatMap(({ rDates }) => rDates).length
   if (observances.length === 0 || rDateCount > MAX_ONSET_COUNT) return null

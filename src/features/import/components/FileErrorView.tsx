@@ -45,6 +45,12 @@ const describeFileError = (errorCode: FileErrorCode, fileName: string): StatusCo
         title: `This file has more than ${formatNumber(MAX_EVENT_COUNT)} events.`,
         message: `Export ${fileName} again with a shorter date range, or one calendar at a time.`,
       }
+    case 'tooManyDates':
+      return {
+        icon: 'calendar-multiple',
+        title: 'This file lists too many dates',
+        message: `The repeating events in ${fileName} have too many extra or skipped dates. Export it again with a shorter date range.`,
+      }
     case 'noEvents':
       return {
         icon: 'calendar-blank-outline',

@@ -23,6 +23,7 @@ describe.each(TEST_PLATFORMS)('listOccurrences on %s', platform => {
         allDay: false,
         location: 'Room 4',
         isRecurring: false,
+        isDetached: false,
         isBusy: false,
       },
     ])
@@ -88,8 +89,8 @@ describe.each(TEST_PLATFORMS)('listOccurrences on %s', platform => {
     user.editOccurrence(event.id, '2027-03-13T09:00:00Z', { title: 'Final' })
 
     expect(await gateway.listOccurrences(DECADE)).toMatchObject([
-      { eventId: event.id, isRecurring: true, title: event.snapshot.title },
-      { eventId: event.id, isRecurring: true, title: 'Final' },
+      { eventId: event.id, isRecurring: true, isDetached: false, title: event.snapshot.title },
+      { eventId: event.id, isRecurring: true, isDetached: true, title: 'Final' },
     ])
   })
 })

@@ -26,6 +26,12 @@ const createRuleCase = (rrule, days) => {
 }
 
 const SERIES_CASES = [
+  createRuleCase('FREQ=MONTHLY;COUNT=2;BYDAY=FR;BYSETPOS=-1,5', ['2027-01-29', '2027-02-26']),
+  createRuleCase('FREQ=MONTHLY;COUNT=2;BYDAY=FR;BYSETPOS=-5', ['2027-04-02', '2027-07-02']),
+  createRuleCase('FREQ=YEARLY;COUNT=2;BYDAY=TU;BYMONTH=11;BYMONTHDAY=2,3,4,5,6,7,8', [
+    '2027-11-02',
+    '2028-11-07',
+  ]),
   ['a DST change', WEEKLY, [FIRST, SECOND, THIRD, FOURTH, FIFTH]],
   ['an inclusive UNTIL', { rrule: 'FREQ=WEEKLY;UNTIL=20270313T090000Z' }, [FIRST, SECOND]],
   ['exclusions', { ...WEEKLY, exDates: [SECOND, FIFTH] }, [FIRST, THIRD, FOURTH]],

@@ -13,7 +13,7 @@ export interface NativeCalendar {
   allowsModifications: boolean
 }
 
-/** The arguments of the EKRecurrenceRule initialiser. Only the first four are read back. */
+/** The arguments of the EKRecurrenceRule initialiser. */
 export interface IosRecurrenceRule {
   frequency: string
   interval: number

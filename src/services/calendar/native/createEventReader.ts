@@ -8,7 +8,7 @@ import type { NativeCalendarModule, NativeEvent } from './NativeCalendarModule'
 import { formatNativeDate, normalizeStoredText } from './nativeValues'
 import type { PlatformMapping } from './PlatformMapping'
 import { readDeviceEvent } from './readDeviceEvent'
-import { createEventIdResolver, isSeriesInstance } from './seriesIdentity'
+import { createEventIdResolver, isDetachedInstance, isSeriesInstance } from './seriesIdentity'
 
 /** EventKit returns only the first four years of a range. */
 const FETCH_WINDOW_MS = 4 * 365 * DAY_MS
@@ -64,6 +64,7 @@ export const createEventReader = (nativeModule: NativeCalendarModule, mapping: P
           ...mapping.readTime(event),
           location: normalizeStoredText(event.location),
           isRecurring: isSeriesInstance(event),
+          isDetached: isDetachedInstance(event),
           isBusy: event.availability !== 'free',
         }
       : null

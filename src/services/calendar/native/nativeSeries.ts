@@ -1,5 +1,7 @@
+import { monthsInYear } from 'date-fns/constants'
+
 import type { RuleParts } from '@/features/recurrence/recurrenceRule'
-import { isSubDaily } from '@/features/recurrence/ruleTimes'
+import { repeatsWithinDay } from '@/features/recurrence/ruleTimes'
 import { parseSeries, type Series } from '@/features/recurrence/seriesStarts'
 import type { EventSnapshot } from '@/types/snapshot'
 
@@ -12,11 +14,16 @@ export const usesOnlyParts = (parts: RuleParts, ...allowedParts: (typeof DATE_PA
 
 export const hasWeekdayOrdinal = (parts: RuleParts) => parts.byDay.some(day => day.ordinal !== null)
 
+/** Restates a yearly rule within one month as a monthly rule. Returns any other rule unchanged. */
+export const convertToMonthly = (parts: RuleParts): RuleParts =>
+  parts.frequency === 'YEARLY' && parts.byMonth.length === 1
+    ? { ...parts, frequency: 'MONTHLY', interval: parts.interval * monthsInYear, byMonth: [] }
+    : parts
+
 const isSupportedByAnyPlatform = (parts: RuleParts) =>
-  !isSubDaily(parts) &&
-  [parts.byHour, parts.byMinute, parts.bySecond].every(values => values.length <= 1) &&
+  !repeatsWithinDay(parts) &&
   (parts.count === null || parts.until === null) &&
-  Math.max(parts.interval, parts.count ?? 0) <= MAX_INT32 &&
+  Math.max(parts.interval * monthsInYear, parts.count ?? 0) <= MAX_INT32 &&
   (!hasWeekdayOrdinal(parts) || parts.frequency === 'MONTHLY' || parts.frequency === 'YEARLY')
 
 // The start is an instance of the rule, so a part with one value only repeats what it states.

@@ -1,7 +1,10 @@
 import type { NativeEvent } from './NativeCalendarModule'
 
+export const isDetachedInstance = (event: NativeEvent): boolean =>
+  Boolean(event.isDetached || event.originalId)
+
 export const isSeriesInstance = (event: NativeEvent): boolean =>
-  Boolean(event.recurrence || event.isDetached || event.originalId)
+  Boolean(event.recurrence) || isDetachedInstance(event)
 
 const getIosSeriesKey = ({ calendar, externalId }: NativeEvent) =>
   `${calendar?.id}/${externalId?.split('/RID=')[0]}`

@@ -53,9 +53,9 @@ const buildProperties = (title: string, details: NativeEventDetails): Partial<Ev
   }
 }
 
-const serializeRule = ({ frequency, interval, occurrence, endDate }: IosRecurrenceRule) => ({
-  frequency,
-  interval,
+const serializeRule = ({ occurrence, endDate, ...parts }: IosRecurrenceRule) => ({
+  daysOfWeek: [],
+  ...parts,
   ...(endDate ? { endDate } : occurrence && { occurrence }),
 })
 

@@ -6,17 +6,19 @@ import {
 import type { EventSnapshot } from '@/types/snapshot'
 
 import type { NativeEvent } from '../NativeCalendarModule'
-import { hasWeekdayOrdinal, parseNativeSeries, usesOnlyParts } from '../nativeSeries'
+import {
+  convertToMonthly,
+  hasWeekdayOrdinal,
+  parseNativeSeries,
+  usesOnlyParts,
+} from '../nativeSeries'
 
-const MONTHS_PER_YEAR = 12
 const SHORTEST_MONTH_DAY_COUNT = 28
 const FEBRUARY_INDEX = 1
 
 // The provider ignores BYSETPOS in a yearly rule, which is how Outlook writes "last Sunday of March".
 const convertYearlySetPosition = (parts: RuleParts): RuleParts =>
-  parts.frequency === 'YEARLY' && parts.bySetPos.length > 0 && parts.byMonth.length === 1
-    ? { ...parts, frequency: 'MONTHLY', interval: parts.interval * MONTHS_PER_YEAR, byMonth: [] }
-    : parts
+  parts.bySetPos.length > 0 ? convertToMonthly(parts) : parts
 
 const hasNegativeMonthDay = (parts: RuleParts) => parts.byMonthDay.some(day => day < 0)
 

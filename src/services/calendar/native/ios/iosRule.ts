@@ -1,4 +1,5 @@
 import { formatDateTimeValue } from '@/features/ics/values/dateTime'
+import { expandRule } from '@/features/recurrence/expandRule'
 import {
   formatRecurrenceRule,
   parseRecurrenceRule,
@@ -7,20 +8,42 @@ import {
   type RuleWeekday,
 } from '@/features/recurrence/recurrenceRule'
 import { getWeekStartIndex } from '@/features/recurrence/ruleDays'
-import { DAY_MS, formatIsoInstant } from '@/features/timeZone/isoDate'
-import { convertToInstant, getDeviceDay } from '@/features/timeZone/localTime'
-import { getZoneRules } from '@/features/timeZone/zoneRules'
+import { DAY_MS, formatIsoInstant, parseIsoDate } from '@/features/timeZone/isoDate'
+import { convertToInstant, convertToLocalTime, getDeviceDay } from '@/features/timeZone/localTime'
+import { getScheduleRules, getZoneRules } from '@/features/timeZone/zoneRules'
 import type { EventSnapshot } from '@/types/snapshot'
 
 import type { IosRecurrenceRule, NativeDate, NativeEvent } from '../NativeCalendarModule'
-import { hasWeekdayOrdinal, parseNativeSeries, usesOnlyParts } from '../nativeSeries'
+import {
+  convertToMonthly,
+  hasWeekdayOrdinal,
+  parseNativeSeries,
+  usesOnlyParts,
+} from '../nativeSeries'
 import { formatNativeDate } from '../nativeValues'
+
+/** In the order of `EKWeekday`, which starts at 1. */
+const EVENT_KIT_WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA']
+const COMPARED_INSTANCE_COUNT = 100
 
 // EventKit ignores the weekdays of a daily rule, which is how some producers write "every weekday".
 const convertDailyWeekdays = (parts: RuleParts): RuleParts =>
   parts.frequency === 'DAILY' && parts.interval === 1 && parts.byDay.length > 0
     ? { ...parts, frequency: 'WEEKLY' }
     : parts
+
+// EventKit ignores BYMONTH in a monthly rule, which is how some holiday calendars write yearly ones.
+const convertMonthlyMonths = (parts: RuleParts): RuleParts => {
+  const { frequency, interval, byMonth, bySetPos } = parts
+  const hasSameSets = byMonth.length === 1 || (byMonth.length > 1 && bySetPos.length === 0)
+  return frequency === 'MONTHLY' && interval === 1 && hasSameSets
+    ? { ...parts, frequency: 'YEARLY' }
+    : parts
+}
+
+// EventKit ignores BYMONTHDAY in a yearly rule, such as "the Tuesday from 2 to 8 November".
+const convertYearlyMonthDays = (parts: RuleParts): RuleParts =>
+  parts.byMonthDay.length > 0 ? convertToMonthly(parts) : parts
 
 // EventKit's weeks start on Monday. Another WKST matters only when it falls between the weekdays
 // of a rule that skips weeks.
@@ -59,7 +82,7 @@ const canExpressRule = (parts: RuleParts) => {
 }
 
 const convertWeekday = ({ weekday, ordinal }: RuleWeekday) => ({
-  dayOfTheWeek: ((WEEKDAYS.indexOf(weekday) + 1) % WEEKDAYS.length) + 1,
+  dayOfTheWeek: EVENT_KIT_WEEKDAYS.indexOf(weekday) + 1,
   weekNumber: ordinal ?? 0,
 })
 
@@ -67,7 +90,7 @@ const convertWeekday = ({ weekday, ordinal }: RuleWeekday) => ({
 export const buildIosRule = (snapshot: EventSnapshot): IosRecurrenceRule | null => {
   const series = parseNativeSeries(snapshot)
   if (!series) return null
-  const parts = convertDailyWeekdays(series.parts)
+  const parts = convertYearlyMonthDays(convertMonthlyMonths(convertDailyWeekdays(series.parts)))
   if (!canExpressRule(parts)) return null
 
   // An all-day series is evaluated in UTC here, and in the device zone by EventKit.
@@ -100,34 +123,55 @@ const formatUntil = (endDate: NativeDate, allDay: boolean) => {
   return formatDateTimeValue(allDay ? getDeviceDay(instant) : instant)
 }
 
-/**
- * The library returns no BY parts, so they come from `known` while the frequency is unchanged.
- * `skippedCount` is the number of instances of `known` that precede the stored start.
- */
+/** Returns the parts that select dates, without COUNT and UNTIL. */
+const readPattern = (rule: IosRecurrenceRule): RuleParts | null => {
+  const weekdays = rule.daysOfWeek?.map(
+    ({ dayOfTheWeek, weekNumber }) => `${weekNumber}${EVENT_KIT_WEEKDAYS[dayOfTheWeek - 1]}`,
+  )
+  const valuesByPart = {
+    FREQ: rule.frequency,
+    INTERVAL: rule.interval,
+    BYDAY: weekdays,
+    BYMONTHDAY: rule.daysOfTheMonth,
+    BYMONTH: rule.monthsOfTheYear,
+    BYWEEKNO: rule.weeksOfTheYear,
+    BYYEARDAY: rule.daysOfTheYear,
+    BYSETPOS: rule.setPositions,
+  }
+  const segments = Object.entries(valuesByPart).map(([name, value = '']) => `${name}=${value}`)
+  return parseRecurrenceRule(segments.join(';'))
+}
+
+// A calendar server can restate a rule, such as `BYDAY=-1FR` as `BYDAY=FR;BYSETPOS=-1`.
+const arePatternsEquivalent = (left: RuleParts, right: RuleParts, known: EventSnapshot) => {
+  if (formatRecurrenceRule(left) === formatRecurrenceRule(right)) return true
+  const localStart = convertToLocalTime(parseIsoDate(known.start), getScheduleRules(known))
+  const listInstances = (parts: RuleParts) =>
+    expandRule(parts, localStart, { to: Infinity, limit: COMPARED_INSTANCE_COUNT })
+  return listInstances(left).join() === listInstances(right).join()
+}
+
+/** `skippedCount` is the number of instances of `known` that precede the stored start. */
 export const readIosRule = (
   event: NativeEvent,
   known: EventSnapshot,
   skippedCount: number,
 ): string | null => {
   if (!event.recurrence || !event.recurrenceRule) return null
-  const { frequency, interval, occurrence, endDate } = event.recurrenceRule
+  const pattern = readPattern(event.recurrenceRule)
+  if (!pattern) return null
+  const { occurrence, endDate } = event.recurrenceRule
   const count = occurrence === undefined ? undefined : occurrence + skippedCount
 
   const expected = buildIosRule(known)
-  const isFrequencyUnchanged = frequency === expected?.frequency
+  const expectedPattern = expected && readPattern(expected)
   const isUnchanged =
-    isFrequencyUnchanged &&
-    interval === expected.interval &&
+    expectedPattern &&
     count === expected.occurrence &&
-    areEndDatesEqual(endDate, expected.endDate, event.allDay)
+    areEndDatesEqual(endDate, expected.endDate, event.allDay) &&
+    arePatternsEquivalent(pattern, expectedPattern, known)
   if (isUnchanged) return known.rrule
 
-  const parts = parseRecurrenceRule(
-    isFrequencyUnchanged && known.rrule ? known.rrule : `FREQ=${frequency}`,
-  )
   const until = endDate ? formatUntil(endDate, event.allDay) : null
-  return (
-    parts &&
-    formatRecurrenceRule({ ...convertDailyWeekdays(parts), interval, count: count ?? null, until })
-  )
+  return formatRecurrenceRule({ ...pattern, count: count ?? null, until })
 }
