@@ -27,7 +27,7 @@ export interface UndoCounts {
   removed: number
   restored: number
   missing: number
-  /** Edited, read-only or rejected: still in the calendar, so the undo can be finished later. */
+  /** Edited, read-only or rejected: still in the calendar. */
   kept: number
 }
 

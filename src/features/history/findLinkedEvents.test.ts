@@ -49,11 +49,26 @@ it('finds an event whose id has changed', async () => {
   expect(await findLinkedEvents([STALE_LINK], calendar)).toMatchObject([{ id }])
 })
 
-it('does not take an event in another location for a missing one', async () => {
-  const { calendar } = createCalendarWithEvent({ location: 'Pitch 2' })
+it('returns its own event to each of two links whose ids were exchanged', async () => {
+  const { calendar, id } = createCalendarWithEvent()
+  const fileSnapshot = createSnapshot({ start: OTHER_START })
+  const otherId = calendar.user.addEvent(FAMILY_CALENDAR.id, fileSnapshot)
+  const links = [
+    createLink({ calendarEventId: otherId }),
+    createLink({ index: 1, fileSnapshot, calendarEventId: id }),
+  ]
 
-  expect(await findLinkedEvents([STALE_LINK], calendar)).toEqual([null])
+  expect(await findLinkedEvents(links, calendar)).toMatchObject([{ id }, { id: otherId }])
 })
+
+it.each([{ location: 'Pitch 2' }, { notes: 'Bring oranges' }, { alarms: [15] }, { end: null }])(
+  'does not take an event with %j for a missing one',
+  async difference => {
+    const { calendar } = createCalendarWithEvent(difference)
+
+    expect(await findLinkedEvents([STALE_LINK], calendar)).toEqual([null])
+  },
+)
 
 it('does not take the event of another link for a missing one', async () => {
   const { calendar, id, link } = createCalendarWithEvent()

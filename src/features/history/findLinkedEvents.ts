@@ -2,7 +2,7 @@ import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
 import type { CalendarGateway } from '@/services/calendar/CalendarGateway'
 import type { DeviceEvent, DeviceOccurrence } from '@/types/device'
 import type { ImportedEventLink } from '@/types/history'
-import { isSameEvent, searchReidentifiedEvent } from './eventIdentity'
+import { isSameText, rateIdMatch, searchEvent } from './eventIdentity'
 import { isUnresolvedCreate } from './linkState'
 import { createOccurrenceIndex } from './occurrenceIndex'
 
@@ -14,11 +14,15 @@ const findEventsById = async (links: readonly ImportedEventLink[], calendar: Cal
   const foundEvents = await calendar.findEvents(lookups.map(lookup => lookup.known))
 
   const eventByLink = new Map<ImportedEventLink, DeviceEvent>()
+  const probableEventByLink = new Map<ImportedEventLink, DeviceEvent>()
   lookups.forEach(({ link, known }, index) => {
     const found = foundEvents[index]
-    if (found && isSameEvent(known, found, link.latestStart)) eventByLink.set(link, found)
+    if (!found) return
+    const idMatch = rateIdMatch(known, found, link.latestStart)
+    if (idMatch === 'certain') eventByLink.set(link, found)
+    if (idMatch === 'probable') probableEventByLink.set(link, found)
   })
-  return eventByLink
+  return { eventByLink, probableEventByLink }
 }
 
 /**
@@ -29,28 +33,35 @@ export const findLinkedEvents = async (
   links: readonly ImportedEventLink[],
   calendar: CalendarGateway,
 ): Promise<(DeviceEvent | null)[]> => {
-  const eventByLink = await findEventsById(links, calendar)
+  const slicer = createTimeSlicer()
+  const { eventByLink, probableEventByLink } = await findEventsById(links, calendar)
   const claimedIds = new Set(Array.from(eventByLink.values(), event => event.id))
   const occurrences = createOccurrenceIndex(calendar)
 
   const searchLinkedEvent = async (link: ImportedEventLink) => {
     const { calendarId, writtenSnapshot: snapshot, attempt } = link
     if (!snapshot || (link.calendarEventId === null && !isUnresolvedCreate(link))) return null
-    const isCandidate = ({ eventId }: DeviceOccurrence) =>
-      !claimedIds.has(eventId) && !attempt?.existingEventIds.includes(eventId)
-    const event = await searchReidentifiedEvent(
+    const isCandidate = ({ eventId, location }: DeviceOccurrence) =>
+      isSameText(location, snapshot.location) &&
+      !claimedIds.has(eventId) &&
+      !attempt?.existingEventIds.includes(eventId)
+    // An interrupted create can have written its event in part.
+    const requiresEqualContent = !isUnresolvedCreate(link)
+    return searchEvent(
       { calendarId, snapshot },
-      { calendar, occurrences, isCandidate },
+      { calendar, occurrences, isCandidate, requiresEqualContent },
     )
-    if (event) claimedIds.add(event.id)
-    return event
   }
 
-  const slicer = createTimeSlicer()
-  const events: (DeviceEvent | null)[] = []
   for (const link of links) {
-    events.push(eventByLink.get(link) ?? (await searchLinkedEvent(link)))
     if (slicer.isExpired()) await slicer.yieldControl()
+    const event = eventByLink.has(link) ? null : await searchLinkedEvent(link)
+    if (!event) continue
+    eventByLink.set(link, event)
+    claimedIds.add(event.id)
   }
-  return events
+  for (const [link, event] of probableEventByLink) {
+    if (!eventByLink.has(link) && !claimedIds.has(event.id)) eventByLink.set(link, event)
+  }
+  return links.map(link => eventByLink.get(link) ?? null)
 }

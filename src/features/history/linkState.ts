@@ -1,5 +1,11 @@
 import type { EventChange, ImportedEventLink, WriteAttempt, WriteError } from '@/types/history'
 
+/** `unrecognized`: an event may be the link's, but differs too much to be written to. */
+export type LinkFailure = WriteError | 'unrecognized'
+
+export const listItemIndexes = ({ itemIndex, sharedItemIndexes }: ImportedEventLink) =>
+  sharedItemIndexes ? [itemIndex, ...sharedItemIndexes] : [itemIndex]
+
 /** Whether the link's write is in the calendar. Its next write is then the undo. */
 export const isApplied = ({ state }: ImportedEventLink) =>
   state === 'written' || state === 'undoing'
@@ -50,8 +56,9 @@ export const markSuperseded = (link: ImportedEventLink): ImportedEventLink => ({
 })
 
 /** Keeps `attempt`, so that a write with an unknown effect is looked up by the next run. */
-export const markFailed = (link: ImportedEventLink, error: WriteError): ImportedEventLink => {
+export const markFailed = (link: ImportedEventLink, failure: LinkFailure): ImportedEventLink => {
+  const error = failure === 'unrecognized' ? 'edited' : failure
   if (!isApplied(link)) return { ...link, state: 'failed', error }
-  if (error === 'missing') return { ...link, state: 'undone', error, attempt: undefined }
-  return { ...link, error }
+  const isFinal = failure === 'missing' || failure === 'unrecognized'
+  return isFinal ? { ...link, state: 'undone', error, attempt: undefined } : { ...link, error }
 }

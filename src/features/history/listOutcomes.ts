@@ -1,7 +1,7 @@
 import type { RecordContent } from '@/services/history/HistoryStore'
 import type { EventOutcome, OutcomeStatus, WriteError } from '@/types/history'
 import { getImportStatus, getUndoStatus, type ItemTally, tallyItems } from './itemTally'
-import { isApplied } from './linkState'
+import { listItemIndexes } from './linkState'
 
 const buildOutcome = (
   { item }: ItemTally,
@@ -17,8 +17,9 @@ export const listOutcomes = (content: RecordContent): EventOutcome[] => {
   const importErrors = new Map<number, WriteError>()
   const undoErrors = new Map<number, WriteError>()
   for (const link of content.links) {
-    if (link.error && link.state === 'failed') importErrors.set(link.itemIndex, link.error)
-    if (link.error && isApplied(link)) undoErrors.set(link.itemIndex, link.error)
+    if (!link.error || (link.state === 'undone' && link.error === 'missing')) continue
+    const errors = link.state === 'failed' ? importErrors : undoErrors
+    for (const itemIndex of listItemIndexes(link)) errors.set(itemIndex, link.error)
   }
 
   return tallyItems(content).map((tally, itemIndex) => {

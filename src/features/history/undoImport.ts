@@ -5,7 +5,14 @@ import { skipSupersededLinks } from '@/features/import/execution/skipSupersededL
 import type { DataServices } from '@/services/Services'
 import type { ImportedEventLink } from '@/types/history'
 import type { UndoPlan } from '@/types/plan'
-import { isApplied, markFailed } from './linkState'
+import { isApplied, listItemIndexes, markFailed } from './linkState'
+
+/** Items that share a write are kept together: undoing some would double or drop an occurrence. */
+const listKeptIndexes = (links: ImportedEventLink[], editedIndexes: ReadonlySet<number>) =>
+  links
+    .map(listItemIndexes)
+    .filter(itemIndexes => itemIndexes.some(itemIndex => editedIndexes.has(itemIndex)))
+    .flat()
 
 /**
  * Applies the inverse of each written link, last link first. `includeEdited` covers only the events
@@ -28,10 +35,13 @@ export const undoImport = async (
     const deleteLinks = listOpenLinks().filter(link => link.action === 'deleted')
     await skipSupersededLinks(run, deleteLinks)
 
+    const keptIndexes = new Set(
+      includeEdited ? [] : listKeptIndexes(listOpenLinks(), editedIndexes),
+    )
     const links: ImportedEventLink[] = []
     for (const link of listOpenLinks().reverse()) {
-      if (includeEdited || !editedIndexes.has(link.itemIndex)) links.push(link)
-      else await journal.saveLink(markFailed(link, 'edited'))
+      if (!keptIndexes.has(link.itemIndex)) links.push(link)
+      else if (editedIndexes.has(link.itemIndex)) await journal.saveLink(markFailed(link, 'edited'))
       if (run.slicer.isExpired()) await run.slicer.yieldControl()
       if (options.signal.aborted) return
     }

@@ -37,12 +37,14 @@ export interface StoredSchedule {
 export interface HistoryStore {
   /** Reads no links. */
   listRecords: () => Promise<RecordListing>
+  /** Returns the readable records, last created first, whatever the device clock showed. */
+  listRecordsByCreation: () => Promise<ImportRecord[]>
   readRecordContent: (recordId: string) => Promise<RecordContent>
   /** Returns the schedules that have a link with one of the given uids or fingerprints. */
   findSchedules: (query: ScheduleQuery) => Promise<StoredSchedule[]>
 
   createRecord: (record: ImportRecord, content: RecordContent) => Promise<void>
-  /** Stores the record and the changed links in one transaction. */
+  /** Stores the record and the state of the changed links in one transaction. */
   saveRecord: (record: ImportRecord, changedLinks?: ImportedEventLink[]) => Promise<void>
   deleteRecord: (recordId: string) => Promise<void>
 }

@@ -2,9 +2,11 @@ import {
   countLink,
   getImportStatus,
   getUndoStatus,
+  hasUndoableLink,
   type ItemTally,
   tallyItems,
 } from '@/features/history/itemTally'
+import { listItemIndexes } from '@/features/history/linkState'
 import type { RecordContent } from '@/services/history/HistoryStore'
 import type { ImportCounts, ImportedEventLink, UndoCounts } from '@/types/history'
 
@@ -13,6 +15,7 @@ export interface RunCounts {
   undoCounts: UndoCounts
   plannedCount: number
   pendingCount: number
+  undoableCount: number
 }
 
 /** Keeps a record's counts of file events current, in constant time per link change. */
@@ -20,22 +23,26 @@ export const createCounter = (content: RecordContent) => {
   const tallies = tallyItems(content)
   const importCounts = { created: 0, updated: 0, deleted: 0, skipped: 0, failed: 0, pending: 0 }
   const undoCounts = { removed: 0, restored: 0, missing: 0, kept: 0 }
+  let undoableCount = 0
 
   const countItem = (tally: ItemTally, delta: 1 | -1) => {
     importCounts[getImportStatus(tally)] += delta
     const undoStatus = getUndoStatus(tally)
     if (undoStatus) undoCounts[undoStatus] += delta
+    if (hasUndoableLink(tally)) undoableCount += delta
   }
   for (const tally of tallies) countItem(tally, 1)
 
   return {
     replaceLink: (oldLink: ImportedEventLink, newLink: ImportedEventLink) => {
-      const tally = tallies[newLink.itemIndex]
-      if (!tally) throw new RangeError(`itemIndex ${newLink.itemIndex} is not in items`)
-      countItem(tally, -1)
-      countLink(tally, oldLink, -1)
-      countLink(tally, newLink, 1)
-      countItem(tally, 1)
+      for (const itemIndex of listItemIndexes(newLink)) {
+        const tally = tallies[itemIndex]
+        if (!tally) throw new RangeError(`itemIndex ${itemIndex} is not in items`)
+        countItem(tally, -1)
+        countLink(tally, oldLink, -1)
+        countLink(tally, newLink, 1)
+        countItem(tally, 1)
+      }
     },
 
     getCounts: (): RunCounts => {
@@ -45,6 +52,7 @@ export const createCounter = (content: RecordContent) => {
         undoCounts: { ...undoCounts },
         plannedCount: tallies.length - skipped,
         pendingCount: pending,
+        undoableCount,
       }
     },
   }

@@ -10,8 +10,7 @@ import { throwStorageError } from './runErrors'
  */
 export interface Journal {
   links: readonly ImportedEventLink[]
-  /** Whether a link has this device id now. */
-  hasEventId: (calendarEventId: string) => boolean
+  getLinkByEventId: (calendarEventId: string) => ImportedEventLink | undefined
   /** Whether a link has had this device id at any time in the run. */
   hadEventId: (calendarEventId: string) => boolean
   createRecord: () => Promise<void>
@@ -34,8 +33,8 @@ export const createJournal = (
 ): Journal => {
   const links = [...content.links]
   const counter = createCounter(content)
-  const currentIds = new Set(links.map(link => link.calendarEventId))
-  const allIds = new Set(currentIds)
+  const linkByEventId = new Map(links.map(link => [link.calendarEventId, link]))
+  const allIds = new Set(linkByEventId.keys())
   let unsavedLinks: ImportedEventLink[] = []
 
   const buildRecord = (stopReason: StopReason | null) =>
@@ -46,8 +45,9 @@ export const createJournal = (
     if (!oldLink) throw new RangeError(`index ${link.index} is not in links`)
     links[link.index] = link
     counter.replaceLink(oldLink, link)
-    currentIds.delete(oldLink.calendarEventId)
-    currentIds.add(link.calendarEventId)
+    const oldId = oldLink.calendarEventId
+    if (linkByEventId.get(oldId) === oldLink) linkByEventId.delete(oldId)
+    if (link.calendarEventId !== null) linkByEventId.set(link.calendarEventId, link)
     allIds.add(link.calendarEventId)
   }
 
@@ -60,7 +60,7 @@ export const createJournal = (
 
   return {
     links,
-    hasEventId: calendarEventId => currentIds.has(calendarEventId),
+    getLinkByEventId: calendarEventId => linkByEventId.get(calendarEventId),
     hadEventId: calendarEventId => allIds.has(calendarEventId),
 
     createRecord: () =>

@@ -1,15 +1,29 @@
-import { isSameEvent, searchReidentifiedEvent } from '@/features/history/eventIdentity'
+import { rateIdMatch, searchEvent } from '@/features/history/eventIdentity'
+import type { LinkFailure } from '@/features/history/linkState'
 import type { DeviceEvent } from '@/types/device'
 import type { ImportedEventLink } from '@/types/history'
 import type { EventSnapshot } from '@/types/snapshot'
 import type { Run } from './createRun'
 
-/** Whether a link of this record or of a related one has the device id `eventId`. */
-export const isEventLinked = async (run: Run, eventId: string) =>
-  run.journal.hasEventId(eventId) || (await run.loadOtherImports()).eventIds.has(eventId)
+/** Returns the link, of this record or of a related one, that has the device id `eventId`. */
+export const findLinkByEventId = async (run: Run, eventId: string) =>
+  run.journal.getLinkByEventId(eventId) ?? (await run.loadOtherImports()).linkByEventId.get(eventId)
 
-/** Null when the link's id is unknown or now belongs to an event other than `snapshot`. */
-export const findEventById = async (
+const searchUnchangedEvent = (run: Run, calendarId: string, snapshot: EventSnapshot) => {
+  const { calendar, occurrences } = run
+  // A link that expects its event at another start has an outdated id.
+  const isCandidate = async ({ eventId }: { eventId: string }) => {
+    const link = await findLinkByEventId(run, eventId)
+    return !link || (link.latestStart ?? link.previousSnapshot?.start) !== snapshot.start
+  }
+  return searchEvent(
+    { calendarId, snapshot },
+    { calendar, occurrences, isCandidate, requiresEqualContent: true },
+  )
+}
+
+/** Returns the link's event, last known as `snapshot`, under its stored or a changed id. */
+export const findCurrentEvent = async (
   run: Run,
   { calendarEventId: id, calendarId, latestStart }: ImportedEventLink,
   snapshot: EventSnapshot,
@@ -17,25 +31,30 @@ export const findEventById = async (
   if (id === null) return null
   const known = { id, calendarId, snapshot }
   const found = await run.calendar.findEvent(known)
-  return found && isSameEvent(known, found, latestStart) ? found : null
+  const idMatch = found && rateIdMatch(known, found, latestStart)
+  if (idMatch === 'certain') return found
+
+  const unchangedEvent = await searchUnchangedEvent(run, calendarId, snapshot)
+  return unchangedEvent ?? (idMatch === 'probable' ? found : null)
 }
 
-/** `findEventById` that also follows a changed id. */
-export const findCurrentEvent = async (
+/** Returns why `findCurrentEvent` found no event. */
+export const classifyAbsence = async (
   run: Run,
-  link: ImportedEventLink,
+  { calendarEventId: id, calendarId, eventKey }: ImportedEventLink,
   snapshot: EventSnapshot,
-): Promise<DeviceEvent | null> => {
-  const { calendarEventId: id, calendarId } = link
-  const event = await findEventById(run, link, snapshot)
-  if (event || id === null) return event
+): Promise<LinkFailure> => {
+  if (id === null) return 'missing'
+  const laterLink = (await run.loadOtherImports()).laterLinks.get(eventKey)
+  if (laterLink?.writtenSnapshot) {
+    if (await findCurrentEvent(run, laterLink, laterLink.writtenSnapshot)) return 'edited'
+  }
 
-  return searchReidentifiedEvent(
-    { calendarId, snapshot },
-    {
-      calendar: run.calendar,
-      occurrences: run.occurrences,
-      isCandidate: async ({ eventId }) => !(await isEventLinked(run, eventId)),
-    },
-  )
+  const found = await run.calendar.findEvent({ id, calendarId, snapshot })
+  if (found?.calendarId === calendarId) return 'unrecognized'
+  for (const { eventId } of await run.occurrences.findByTitleAndStart(calendarId, snapshot)) {
+    const isLinked = run.journal.hadEventId(eventId) || (await findLinkByEventId(run, eventId))
+    if (!isLinked) return 'unrecognized'
+  }
+  return 'missing'
 }

@@ -1,8 +1,9 @@
 import { markFailed, markSuperseded } from '@/features/history/linkState'
 import type { ImportedEventLink } from '@/types/history'
+import { createDependencyGuard } from './createDependencyGuard'
 import type { Run } from './createRun'
 import { recoverLink } from './recoverLink'
-import { getWriteError, RunError } from './runErrors'
+import { getLinkFailure, RunError } from './runErrors'
 import { writeLink } from './writeLink'
 
 const checkTargetCalendar = async ({ calendar, record }: Run) => {
@@ -12,15 +13,17 @@ const checkTargetCalendar = async ({ calendar, record }: Run) => {
   }
 }
 
-/** Stores `cause` on the link. Rejects when `cause` ends the run. */
+/** Stores `cause` on the link and returns that link. Rejects when `cause` ends the run. */
 const saveFailure = async (run: Run, initialLink: ImportedEventLink, cause: unknown) => {
-  const error = getWriteError(cause)
+  const failure = getLinkFailure(cause)
   const link = run.journal.links[initialLink.index] ?? initialLink
-  const isMissingOnImport = error === 'missing' && run.direction === 'import'
+  const isMissingOnImport = failure === 'missing' && run.direction === 'import'
   if (isMissingOnImport) await checkTargetCalendar(run)
 
   const isAlreadyDeleted = isMissingOnImport && link.action === 'deleted'
-  await run.journal.saveLink(isAlreadyDeleted ? markSuperseded(link) : markFailed(link, error))
+  const failedLink = isAlreadyDeleted ? markSuperseded(link) : markFailed(link, failure)
+  await run.journal.saveLink(failedLink)
+  return failedLink
 }
 
 /** Resolves the writes whose effect an earlier run could not store. */
@@ -40,15 +43,18 @@ export const writeLinks = async (
   const { signal, onProgress } = run.options
   const totalCount = links.length
   let completedCount = 0
+  const guard = createDependencyGuard()
+  run.journal.links.filter(link => link.attempt).forEach(guard.addFailedLink)
   onProgress({ completedCount, totalCount, currentTitle: links[0]?.fileSnapshot.title ?? '' })
 
   for (const link of links) {
     if (run.slicer.isExpired()) await run.slicer.yieldControl()
     if (signal.aborted) return
     try {
+      guard.checkLink(link)
       await writeLink(run, link, overwritableIndexes.has(link.itemIndex))
     } catch (error) {
-      await saveFailure(run, link, error)
+      guard.addFailedLink(await saveFailure(run, link, error))
     }
     completedCount += 1
     onProgress({ completedCount, totalCount, currentTitle: link.fileSnapshot.title })

@@ -3,11 +3,31 @@ import type { ImportedEventLink, ImportRecord } from '@/types/history'
 
 /** What other records have written for the same file events as one record. */
 export interface OtherImports {
-  /** Ids of the device events for which the record itself has no link. */
-  eventIds: ReadonlySet<string | null>
+  /** The device events for which the record itself has no link. */
+  linkByEventId: ReadonlyMap<string | null, ImportedEventLink>
   earlierLinks: ImportedEventLink[]
   /** By `eventKey`. */
   laterLinks: ReadonlyMap<string, ImportedEventLink>
+  /** Events that the record deleted and whose creation has been undone since. */
+  undoneEventKeys: ReadonlySet<string>
+}
+
+const readUndoneEventKeys = async (
+  earlierRecords: ImportRecord[],
+  links: ImportedEventLink[],
+  history: HistoryStore,
+) => {
+  const deleteLinks = links.filter(link => link.action === 'deleted')
+  const eventKeys = new Set<string>()
+  for (const { id, undoCounts } of earlierRecords) {
+    // An `eventKey` starts with the id of the record that created the event.
+    if (!undoCounts || !deleteLinks.some(link => link.eventKey.startsWith(id))) continue
+    const content = await history.readRecordContent(id).catch(() => null)
+    for (const { action, state, eventKey } of content?.links ?? []) {
+      if (action === 'created' && state === 'undone') eventKeys.add(eventKey)
+    }
+  }
+  return eventKeys
 }
 
 export const readOtherImports = async (
@@ -19,8 +39,9 @@ export const readOtherImports = async (
     uids: new Set(links.map(link => link.uid)),
     fingerprints: new Set(links.map(link => link.fingerprint)),
   })
-  const recordIds = (await history.listRecords()).records.map(({ id }) => id)
-  const laterRecordIds = new Set(recordIds.slice(0, recordIds.indexOf(record.id)))
+  const records = await history.listRecordsByCreation()
+  const recordIndex = records.findIndex(({ id }) => id === record.id)
+  const laterRecordIds = new Set(records.slice(0, recordIndex).map(({ id }) => id))
 
   const otherLinks = schedules
     .flatMap(schedule => schedule.links)
@@ -29,8 +50,9 @@ export const readOtherImports = async (
   const ownEventKeys = new Set(links.map(link => link.eventKey))
   const unrelatedLinks = otherLinks.filter(link => !ownEventKeys.has(link.eventKey))
   return {
-    eventIds: new Set(unrelatedLinks.map(link => link.calendarEventId)),
+    linkByEventId: new Map(unrelatedLinks.map(link => [link.calendarEventId, link])),
     earlierLinks: otherLinks.filter(link => !laterRecordIds.has(link.recordId)),
     laterLinks: new Map(laterLinks.map(link => [link.eventKey, link])),
+    undoneEventKeys: await readUndoneEventKeys(records.slice(recordIndex + 1), links, history),
   }
 }

@@ -21,10 +21,10 @@ const buildImportRecord: RecordBuilder = (record, runCounts, stopReason) => {
 }
 
 const buildUndoRecord: RecordBuilder = (record, runCounts, stopReason) => {
-  const { counts, plannedCount, undoCounts } = runCounts
-  const isUndone = stopReason === null && undoCounts.kept === 0
+  const { counts, plannedCount, undoCounts, undoableCount } = runCounts
+  const isUndone = stopReason === null && undoableCount === 0
   const status = isUndone ? 'undone' : record.status
-  const needsAttention = !isUndone || undoCounts.missing > 0
+  const needsAttention = !isUndone || undoCounts.missing > 0 || undoCounts.kept > 0
   return { ...record, status, needsAttention, counts, plannedCount, stopReason, undoCounts }
 }
 

@@ -1,4 +1,4 @@
-import { searchEvent } from '@/features/history/eventIdentity'
+import { hasContent, rateIdMatch, searchEvent } from '@/features/history/eventIdentity'
 import { markNotStarted, markSucceeded } from '@/features/history/linkState'
 import { createOccurrenceIndex } from '@/features/history/occurrenceIndex'
 import { copyFields, findChangedFields } from '@/features/snapshot/snapshotFields'
@@ -7,15 +7,12 @@ import type { IsoDate } from '@/types/event'
 import type { ImportedEventLink, WriteAttempt } from '@/types/history'
 import type { EventSnapshot } from '@/types/snapshot'
 import type { Run } from './createRun'
-import { findCurrentEvent, findEventById, isEventLinked } from './eventLookup'
+import { findCurrentEvent, findLinkByEventId } from './eventLookup'
 import { confirmByLaterWrite, hasLaterWrite } from './laterWrites'
 import { LinkError } from './runErrors'
 
 /** The id of the event after a completed write, or null when the write had no effect. */
 type Recovery = { eventId: string | null } | null
-
-const hasContent = (event: DeviceEvent, snapshot: EventSnapshot) =>
-  findChangedFields(event.snapshot, snapshot).length === 0
 
 /** iOS writes each exclusion in its own call and cannot read exclusions back. */
 const listHiddenStarts = async (run: Run, event: DeviceEvent, starts: IsoDate[]) => {
@@ -62,6 +59,14 @@ const recoverUpdate = async (
   return { eventId: event.id }
 }
 
+/** Uses the id only: a search by content could return the replacement. */
+const findOriginalEvent = async (run: Run, link: ImportedEventLink, snapshot: EventSnapshot) => {
+  if (link.calendarEventId === null) return null
+  const known = { id: link.calendarEventId, calendarId: link.calendarId, snapshot }
+  const found = await run.calendar.findEvent(known)
+  return found && rateIdMatch(known, found, link.latestStart) !== 'none' ? found : null
+}
+
 /** Recovers a create or, when `attempt.before` is set, a replacement. */
 const recoverCreate = async (
   run: Run,
@@ -71,14 +76,14 @@ const recoverCreate = async (
 ): Promise<Recovery> => {
   const { calendar, occurrences } = run
   const isCandidate = async ({ eventId }: { eventId: string }) =>
-    !existingEventIds.includes(eventId) && !(await isEventLinked(run, eventId))
+    !existingEventIds.includes(eventId) && !(await findLinkByEventId(run, eventId))
   const created = await searchEvent(
     { calendarId: link.calendarId, snapshot: after },
-    { calendar, occurrences, isCandidate },
+    { calendar, occurrences, isCandidate, requiresEqualContent: false },
   )
   if (!created) return null
 
-  const original = before && (await findEventById(run, link, before))
+  const original = before && (await findOriginalEvent(run, link, before))
   if (before && ((original && !hasContent(original, before)) || (await hasLaterWrite(run, link)))) {
     // The original has changed since, so the replacement is outdated.
     if (!hasContent(created, after)) {

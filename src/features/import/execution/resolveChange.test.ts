@@ -46,7 +46,7 @@ describe('an update', () => {
 
     const { outcomes } = await runImport([createUpdateOperation(link, { location: 'Pitch 2' })])
 
-    expect(outcomes).toMatchObject([{ status: 'failed', error: 'missing' }])
+    expect(outcomes).toMatchObject([{ status: 'failed', error: 'edited' }])
     expect(device.getContents()).toMatchObject([{ title: 'Dentist', location: null }])
   })
 })

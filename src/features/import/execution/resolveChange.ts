@@ -7,7 +7,7 @@ import type { IsoDate } from '@/types/event'
 import type { ImportedEventLink } from '@/types/history'
 import type { EventSnapshot } from '@/types/snapshot'
 import type { Run } from './createRun'
-import { findCurrentEvent } from './eventLookup'
+import { classifyAbsence, findCurrentEvent } from './eventLookup'
 import { LinkError } from './runErrors'
 
 /** `current` is null for a create and `target` is null for a delete. */
@@ -60,7 +60,10 @@ export const resolveChange = async (
   if (!before) return { current: null, target: after }
 
   const current = await findCurrentEvent(run, link, before)
-  if (!current) throw new LinkError('missing', `eventKey ${link.eventKey} has no device event`)
+  if (!current) {
+    const failure = await classifyAbsence(run, link, before)
+    throw new LinkError(failure, `eventKey ${link.eventKey} has no device event`)
+  }
 
   const target = after && mergeEdits(before, after, current.snapshot)
   const isEdited = isApplied(link)

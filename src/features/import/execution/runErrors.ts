@@ -1,5 +1,6 @@
+import type { LinkFailure } from '@/features/history/linkState'
 import { CalendarError } from '@/services/calendar/CalendarError'
-import type { StopReason, WriteError } from '@/types/history'
+import type { StopReason } from '@/types/history'
 
 /** Ends the run. */
 export class RunError extends Error {
@@ -14,9 +15,9 @@ export class RunError extends Error {
 
 /** Fails one link. The run continues. */
 export class LinkError extends Error {
-  readonly code: WriteError
+  readonly code: LinkFailure
 
-  constructor(code: WriteError, message: string) {
+  constructor(code: LinkFailure, message: string) {
     super(message)
     this.name = 'LinkError'
     this.code = code
@@ -28,16 +29,16 @@ export const throwStorageError = (cause: unknown): never => {
 }
 
 /** Rethrows an error that concerns more than one link. */
-export const getWriteError = (error: unknown): WriteError => {
+export const getLinkFailure = (error: unknown): LinkFailure => {
+  if (error instanceof RunError) throw error
   if (error instanceof LinkError) return error.code
-  if (!(error instanceof CalendarError) || error.code === 'permissionDenied') throw error
+  if (!(error instanceof CalendarError)) return 'rejected'
+  if (error.code === 'permissionDenied') throw error
   return error.code === 'calendarMissing' ? 'missing' : error.code
 }
 
-/** Rethrows an error that no service reports. */
 export const getStopReason = (error: unknown): StopReason => {
   if (error instanceof RunError) return error.stopReason
-  if (!(error instanceof CalendarError)) throw error
-  const { code } = error
+  const code = error instanceof CalendarError ? error.code : null
   return code === 'permissionDenied' || code === 'calendarMissing' ? code : 'interrupted'
 }

@@ -1,10 +1,11 @@
 import { groupByKey } from '@/features/collections/maps'
 import { isSameText } from '@/features/history/eventIdentity'
 import { findLinkedEvents } from '@/features/history/findLinkedEvents'
-import { getNextChange, markSuperseded } from '@/features/history/linkState'
+import { getNextChange, listItemIndexes, markSuperseded } from '@/features/history/linkState'
 import { classifyUid } from '@/features/matching/classifyUid'
 import { getUidKey } from '@/features/matching/pairing'
 import { mapInSlices } from '@/features/scheduling/timeSlicer'
+import { findChangedFields } from '@/features/snapshot/snapshotFields'
 import { DAY_MS, parseIsoDate } from '@/features/timeZone/isoDate'
 import type { ImportedEventLink } from '@/types/history'
 import type { EventSnapshot } from '@/types/snapshot'
@@ -55,23 +56,42 @@ const createUidMatcher = async (run: Run, links: ImportedEventLink[], others: Ot
 }
 
 /** Returns a predicate that pairs each link with at most one equal event of another origin. */
-const createContentMatcher = (run: Run, ignoredIds: ReadonlySet<string | null>) => {
+const createContentMatcher = (
+  run: Run,
+  others: OtherImports,
+  ignoredLinks: ImportedEventLink[],
+) => {
+  const ignoredIds = new Set(ignoredLinks.map(link => link.calendarEventId))
   const pairedIds = new Set<string>()
 
   return async (link: ImportedEventLink, snapshot: EventSnapshot) => {
     const occurrences = await run.occurrences.findByTitleAndStart(link.calendarId, snapshot)
-    const match = occurrences.find(
-      ({ eventId, location, isRecurring }) =>
-        isSameText(location, snapshot.location) &&
+    const candidates = occurrences.filter(
+      ({ eventId, isRecurring }) =>
         isRecurring === (snapshot.rrule !== null) &&
         !pairedIds.has(eventId) &&
-        !run.journal.hasEventId(eventId) &&
+        !run.journal.getLinkByEventId(eventId) &&
         !ignoredIds.has(eventId),
     )
+    // An event that the user typed in often lacks the location.
+    const match =
+      candidates.find(({ location }) => isSameText(location, snapshot.location)) ??
+      candidates.find(({ eventId, location }) => !location && !others.linkByEventId.has(eventId))
     if (match) pairedIds.add(match.eventId)
     return match !== undefined
   }
 }
+
+/** Whether a deleted event came from an import that is now undone, and held no edit of the user. */
+const isObsoleteRestore = (
+  link: ImportedEventLink,
+  snapshot: EventSnapshot,
+  others: OtherImports,
+) =>
+  others.undoneEventKeys.has(link.eventKey) &&
+  findChangedFields(link.fileSnapshot, snapshot).every(
+    field => field === 'alarms' && link.hasChosenReminder,
+  )
 
 /**
  * Closes the links whose write would double an event or roll back a later import. The calendar can
@@ -82,10 +102,7 @@ export const skipSupersededLinks = async (run: Run, links: ImportedEventLink[]) 
   const others = await run.loadOtherImports()
   // An equal event of an earlier import existed beside the event that an undo restores.
   const ignoredLinks = run.direction === 'undo' ? others.earlierLinks : []
-  const hasEqualEvent = createContentMatcher(
-    run,
-    new Set(ignoredLinks.map(link => link.calendarEventId)),
-  )
+  const hasEqualEvent = createContentMatcher(run, others, ignoredLinks)
   const createLinks = links.filter(link => getNextChange(link).before === null)
   const hasOtherVersion = await createUidMatcher(run, createLinks, others)
   // The other version decides the whole file event, so its updates and deletes are outdated too.
@@ -101,9 +118,14 @@ export const skipSupersededLinks = async (run: Run, links: ImportedEventLink[]) 
     if (run.slicer.isExpired()) await run.slicer.yieldControl()
     if (run.options.signal.aborted) return
     const { before, after } = getNextChange(link)
-    const isOutdated = await (after && !before
-      ? hasEqualEvent(link, after)
-      : hasLaterWrite(run, link))
+    const isOutdated =
+      after && !before
+        ? isObsoleteRestore(link, after, others) || (await hasEqualEvent(link, after))
+        : await hasLaterWrite(run, link)
+    // The series keeps its occurrences, so the following links must not add them again.
+    if (isOutdated && before?.rrule) {
+      for (const itemIndex of listItemIndexes(link)) outdatedItemIndexes.add(itemIndex)
+    }
     if (isOutdated || outdatedItemIndexes.has(link.itemIndex)) {
       await run.journal.saveLink(markSuperseded(link))
     }
@@ -117,7 +139,8 @@ export const skipSupersededLinks = async (run: Run, links: ImportedEventLink[]) 
 export const skipExistingOccurrences = async (run: Run) => {
   const links = run.journal.links.filter(link => link.action === 'created' && link.parentSeries)
   if (links.length === 0) return
-  const hasEqualEvent = createContentMatcher(run, (await run.loadOtherImports()).eventIds)
+  const others = await run.loadOtherImports()
+  const hasEqualEvent = createContentMatcher(run, others, [...others.linkByEventId.values()])
 
   for (const link of links) {
     if (run.slicer.isExpired()) await run.slicer.yieldControl()

@@ -91,6 +91,8 @@ export const createHistoryStore = (storage: HistoryStorage): HistoryStore => {
       return { records, unreadableCount }
     },
 
+    listRecordsByCreation: async () => (await readHeaders()).records,
+
     readRecordContent: async recordId => {
       const index = await readLinkIndex(content, recordId)
       const linkIndexes = [...(index?.eventKeys.keys() ?? [])]
