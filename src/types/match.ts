@@ -10,7 +10,10 @@ export interface LinkedEvent {
   deviceEvent: DeviceEvent | null
 }
 
-/** The relation of a Preview row to an earlier import. */
+/**
+ * The relation of a Preview row to an earlier import. A new row has one, without `linkedEvents`, only
+ * to say why it starts deselected.
+ */
 export interface EventMatch {
   /** One entry per device event; several for an expanded series. */
   linkedEvents: LinkedEvent[]

@@ -30,7 +30,14 @@ export interface PlanItem extends EventSummary {
 /** Something that Summary tells the user about the row `eventId`. */
 export type PlanNotice = { eventId: string; title: string } & (
   | { type: 'flagged'; warnings: string[] }
-  | { type: 'expanded'; eventCount: number; lastStart: IsoDate; isTruncated: boolean }
+  | {
+      type: 'expanded'
+      eventCount: number
+      firstStart: IsoDate
+      lastStart: IsoDate
+      omitsEarlierDates: boolean
+      omitsLaterDates: boolean
+    }
   | { type: 'noOccurrences' }
   | { type: 'privacyNotKept' }
   | { type: 'alreadyInCalendar' }

@@ -1,4 +1,7 @@
+import { buildUndoPlan } from '@/features/history/buildUndoPlan'
+import { undoImport } from '@/features/history/undoImport'
 import { executePlan } from '@/features/import/execution/executePlan'
+import { retryImport } from '@/features/import/execution/retryImport'
 import { buildImportPlan } from '@/features/import/planning/buildImportPlan'
 import { matchEvents } from '@/features/matching/matchEvents'
 import { prepareEvents } from '@/features/matching/prepareEvents'
@@ -17,6 +20,7 @@ export const createImportDriver = (platform = 'memory') => {
   const device = createTestDevice(platform, { permission: 'granted' })
   const services = { calendar: device.gateway, history: createFakeHistoryStore() }
   const slicer = createTimeSlicer()
+  const runOptions = { signal: new AbortController().signal, onProgress: () => {} }
 
   const matchFile = async events =>
     matchEvents(await prepareEvents(events, slicer), services, slicer)
@@ -41,10 +45,16 @@ export const createImportDriver = (platform = 'memory') => {
     matchFile,
     planFile,
 
-    importFile: async (events, options) => {
-      const runOptions = { signal: new AbortController().signal, onProgress: () => {} }
-      return executePlan(await planFile(events, options), services, runOptions)
-    },
+    importFile: async (events, options) =>
+      executePlan(await planFile(events, options), services, runOptions),
+
+    retryImport: record => retryImport(record, services, runOptions),
+
+    undoImport: async record =>
+      undoImport(await buildUndoPlan(record, services), services, {
+        ...runOptions,
+        includeEdited: false,
+      }),
 
     matchFirstRow: async events => (await matchFile(events)).events[0],
 

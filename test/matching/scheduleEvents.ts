@@ -29,7 +29,8 @@ export const createGames = () =>
 export const regenerateUids = (events, version = 'v2') =>
   events.map(event => ({ ...event, uid: `${version}-${event.uid}` }))
 
-export const numberUids = events => events.map((event, index) => ({ ...event, uid: `${index}` }))
+export const numberUids = (events, prefix = '') =>
+  events.map((event, index) => ({ ...event, uid: `${prefix}${index}` }))
 
 export const changeEvent = (events, index, changes) =>
   events.map((event, eventIndex) => (eventIndex === index ? { ...event, ...changes } : event))

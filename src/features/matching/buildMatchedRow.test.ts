@@ -103,20 +103,28 @@ describe("the user's edits", () => {
 
     expect(driver.device.getContents()).toMatchObject([{ location: 'Pitch 1' }])
   })
+})
 
-  it.each(TEST_PLATFORMS)(
-    'keeps a cancelled series with an edited occurrence on %s',
-    async platform => {
-      const driver = createImportDriver(platform)
-      await driver.importFile([createSeries()])
-      const [{ id }] = driver.device.listStoredEvents()
-      driver.device.user.editOccurrence(id, getStart(8), { title: 'Trial day' })
+describe.each(TEST_PLATFORMS)('a cancelled series with an edited occurrence on %s', platform => {
+  const CANCELLATION = [createSeries({ status: 'cancelled' })]
+  let driver
 
-      const states = await driver.listRowStates([createSeries({ status: 'cancelled' })])
+  beforeEach(async () => {
+    driver = createImportDriver(platform)
+    await driver.importFile([createSeries()])
+    const [{ id }] = driver.device.listStoredEvents()
+    driver.device.user.editOccurrence(id, getStart(8), { title: 'Trial day' })
+  })
 
-      expect(states).toEqual(['cancelled none'])
-    },
-  )
+  it('is kept by default', async () => {
+    expect(await driver.listRowStates(CANCELLATION)).toEqual(['cancelled none'])
+  })
+
+  it('is removed when the user selects it', async () => {
+    await driver.importFile(CANCELLATION, chooseRows({ 0: { selected: true } }))
+
+    expect(driver.listStarts()).toEqual([])
+  })
 })
 
 describe('a reminder chosen on Summary', () => {

@@ -19,10 +19,6 @@ interface RowFlags {
   isFromOtherSchedule: boolean
 }
 
-export const isOlderThanImport = (row: ParsedEvent, linkedEvents: LinkedEvent[]): boolean =>
-  // A SEQUENCE counts the revisions of one UID.
-  linkedEvents.some(({ link }) => link.uid === row.uid && row.sequence < link.sequence)
-
 const isMatched = (linkedEvents: LinkedEvent[]): linkedEvents is MatchedEvents =>
   linkedEvents.length > 0
 

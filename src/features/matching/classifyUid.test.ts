@@ -1,4 +1,4 @@
-import { classifyUid } from './classifyUid'
+import { classifyUid, isShortUid } from './classifyUid'
 
 describe('classifyUid', () => {
   it.each([
@@ -12,6 +12,7 @@ describe('classifyUid', () => {
     ['term-2027-week-3-slot-1', 'counter'],
     ['7@a1b2c3d4e5f6.example', 'counter'],
     ['dentist@clinic.example', 'named'],
+    ['booking-48213@hotel.example', 'named'],
     ['3F2504E0-4F89-11D3-9A0C-0305E82C3301', 'unique'],
     ['4k2v9qj1m8p0r7t5u3s6h1n2lo@google.com', 'unique'],
     ['booking-4821937@hotel.example', 'unique'],
@@ -23,5 +24,16 @@ describe('classifyUid', () => {
     const fingerprint = '7f3a9c1e52bd7f3a9c1e52bd'
 
     expect(classifyUid({ uid: fingerprint, fingerprint })).toBe('counter')
+  })
+})
+
+describe('isShortUid', () => {
+  it.each([
+    ['7', true],
+    ['7@generator.example', true],
+    ['20270306T090000Z-1@generator.example', true],
+    ['match-7', false],
+  ])('classifies %s as %s', (uid, isShort) => {
+    expect(isShortUid(uid)).toBe(isShort)
   })
 })

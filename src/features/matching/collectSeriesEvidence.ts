@@ -5,9 +5,9 @@ import type { ParsedEvent } from '@/types/event'
 import type { OverrideContext, SeriesContext } from '@/types/match'
 
 import { buildAbsentRow } from './buildAbsentRow'
-import { isOlderThanImport, type RowEvidence } from './buildMatchedRow'
+import type { RowEvidence } from './buildMatchedRow'
 import { isOnDevice, type ImportedEvent } from './importedEvents'
-import { getVersions } from './linkedEvent'
+import { getVersions, isOlderThanLink } from './linkedEvent'
 import { getOriginalStart, type Pairing } from './pairing'
 import { showsOccurrence } from './seriesOccurrences'
 import type { SeriesRelation } from './seriesRelations'
@@ -15,7 +15,8 @@ import type { SeriesRelation } from './seriesRelations'
 export const getRowEvidence = (row: ParsedEvent, importedEvent?: ImportedEvent): RowEvidence => {
   const linkedEvents = importedEvent?.linkedEvents ?? []
   const importedAt = importedEvent?.importedAt ?? ''
-  return { row, linkedEvents, importedAt, isOlder: isOlderThanImport(row, linkedEvents) }
+  const isOlder = linkedEvents.some(({ link }) => isOlderThanLink(row, link))
+  return { row, linkedEvents, importedAt, isOlder }
 }
 
 const createOverrideContext = ({ seriesRow, importedSeries }: SeriesRelation): OverrideContext => ({
@@ -61,8 +62,9 @@ const getSeriesEvidence = (
   const evidence = getRowEvidence(seriesRow, importedSeries)
   const seriesContext: SeriesContext = {
     overriddenStarts: overrideRows.map(getOriginalStart),
-    detachedStarts: (importedSeries?.deletedStarts ?? []).flatMap(
-      start => findOccurrence(seriesRow, start)?.start ?? [],
+    detachedStarts: (importedSeries?.goneLinks ?? []).flatMap(
+      ({ fileSnapshot: { rrule, start } }) =>
+        rrule === null ? (findOccurrence(seriesRow, start)?.start ?? []) : [],
     ),
     revertedOverrides: [],
   }

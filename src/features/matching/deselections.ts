@@ -1,56 +1,61 @@
-import type { TimeSlicer } from '@/features/scheduling/timeSlicer'
+import { DAY_MS } from '@/features/timeZone/isoDate'
 import { getDeviceInstant } from '@/features/timeZone/localTime'
 import type { StoredSchedule } from '@/services/history/HistoryStore'
 import type { ParsedEvent } from '@/types/event'
 import type { DeselectedEvent } from '@/types/history'
 
 import { normalizeTitle } from './fingerprint'
-import { selectByUid } from './pairByIdentity'
-import { createPairing, getUidKey, pairByKey, type Pairing } from './pairing'
-import { selectMoves } from './pairMovedEvents'
+import type { ImportedEvent } from './importedEvents'
+import type { ConfirmedEvents } from './pairByCounterUid'
+import { pairByUidOrFingerprint } from './pairByIdentity'
+import { addPair, createPairing, pairByKey, type Pairing } from './pairing'
+import { selectMoves, selectRetitles } from './pairMovedEvents'
 
 /** Each import stores again what is still deselected, so older records add little. */
 const MAX_RECORD_COUNT = 10
+/** The first event of a schedule may have moved later by this much. Earlier ones have expired. */
+const LOOKBACK_MS = 3 * DAY_MS
 
-const pairWithDeselections = async (pairing: Pairing<DeselectedEvent>) => {
-  await pairByKey(pairing, getUidKey, selectByUid)
-  await pairByKey(pairing, event => `${getUidKey(event)}\n${event.fingerprint}`)
-  await pairByKey(pairing, event => event.fingerprint)
-}
-
-/** Pairs `newRows` with the deselections of each recent import of `schedule`, newest first. */
+/** Pairs `unpairedRows` with the deselections of each recent import of `schedule`, newest first. */
 export const pairDeselections = async (
-  newRows: ReadonlySet<ParsedEvent>,
+  { unpairedRows, slicer }: Pairing<ImportedEvent>,
   schedule: StoredSchedule,
-  slicer: TimeSlicer,
+  confirmedEvents: ConfirmedEvents,
 ): Promise<Pairing<DeselectedEvent>[]> => {
   const pairings = schedule.deselectedEvents
     .filter((deselectedEvents, index) => index === 0 || deselectedEvents.length > 0)
     .slice(0, MAX_RECORD_COUNT)
-    .map(deselectedEvents => createPairing(newRows, deselectedEvents, slicer))
-  for (const pairing of pairings) await pairWithDeselections(pairing)
+    .map(deselectedEvents => createPairing(unpairedRows, deselectedEvents, slicer))
+  for (const pairing of pairings) {
+    for (const [row, event] of confirmedEvents) {
+      if (pairing.unpairedCandidates.has(event)) addPair(pairing, [row, event])
+    }
+    await pairByUidOrFingerprint(pairing)
+  }
   return pairings
 }
 
 /**
  * Extends the pairing of the latest import to `importedRows`, whose change the user left out, and to
- * `newRows` that moved under a new UID from a start at or after the instant `from`.
+ * `newRows` that were retitled or moved under a new UID.
  */
 export const pairRemainingDeselections = async (
   pairing: Pairing<DeselectedEvent>,
   rows: { importedRows: Iterable<ParsedEvent>; newRows: Iterable<ParsedEvent> },
-  from: number,
+  firstMidnight: number,
 ): Promise<void> => {
-  await pairWithDeselections({ ...pairing, unpairedRows: new Set(rows.importedRows) })
+  await pairByUidOrFingerprint({ ...pairing, unpairedRows: new Set(rows.importedRows) })
 
   const candidates = [...pairing.unpairedCandidates].filter(
-    event => getDeviceInstant(event.start) >= from,
+    event => getDeviceInstant(event.start) >= firstMidnight - LOOKBACK_MS,
   )
-  await pairByKey(
-    { ...pairing, unpairedRows: new Set(rows.newRows), unpairedCandidates: new Set(candidates) },
-    event => normalizeTitle(event.title),
-    selectMoves,
-  )
+  const remaining = {
+    ...pairing,
+    unpairedRows: new Set(rows.newRows),
+    unpairedCandidates: new Set(candidates),
+  }
+  await pairByKey(remaining, event => event.start, selectRetitles)
+  await pairByKey(remaining, event => normalizeTitle(event.title), selectMoves)
 }
 
 export const listDeselectedRows = (pairings: Pairing<DeselectedEvent>[]): Set<ParsedEvent> =>

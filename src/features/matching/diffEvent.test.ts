@@ -127,3 +127,31 @@ describe('a truncated expansion a month after its import', () => {
     expect(operations.filter(({ action }) => action === 'updated')).toHaveLength(1000)
   })
 })
+
+describe('a truncated expansion of which most dates have passed', () => {
+  const ENDLESS_SERIES = createSeries({ ...EXPANDED_FORM, rrule: 'FREQ=DAILY' })
+  const now = Date.parse(getStart(601, 0))
+  let driver
+
+  beforeAll(async () => {
+    driver = await createDriverWithImport([ENDLESS_SERIES])
+    jest.spyOn(Date, 'now').mockReturnValue(now)
+  })
+
+  afterAll(() => jest.restoreAllMocks())
+
+  it('is offered as a longer rule', async () => {
+    expect(await driver.matchFirstRow([ENDLESS_SERIES])).toMatchObject({
+      dupAction: 'update',
+      match: { changedFields: ['rrule'], before: { rrule: 'FREQ=DAILY;UNTIL=20291124T090000Z' } },
+    })
+  })
+
+  it('only adds the dates after the last written one', async () => {
+    const { operations } = await driver.planFile([ENDLESS_SERIES], { now })
+
+    expect(operations.map(({ action, fileSnapshot }) => [action, fileSnapshot.start])).toEqual(
+      Array.from({ length: 600 }, (_, index) => ['created', getStart(1001 + index)]),
+    )
+  })
+})

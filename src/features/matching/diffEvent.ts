@@ -5,6 +5,7 @@ import {
   type EventSnapshots,
 } from '@/features/snapshot/buildEventSnapshots'
 import type { mergeSnapshots, SnapshotVersions } from '@/features/snapshot/mergeSnapshots'
+import { parseIsoDate } from '@/features/timeZone/isoDate'
 import type { CalendarGateway } from '@/services/calendar/CalendarGateway'
 import type { IsoDate, ParsedEvent } from '@/types/event'
 import type { LinkedEvent } from '@/types/match'
@@ -78,6 +79,7 @@ const listCreations = (
   event: ParsedEvent,
   copy: LinkedEvent[],
   { snapshots, isTruncated }: EventSnapshots,
+  now: number,
 ): DeviceChange[] => {
   const oldestEvent = copy[copy.length - 1]
   if (!oldestEvent || snapshots.length === 0) return []
@@ -87,14 +89,17 @@ const listCreations = (
   const starts = links.map(link => link.fileSnapshot.start).sort()
   const [firstStart = '', lastStart = ''] = [starts[0], starts[starts.length - 1]]
   const hasSameRule = links.some(link => link.parentSeries?.rrule === event.rrule)
+  const creations = snapshots.map(snapshot => buildCreation(copyIdentity, snapshot, chosenAlarms))
+  if (!isTruncated || !hasSameRule) return creations
 
-  return snapshots.map(snapshot => {
-    const creation = buildCreation(copyIdentity, snapshot, chosenAlarms)
-    // An occurrence that only a later expansion reaches is not a change in the file.
-    const isOutsideRange = snapshot.start < firstStart || snapshot.start > lastStart
-    return isTruncated && hasSameRule && isOutsideRange
-      ? { ...creation, changedFields: [] }
-      : creation
+  // Occurrences that only a later expansion reaches are not a change in the file. They are offered
+  // once they outnumber the written ones that are still to come.
+  const upcomingCount = starts.filter(start => parseIsoDate(start) >= now).length
+  const isExtensionDue = snapshots.filter(({ start }) => start > lastStart).length > upcomingCount
+  return creations.map(creation => {
+    const { start } = creation.fileSnapshot
+    if (start > lastStart) return { ...creation, changedFields: isExtensionDue ? ['rrule'] : [] }
+    return start < firstStart ? { ...creation, changedFields: [] } : creation
   })
 }
 
@@ -110,7 +115,7 @@ const diffSnapshots = (
       const snapshot = snapshotByEvent.get(linked)
       return snapshot ? buildUpdate(event, linked, snapshot, options) : buildDeletion(linked)
     })
-    .concat(listCreations(event, copy, { ...expansion, snapshots: addedSnapshots }))
+    .concat(listCreations(event, copy, { ...expansion, snapshots: addedSnapshots }, options.now))
 }
 
 /** Occurrences that other rows decide stay as they are, in the series or out of it. */

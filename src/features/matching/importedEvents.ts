@@ -17,12 +17,13 @@ export interface ImportedEvent extends EventIdentity {
   start: IsoDate
   location: string | null
   rrule: string | null
+  sequence: number
   scheduleId: string
   importedAt: string
   /** Its occurrences and copies on the device, newest link first. */
   linkedEvents: LinkedEvent[]
-  /** Starts of the device events that a lookup found to be gone. Null before the lookup. */
-  deletedStarts: IsoDate[] | null
+  /** Links of the device events that no longer exist. Null before the lookup. */
+  goneLinks: ImportedEventLink[] | null
 }
 
 const createImportedEvent = (link: ImportedEventLink, record: ImportRecord): ImportedEvent => {
@@ -38,10 +39,11 @@ const createImportedEvent = (link: ImportedEventLink, record: ImportRecord): Imp
     start: series?.start ?? start,
     location,
     rrule: series?.rrule ?? rrule,
+    sequence: link.sequence,
     scheduleId: record.scheduleId,
     importedAt: record.createdAt,
     linkedEvents: [{ link, deviceEvent: null }],
-    deletedStarts: null,
+    goneLinks: null,
   }
 }
 

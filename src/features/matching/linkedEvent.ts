@@ -19,6 +19,10 @@ export const getGroupKey = (link: ImportedEventLink): string => {
 export const createCopyKey = (link: ImportedEventLink, calendarId: string, now: number): string =>
   [getGroupKey(link), calendarId, now].join(COPY_SEPARATOR)
 
+/** A SEQUENCE counts the revisions of one UID. */
+export const isOlderThanLink = (row: ParsedEvent, link: ImportedEventLink): boolean =>
+  link.uid === row.uid && row.sequence < link.sequence
+
 export const getCalendarId = ({ link, deviceEvent }: LinkedEvent): string =>
   deviceEvent?.calendarId ?? link.calendarId
 

@@ -24,7 +24,7 @@ export const loadDeviceContent = async (
   calendar: CalendarGateway,
   slicer: TimeSlicer,
 ): Promise<void> => {
-  const unreadEvents = importedEvents.filter(event => event.deletedStarts === null)
+  const unreadEvents = importedEvents.filter(event => event.goneLinks === null)
   const links = unreadEvents.flatMap(event => event.linkedEvents.map(({ link }) => link))
   const deviceEvents = links.length > 0 ? await readLinkedEvents(links, calendar) : null
   if (!deviceEvents) return
@@ -33,11 +33,11 @@ export const loadDeviceContent = async (
   for (const event of unreadEvents) {
     const { linkedEvents } = event
     event.linkedEvents = []
-    event.deletedStarts = []
+    event.goneLinks = []
     for (const { link } of linkedEvents) {
       const deviceEvent = deviceEvents[linkIndex++]
       if (deviceEvent) event.linkedEvents.push({ link, deviceEvent })
-      else if (link.fileSnapshot.rrule === null) event.deletedStarts.push(link.fileSnapshot.start)
+      else event.goneLinks.push(link)
     }
     if (slicer.isExpired()) await slicer.yieldControl()
   }

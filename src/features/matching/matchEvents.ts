@@ -8,15 +8,17 @@ import type { RecognizedSchedule } from '@/types/match'
 
 import { buildAbsentRow } from './buildAbsentRow'
 import { buildMatchedRow, type RowEvidence } from './buildMatchedRow'
-import { classifyUid } from './classifyUid'
 import { collectSeriesEvidence, getRowEvidence } from './collectSeriesEvidence'
 import { getEventKind } from './eventKind'
 import { isOnDevice, listImportedEvents, type ImportedEvent } from './importedEvents'
 import { loadDeviceContent } from './loadDeviceContent'
+import { hasConfirmedUid, pairByCounterUid, type ConfirmedEvents } from './pairByCounterUid'
 import { pairByIdentity } from './pairByIdentity'
 import { addPair, createPairing, removePair, type Pairing } from './pairing'
 import { protectEditedOccurrences } from './protectEditedOccurrences'
 import { recognizeSchedule } from './recognizeSchedule'
+import { markCancelledOccurrences, readRemovedLinks } from './removedLinks'
+import { reviewNewRows } from './reviewNewRows'
 import { findOverriddenSeries, listSeriesRelations, pairOverrides } from './seriesRelations'
 
 interface MatchResult {
@@ -27,16 +29,20 @@ interface MatchResult {
 }
 
 /**
- * Removes the pairs that rest on a counter UID in another schedule. Returns the ids of the rows
+ * Removes the pairs that rest on an unconfirmed UID in another schedule. Returns the ids of the rows
  * whose equal fingerprint may be a coincidence, so that they change nothing by default.
  */
-const reviewWeakPairs = (pairing: Pairing<ImportedEvent>, scheduleId: string | undefined) => {
+const reviewWeakPairs = (
+  pairing: Pairing<ImportedEvent>,
+  scheduleId: string | undefined,
+  confirmedEvents: ConfirmedEvents,
+) => {
   const uncertainRowIds = new Set<string>()
   for (const [row, importedEvent] of pairing.pairs) {
     const hasSameUid = row.uid === importedEvent.uid
     const replacesSeries = importedEvent.kind === 'series' && getEventKind(row) !== 'series'
     if (importedEvent.scheduleId === scheduleId && (hasSameUid || !replacesSeries)) continue
-    if (hasSameUid && classifyUid(row) !== 'counter') continue
+    if (hasConfirmedUid([row, importedEvent], confirmedEvents)) continue
     if (row.fingerprint === importedEvent.fingerprint) uncertainRowIds.add(row.id)
     else removePair(pairing, [row, importedEvent])
   }
@@ -54,14 +60,16 @@ const pairWithHistory = async (
     event => query.uids.has(event.uid) || query.fingerprints.has(event.fingerprint),
   )
   await loadDeviceContent(candidates, calendar, slicer)
+  const goneLinks = candidates.flatMap(event => (isOnDevice(event) ? [] : (event.goneLinks ?? [])))
   const pairing = createPairing(rows, candidates.filter(isOnDevice), slicer)
   await pairByIdentity(pairing)
+  const confirmedEvents = await pairByCounterUid({ rows, schedules, candidates }, pairing)
 
   const overriddenSeries = await findOverriddenSeries(rows, pairing)
   const seriesPairs = [...overriddenSeries.inHistory]
-  const input = { rows, schedules, importedEvents, pairing, seriesPairs }
+  const input = { rows, schedules, importedEvents, pairing, confirmedEvents, seriesPairs }
   const recognition = await recognizeSchedule(input, calendar)
-  const uncertainRowIds = reviewWeakPairs(pairing, recognition?.schedule.id)
+  const uncertainRowIds = reviewWeakPairs(pairing, recognition?.schedule.id, confirmedEvents)
   recognition?.movedPairs.forEach(pair => addPair(pairing, pair))
 
   const relations = listSeriesRelations(overriddenSeries, importedEvents, pairing)
@@ -72,7 +80,7 @@ const pairWithHistory = async (
   await loadDeviceContent(unpairedOverrides, calendar, slicer)
   unpairedOverrides.forEach(override => pairing.unpairedCandidates.add(override))
   await mapInSlices(relations, relation => pairOverrides(relation, pairing), slicer)
-  return { pairing, recognition, uncertainRowIds, relations }
+  return { pairing, recognition, uncertainRowIds, relations, goneLinks }
 }
 
 type HistoryPairing = Awaited<ReturnType<typeof pairWithHistory>>
@@ -118,7 +126,10 @@ export const matchEvents = async (
   if (!schedules?.length) return { events: rows, schedule: null, isHistoryUnreadable: !schedules }
 
   const historyPairing = await pairWithHistory(rows, { schedules, query }, calendar, slicer)
-  const { recognition, uncertainRowIds } = historyPairing
+  const { pairing, recognition, uncertainRowIds, goneLinks } = historyPairing
+  const removedLinks = await readRemovedLinks(schedules, history)
+  markCancelledOccurrences(pairing, removedLinks)
+
   const deselectedRowIds = new Set([...(recognition?.deselectedRows ?? [])].map(row => row.id))
   const { canStoreSeries } = calendar
   const options = { canStoreSeries, now: Date.now(), merge: mergeSnapshots }
@@ -127,7 +138,12 @@ export const matchEvents = async (
     const isFromOtherSchedule = uncertainRowIds.has(evidence.row.id)
     return buildMatchedRow(evidence, { wasDeselected, isFromOtherSchedule }, options)
   }
-  const events = await mapInSlices(await collectEvidence(rows, historyPairing), buildRow, slicer)
+  const matchedRows = await mapInSlices(
+    await collectEvidence(rows, historyPairing),
+    buildRow,
+    slicer,
+  )
+  const events = await reviewNewRows(matchedRows, { removedLinks, goneLinks }, calendar, slicer)
   return {
     events: await protectEditedOccurrences(events, calendar, slicer),
     schedule: describeSchedule(recognition?.schedule),

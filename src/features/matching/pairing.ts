@@ -1,6 +1,7 @@
 import { getOrCreate } from '@/features/collections/maps'
 import type { TimeSlicer } from '@/features/scheduling/timeSlicer'
 import { parseIsoDate } from '@/features/timeZone/isoDate'
+import { getDeviceDay, getDeviceInstant } from '@/features/timeZone/localTime'
 import type { IsoDate, ParsedEvent } from '@/types/event'
 import type { EventIdentity } from '@/types/history'
 
@@ -63,6 +64,12 @@ const getOriginalInstant = (event: Pairable) => parseIsoDate(getOriginalStart(ev
 
 export const getDistance = (left: Pairable, right: Pairable): number =>
   Math.abs(getOriginalInstant(left) - getOriginalInstant(right))
+
+/** Returns the device-zone midnight before the earliest of `events`, which must not be empty. */
+export const getFirstMidnight = (events: Pairable[]): number => {
+  const firstEvent = events.reduce((left, right) => (right.start < left.start ? right : left))
+  return getDeviceInstant(getDeviceDay(firstEvent.start))
+}
 
 export const selectInOrder = <Candidate>(
   rows: ParsedEvent[],

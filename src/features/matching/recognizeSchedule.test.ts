@@ -136,6 +136,31 @@ describe('events that are no longer in the file', () => {
   })
 })
 
+describe('events whose title changed under a new UID', () => {
+  const FIXTURES = GAMES.map(game => ({ ...game, uid: '', title: `Rovers v ${game.title}` }))
+
+  it.each([
+    [{ title: 'Rovers v Northside (2-1)' }, 'changed update'],
+    [{ title: 'Rovers 2-1 Northside' }, 'changed update'],
+    [{ title: 'OFF: Rovers v Northside', status: 'cancelled' }, 'cancelled remove'],
+    [{ title: 'Rovers v Hillside' }, 'new create'],
+  ])('gives the default choice for %j', async (changes, expectedState) => {
+    const driver = await createDriverWithImport(FIXTURES)
+
+    const [state] = await driver.listRowStates(changeEvent(FIXTURES, 0, changes))
+
+    expect(state).toBe(expectedState)
+  })
+
+  it('does not guess between two longer titles', async () => {
+    const [game, ...otherGames] = FIXTURES
+    const halves = ['A', 'B'].map(team => ({ ...game, title: `${game.title} ${team}` }))
+    const driver = await createDriverWithImport(FIXTURES)
+
+    expect(await listChangedTitles(driver, [...halves, ...otherGames])).toEqual([])
+  })
+})
+
 describe('events that moved under a new UID', () => {
   const createTimetable = (version, ...times) =>
     regenerateUids(
@@ -162,6 +187,17 @@ describe('events that moved under a new UID', () => {
     const titles = await listChangedTitles(driver, createTimetable('v2', ...newTimes))
 
     expect(titles).toHaveLength(expectedCount)
+  })
+
+  it('follows the first game past the second', async () => {
+    const driver = await createDriverWithImport(GAMES)
+
+    const titles = await listChangedTitles(
+      driver,
+      changeEvent(regenerateUids(GAMES), 0, getTime(17)),
+    )
+
+    expect(titles).toEqual(['Northside'])
   })
 
   it('follows a stable counter UID to a distant date', async () => {

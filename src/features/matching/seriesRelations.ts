@@ -3,12 +3,12 @@ import { mapInSlices } from '@/features/scheduling/timeSlicer'
 import { findOccurrence } from '@/features/snapshot/findOccurrence'
 import type { ParsedEvent } from '@/types/event'
 
-import { classifyUid } from './classifyUid'
+import { classifyUid, isShortUid } from './classifyUid'
 import { getEventKind } from './eventKind'
 import { isOnDevice, type ImportedEvent } from './importedEvents'
-import { areTitlesRelated } from './pairByIdentity'
 import { addPair, getOriginalStart, type Pairing } from './pairing'
 import { findReferencedOccurrence } from './seriesOccurrences'
+import { hasCompatibleTitle } from './similarity'
 
 /** One series with its overrides, in the open file and in earlier imports. */
 export interface SeriesRelation {
@@ -30,10 +30,10 @@ export const createSeriesRowFinder = (rows: ParsedEvent[]) => {
 
 const findImportedSeries = (overrideRow: ParsedEvent, candidates: ImportedEvent[]) => {
   const reference = { start: getOriginalStart(overrideRow), series: undefined }
-  const isCounterUid = classifyUid(overrideRow) === 'counter'
+  const needsTitle = classifyUid(overrideRow) === 'counter' && isShortUid(overrideRow.uid)
   return candidates.find(
     candidate =>
-      (!isCounterUid || areTitlesRelated(overrideRow, candidate)) &&
+      (!needsTitle || hasCompatibleTitle([overrideRow, candidate])) &&
       candidate.linkedEvents.some(({ link }) =>
         findReferencedOccurrence(link.fileSnapshot, reference),
       ),
@@ -75,7 +75,7 @@ const belongsToSeries = (override: ImportedEvent, series: ParsedEvent | Imported
   if (classifyUid(series) !== 'counter') return true
   if ('scheduleId' in series) return series.scheduleId === override.scheduleId
   const start = getOriginalStart(override)
-  return areTitlesRelated(series, override) && findOccurrence(series, start)?.start === start
+  return hasCompatibleTitle([series, override]) && findOccurrence(series, start)?.start === start
 }
 
 export const listSeriesRelations = (

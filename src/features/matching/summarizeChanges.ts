@@ -1,3 +1,4 @@
+import { formatRecurrenceRule, parseRecurrenceRule } from '@/features/recurrence/recurrenceRule'
 import { buildSnapshot } from '@/features/snapshot/buildEventSnapshots'
 import { findEditedFields } from '@/features/snapshot/mergeSnapshots'
 import { findChangedFields } from '@/features/snapshot/snapshotFields'
@@ -38,17 +39,38 @@ export const summarizeEdits = (event: ParsedEvent, linkedEvents: MatchedEvents):
   }
 }
 
+/** Returns `rrule` as far as a truncated expansion has written it. */
+const getWrittenRule = (rrule: string | null, linkedEvents: MatchedEvents) => {
+  const parts = rrule && parseRecurrenceRule(rrule)
+  const lastStart = linkedEvents
+    .map(({ link }) => link.fileSnapshot.start)
+    .reduce((left, right) => (right > left ? right : left))
+  const until = lastStart.replace(/[-:]/g, '')
+  return parts ? formatRecurrenceRule({ ...parts, count: null, until }) : rrule
+}
+
 /** Describes created and deleted occurrences as a change of the series' time, rule or exclusions. */
-const compareSeries = (event: ParsedEvent, linked: LinkedEvent, changes: DeviceChange[]) => {
+const compareSeries = (
+  event: ParsedEvent,
+  linkedEvents: MatchedEvents,
+  changes: DeviceChange[],
+) => {
+  const [linked] = linkedEvents
   const { base, current, hasChosenReminder } = getRowVersions(event, linked)
   const next = buildSnapshot(event)
   const after = hasChosenReminder ? { ...next, alarms: base.alarms } : next
   const before = { ...base, ...linked.link.parentSeries, exDates: after.exDates }
 
   if (before.start === after.start && before.rrule === after.rrule) {
+    const dateChanges = changes.filter(
+      change => change.linkedEvent ?? !change.changedFields.includes('rrule'),
+    )
+    const isExtended = dateChanges.length < changes.length
+    if (isExtended) before.rrule = getWrittenRule(before.rrule, linkedEvents)
+
     const addedStarts: IsoDate[] = []
     const removedStarts = new Set<IsoDate>()
-    for (const { linkedEvent, fileSnapshot, writtenSnapshot } of changes) {
+    for (const { linkedEvent, fileSnapshot, writtenSnapshot } of dateChanges) {
       const overriddenStart = linkedEvent?.link.recurrenceId
       if (!linkedEvent) addedStarts.push(fileSnapshot.start)
       else if (overriddenStart && overriddenStart !== event.recurrenceId) {
@@ -78,7 +100,7 @@ export const summarizeChanges = (
   const conflictingFields = listDistinct(fileChanges.flatMap(change => change.conflictingFields))
   const isUpdateOnly = fileChanges.every(change => change.linkedEvent && change.writtenSnapshot)
   if (!isUpdateOnly && getEventKind(event) !== 'override') {
-    return { ...compareSeries(event, linkedEvents[0], fileChanges), conflictingFields }
+    return { ...compareSeries(event, linkedEvents, fileChanges), conflictingFields }
   }
 
   const { base, current } = getRowVersions(event, firstChange.linkedEvent ?? linkedEvents[0])

@@ -9,6 +9,21 @@ const REMOVAL_MESSAGES = {
   missing: 'No longer in the file. It will be removed from your calendar.',
 }
 
+type ExpansionNotice = Extract<PlanNotice, { type: 'expanded' }>
+
+const describeOmission = ({ omitsEarlierDates, omitsLaterDates }: ExpansionNotice) => {
+  if (omitsEarlierDates && omitsLaterDates) return ' Earlier and later dates are left out.'
+  if (omitsEarlierDates) return ' Earlier dates are left out.'
+  return omitsLaterDates ? ' Later dates are left out.' : ''
+}
+
+const describeExpansion = (notice: ExpansionNotice) => {
+  const events = formatCount(notice.eventCount, 'single event')
+  const from = notice.omitsEarlierDates ? `from ${formatDayAndMonth(notice.firstStart)} ` : ''
+  const range = `${from}up to ${formatDayAndMonth(notice.lastStart)}`
+  return `Your calendar cannot repeat it this way, so it is added as ${events}, ${range}.${describeOmission(notice)}`
+}
+
 export const describeNotice = (
   notice: PlanNotice,
   targetCalendar: DeviceCalendar,
@@ -23,16 +38,12 @@ export const describeNotice = (
         tone: 'error',
         message: REMOVAL_MESSAGES[notice.reason],
       }
-    case 'expanded': {
-      const events = formatCount(notice.eventCount, 'single event')
-      const lastDay = formatDayAndMonth(notice.lastStart)
-      const ending = notice.isTruncated ? ' Later dates are left out.' : ''
+    case 'expanded':
       return {
         icon: 'repeat',
-        tone: notice.isTruncated ? 'warning' : 'accent',
-        message: `Your calendar cannot repeat it this way, so it is added as ${events}, up to ${lastDay}.${ending}`,
+        tone: notice.omitsEarlierDates || notice.omitsLaterDates ? 'warning' : 'accent',
+        message: describeExpansion(notice),
       }
-    }
     case 'privacyNotKept':
       return {
         icon: 'eye-outline',

@@ -59,11 +59,30 @@ describe('buildImportPlan', () => {
   })
 
   it.each([
+    ['FREQ=HOURLY', 1, { omitsEarlierDates: false, omitsLaterDates: true }],
+    ['FREQ=HOURLY', 10, { omitsEarlierDates: true, omitsLaterDates: true }],
+    ['FREQ=HOURLY;COUNT=1010', 10, { omitsEarlierDates: true, omitsLaterDates: false }],
+  ])('says which dates of %s it omits on %i March', async (rrule, day, expectedNotice) => {
+    const options = { now: Date.parse(getStart(day)) }
+
+    const { notices } = await createImportDriver().planFile([{ ...GAME, rrule }], options)
+
+    expect(notices).toMatchObject([{ type: 'expanded', eventCount: 1000, ...expectedNotice }])
+  })
+
+  it.each([
     [{ type: 'flagged', warnings: ['Unknown zone.'] }, { warnings: ['Unknown zone.'] }],
     [{ type: 'privacyNotKept' }, { isPrivate: true }],
     [{ type: 'noOccurrences' }, { rrule: 'FREQ=DAILY;COUNT=1', exDates: [GAME.start] }],
     [
-      { type: 'expanded', eventCount: 3, lastStart: getStart(6, 11), isTruncated: false },
+      {
+        type: 'expanded',
+        eventCount: 3,
+        firstStart: getStart(6),
+        lastStart: getStart(6, 11),
+        omitsEarlierDates: false,
+        omitsLaterDates: false,
+      },
       { rrule: 'FREQ=HOURLY;COUNT=3' },
     ],
   ])('gives the notice %j', async (expectedNotice, changes) => {

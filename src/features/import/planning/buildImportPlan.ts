@@ -33,17 +33,18 @@ const countPlans = (plans: RowPlan[]): ImportPlan['counts'] => {
   }
 }
 
-/** Deselecting a duplicate or a removal leaves nothing out, so it is not remembered. */
+/** Deselecting a duplicate or a removal leaves nothing out. A new row with a match starts deselected. */
+const isLeftOutByUser = ({ selected, status, dupState, match }: ParsedEvent) =>
+  !selected && status === 'confirmed' && (dupState === 'changed' || match === null)
+
 const listDeselectedEvents = (events: ParsedEvent[]): DeselectedEvent[] =>
-  events
-    .filter(row => !row.selected && row.status === 'confirmed' && row.dupState !== 'duplicate')
-    .map(({ uid, recurrenceId, fingerprint, title, start }) => ({
-      uid,
-      recurrenceId,
-      fingerprint,
-      title,
-      start,
-    }))
+  events.filter(isLeftOutByUser).map(({ uid, recurrenceId, fingerprint, title, start }) => ({
+    uid,
+    recurrenceId,
+    fingerprint,
+    title,
+    start,
+  }))
 
 /** Turns the user's choices into writes. Rejects when the target calendar cannot be queried. */
 export const buildImportPlan = async (

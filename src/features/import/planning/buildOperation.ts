@@ -46,6 +46,9 @@ export const buildOperation = (
       ? linkedEvent.link
       : buildIdentity(source ?? owner.event, seriesRow)
   const linkedAction = writtenSnapshot ? 'updated' : 'deleted'
+  // The cancellation's SEQUENCE tells an older file from one that reinstates the event. A file that
+  // has the series can withdraw the cancellation of an occurrence without raising any SEQUENCE.
+  const isCancellation = !writtenSnapshot && owner.event.status === 'cancelled' && !seriesRow
 
   return {
     action: linkedEvent ? linkedAction : 'created',
@@ -53,11 +56,12 @@ export const buildOperation = (
     uid: identity.uid,
     recurrenceId: identity.recurrenceId,
     fingerprint: identity.fingerprint,
-    sequence: identity.sequence,
+    sequence: isCancellation ? owner.event.sequence : identity.sequence,
     parentSeries: fileSnapshot.rrule === null ? identity.parentSeries : null,
     eventKey: linkedEvent?.link.eventKey ?? null,
     groupKey: change.groupKey,
     hasChosenReminder: change.hasChosenReminder,
+    canDiscardOccurrenceEdits: owner.event.match?.conflictingFields.includes('exDates'),
     calendarId: change.calendarId,
     calendarEventId: linkedEvent && getDeviceEventId(linkedEvent),
     fileSnapshot,

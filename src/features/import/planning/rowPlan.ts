@@ -57,7 +57,7 @@ const planCreate = (event: ParsedEvent, context: PlanContext): RowEffect => {
     buildCreation({ calendarId, groupKey }, snapshot, chosenAlarms),
   )
   // A copy shows what the file states, since the imported overrides are in another calendar.
-  const detachedStarts = event.match ? [] : (event.seriesContext?.detachedStarts ?? [])
+  const detachedStarts = event.dupState === 'new' ? (event.seriesContext?.detachedStarts ?? []) : []
   for (const start of detachedStarts) {
     changes = changes
       .map(change => excludeOccurrence(change, { start, series: event }))
