@@ -1,8 +1,7 @@
 import { mapInSlices, type TimeSlicer } from '@/features/scheduling/timeSlicer'
-import type { ParsedCalendar } from '@/types/event'
+import type { FileEvent, ParsedCalendar } from '@/types/event'
 
 import { createEventCollector, isDropped } from './events/eventCollector'
-import type { EventDraft } from './events/eventDraft'
 import { mergeDrafts } from './series/mergeDrafts'
 import type { Component } from './syntax/component'
 import { parseComponents } from './syntax/parseComponents'
@@ -19,13 +18,13 @@ interface ParseOptions {
 const readCalendarName = (calendar: Component): string | null =>
   readText(calendar, 'NAME') ?? readText(calendar, 'X-WR-CALNAME')
 
-const hasReplacementCharacter = (text: string | null): boolean => text?.includes('\uFFFD') ?? false
-
-/** A quoted-printable value is decoded after the file. */
-const hasUndecodableValue = ({ event }: EventDraft): boolean =>
-  hasReplacementCharacter(event.title) ||
-  hasReplacementCharacter(event.location) ||
-  hasReplacementCharacter(event.description)
+/** A quoted-printable value is decoded after the file, so it is checked separately. */
+const hasUndecodableText = (text: string, events: FileEvent[]): boolean =>
+  text.includes('\uFFFD') ||
+  (text.includes('QUOTED-PRINTABLE') &&
+    events.some(({ title, location, description }) =>
+      [title, location, description].join().includes('\uFFFD'),
+    ))
 
 /** Parses iCalendar text (RFC 5545). Rejects with `FileError` or `AbortError`. */
 export const parseCalendar = async (
@@ -39,11 +38,11 @@ export const parseCalendar = async (
     results.filter(result => 'event' in result),
     slicer,
   )
+  const events = await mapInSlices(mergeResult.drafts, assignIanaZone, slicer)
   return {
     name: calendars.map(readCalendarName).find(name => name !== null) ?? null,
-    events: await mapInSlices(mergeResult.drafts, assignIanaZone, slicer),
+    events,
     droppedEvents: [...results.filter(isDropped), ...mergeResult.droppedEvents],
-    hasUndecodableText:
-      hasReplacementCharacter(text) || mergeResult.drafts.some(hasUndecodableValue),
+    hasUndecodableText: hasUndecodableText(text, events),
   }
 }

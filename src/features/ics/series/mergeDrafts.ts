@@ -109,8 +109,8 @@ export const mergeDrafts = async (
   for (const [uid, group] of groupByKey(fileDrafts, ({ event }) => event.uid)) {
     if (uid === '') {
       drafts.push(...removeIdenticalRepeats(group))
-    } else if (group.length === 1) {
-      drafts.push(...group.map(flagRangeWithoutSeries))
+    } else if (group.length === 1 && group[0]) {
+      drafts.push(flagRangeWithoutSeries(group[0]))
     } else {
       const result = await mergeUidGroup(group, slicer)
       result.drafts.forEach(({ event }) => countDates(event))

@@ -13,7 +13,7 @@ export interface ContentLine {
 /** A link on a line of its own is stray text, not a property named HTTPS. */
 const PROPERTY_NAME = /^(?!HTTPS?$)[A-Z][A-Z0-9_.-]*$/
 /** So is a line such as `Doors: 19:00`. */
-const PROSE_LABEL = /^[A-Z][a-z]+:/
+const PROSE_LABEL = /^[A-Z][a-z]+: /
 /** Longer quoted parameters are embedded data, such as Thunderbird's ALTREP, and are cut off. */
 const MAX_QUOTED_PARAMETER_LENGTH = 2000
 const IGNORED_LINE: ContentLine = { name: null, parameterText: '', value: '' }
@@ -41,11 +41,10 @@ export const createContentLineParser = (): ((text: string) => ContentLine | null
       const upperCaseName = nameText.trim().toUpperCase()
       if (!PROPERTY_NAME.test(upperCaseName)) return null
       name = findPropertyName(upperCaseName)
+      if (name === null && PROSE_LABEL.test(text)) return null
       namesByText.set(nameText, name)
     }
-    if (name === null) {
-      return text[colonIndex + 1] === ' ' && PROSE_LABEL.test(text) ? null : IGNORED_LINE
-    }
+    if (name === null) return IGNORED_LINE
     if (nameEnd === colonIndex) {
       return { name, parameterText: '', value: text.slice(colonIndex + 1) }
     }
