@@ -49,6 +49,13 @@ describe.each([
   })
 })
 
+it('matches a named UID with another title and day when its SEQUENCE is higher', async () => {
+  const meeting = createEvent('Standup', 1, { uid: 'team-meeting@office.example' })
+  const revision = { ...meeting, title: 'Planning', sequence: 1, ...getTime(3) }
+
+  expect(await listStatesAfter([meeting], [revision])).toEqual([CHANGED])
+})
+
 describe('a one-event file with a short UID', () => {
   const ART = createEvent('Art', 1, { uid: '1' })
 
@@ -88,6 +95,11 @@ describe.each(['', 'event-'])('schedules with the UIDs %s0, 1, 2', prefix => {
       "next term's series",
       numberUids([createSeries()], prefix),
       numberUids([createSeries(getTime(50))], prefix),
+    ],
+    [
+      "next term's series when this term's has no end",
+      numberUids([createSeries({ rrule: 'FREQ=WEEKLY' })], prefix),
+      numberUids([createSeries({ rrule: 'FREQ=WEEKLY', ...getTime(51) })], prefix),
     ],
   ])('changes nothing for %s', async (_, importedEvents, events) => {
     expect(await listStatesAfter(importedEvents, events)).toEqual(events.map(() => NEW))

@@ -7,10 +7,12 @@ import type { DeselectedEvent } from '@/types/history'
 import { isShortUid } from './classifyUid'
 import { hasOccurrenceFrom, type ImportedEvent } from './importedEvents'
 import { getDistance, getFirstMidnight, getOriginalStart, type Pair } from './pairing'
-import { hasCompatibleTitle, isNearby, isOnSameDay } from './similarity'
+import { hasCompatibleTitle, isNearby, isOnSameDay, isRevised } from './similarity'
 
 /** Under a school term, because next term's file can repeat this term's UIDs and titles. */
 const MAX_POSTPONEMENT_MS = 84 * DAY_MS
+/** A series without an end shares a period with every later term, so only its start tells them apart. */
+const MAX_SERIES_SHIFT_MS = 28 * DAY_MS
 /** Some generators raise the SEQUENCE of every event in each export, so a long list proves nothing. */
 const MAX_REVISED_COUNT = 2
 
@@ -24,8 +26,6 @@ const hasShortUid = ([row]: UidPair) => isShortUid(row.uid)
 
 const hasOtherLocation = ([row, event]: UidPair) =>
   isImported(event) && (row.location?.trim() || null) !== event.location
-
-const isRevised = ([row, event]: UidPair) => isImported(event) && row.sequence > event.sequence
 
 const classifyChange = (pair: UidPair) => {
   const [row, event] = pair
@@ -44,6 +44,7 @@ const isSamePeriod = (moves: UidPair[]) => {
   const sharedMoves = moves.filter(
     ([row, event]) =>
       getDeviceInstant(row.start) >= oldStart &&
+      (row.rrule === null || getDistance(row, event) <= MAX_SERIES_SHIFT_MS) &&
       (isImported(event)
         ? hasOccurrenceFrom(event, newStart)
         : getDeviceInstant(event.start) >= newStart),

@@ -14,7 +14,7 @@ import {
   type Pairable,
   type Pairing,
 } from './pairing'
-import { hasCompatibleTitle, isNearby, isOnSameDay } from './similarity'
+import { hasCompatibleTitle, isNearby, isOnSameDay, isRevised } from './similarity'
 
 export const getKind = (event: ParsedEvent | ImportedEvent): EventKind =>
   'kind' in event ? event.kind : getEventKind(event)
@@ -22,7 +22,7 @@ export const getKind = (event: ParsedEvent | ImportedEvent): EventKind =>
 const isUidSufficient = (pair: Pair<Pairable>) => {
   const uidClass = classifyUid(pair[0])
   if (uidClass !== 'named') return uidClass === 'unique'
-  return hasCompatibleTitle(pair) || isOnSameDay(pair)
+  return hasCompatibleTitle(pair) || isOnSameDay(pair) || isRevised(pair)
 }
 
 /** Selects the only row and the only candidate of a UID, if that UID identifies an event. */

@@ -8,6 +8,8 @@ import type { EventIdentity } from '@/types/history'
 export interface Pairable extends EventIdentity {
   title: string
   start: IsoDate
+  /** Unknown for a deselected event. */
+  sequence?: number
 }
 
 /** A one-to-one assignment of candidates to rows, built in passes from strong to weak evidence. */

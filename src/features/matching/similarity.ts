@@ -37,3 +37,6 @@ export const isNearby = ([row, candidate]: Pair<Pairable>): boolean =>
 
 export const isOnSameDay = ([row, candidate]: EventPair): boolean =>
   getDeviceDay(row.start) === getDeviceDay(candidate.start)
+
+export const isRevised = ([row, { sequence }]: Pair<Pairable>): boolean =>
+  sequence !== undefined && row.sequence > sequence
