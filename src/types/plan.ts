@@ -60,8 +60,10 @@ export interface ImportPlan {
   copyableDuplicateCount: number
 }
 
+/** Valid until the next run. */
 export interface UndoPlan {
   record: ImportRecord
+  items: PlanItem[]
   /** All links of the record. */
   links: ImportedEventLink[]
   /** File events changed since the import, by the user or by a later import. */
