@@ -160,3 +160,10 @@ describe('appearance', () => {
     expect(header).toEqual({ width: 1024, height: 1024, colorType: PNG_COLOR_TYPE_RGB })
   })
 })
+
+it('links a calendar module that logs no event property', () => {
+  const source = readText('node_modules/react-native-calendar-events/ios/RNCalendarEvents.m')
+  const logStatements = source.split('\n').filter(line => line.includes('NSLog('))
+
+  expect(logStatements.filter(statement => /\bevent\./.test(statement))).toEqual([])
+})
