@@ -3,6 +3,7 @@ import { parseCalendar } from '@/features/ics/parseCalendar'
 import { prepareEvents } from '@/features/matching/prepareEvents'
 import { throttleListener } from '@/features/scheduling/throttleListener'
 import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
+import { invalidateDeviceZone } from '@/features/timeZone/zoneRules'
 import type { IncomingFile } from '@/services/file/FileGateway'
 import { FileError } from '@/types/FileError'
 import type { ImportSession } from '@/types/session'
@@ -79,6 +80,8 @@ export const createSessionSlice: SliceCreator<SessionSlice> = (store, services) 
   }
 
   const openFile = (file: IncomingFile) => {
+    // A file can arrive before the app state becomes active.
+    invalidateDeviceZone()
     sessionCount += 1
     const session = createSession(String(sessionCount), file.name)
     replaceSession(session)

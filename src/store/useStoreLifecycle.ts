@@ -1,15 +1,18 @@
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
 import type { StoreApi } from 'zustand'
+import { invalidateDeviceZone } from '@/features/timeZone/zoneRules'
 import type { StoreState } from './StoreState'
 
 export const useStoreLifecycle = (store: StoreApi<StoreState>) => {
   useEffect(() => {
     const { loadHistory, invalidateMatches, cancelRun } = store.getState()
     loadHistory()
-    // The user may have edited the calendar, or granted permission, in another app.
+    // The calendar, the permission and the time zone can change in the background.
     const subscription = AppState.addEventListener('change', status => {
-      if (status === 'active') invalidateMatches()
+      if (status !== 'active') return
+      invalidateDeviceZone()
+      invalidateMatches()
     })
 
     return () => {

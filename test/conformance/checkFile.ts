@@ -2,6 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { DAY_MS } from '@/features/timeZone/isoDate'
+import { invalidateDeviceZone } from '@/features/timeZone/zoneRules'
 import { FileError } from '@/types/FileError'
 import { createTestDevice } from '@test/fakes/calendar/createTestDevice'
 
@@ -67,6 +68,7 @@ export const checkFile = async (name: string, { inputDirectory, outputDirectory 
     throw new Error(`${expectationPath} needs deviceTimeZone, window, and occurrences or --output`)
   }
   process.env.TZ = expected.deviceTimeZone
+  invalidateDeviceZone()
 
   const problems: string[] = []
   for (const platform of PLATFORMS) {

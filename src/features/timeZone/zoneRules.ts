@@ -1,33 +1,38 @@
 import { getOrCreate } from '@/features/collections/maps'
 import type { EventSchedule, TimeZoneRules } from '@/types/event'
 
-import { createIanaRules } from './ianaRules'
-import { DAY_MS, MINUTE_MS } from './isoDate'
+import { createIanaRules, isSupportedZone } from './ianaRules'
+import { MINUTE_MS } from './isoDate'
 import { createFixedRules } from './utcOffset'
 
-const HALF_YEAR_MS = 183 * DAY_MS
-
 const UTC_RULES = createFixedRules(0)
-const DEVICE_RULES: TimeZoneRules = {
+/** For a device zone whose name Intl reports but does not accept. */
+const DATE_RULES: TimeZoneRules = {
   getOffset: instant => 0 - new Date(instant).getTimezoneOffset() * MINUTE_MS,
 }
 
 const rulesByName = new Map([['UTC', UTC_RULES]])
-let deviceZone: { offsetKey: string; name: string } | null = null
+let deviceZone: { name: string; rules: TimeZoneRules } | null = null
+
+// Intl follows a change of the device zone. Hermes' Date keeps its cached offset until a restart.
+const readDeviceZone = () => {
+  const name = new Intl.DateTimeFormat().resolvedOptions().timeZone
+  return { name, rules: isSupportedZone(name) ? getZoneRules(name) : DATE_RULES }
+}
+
+const getDeviceZone = () => (deviceZone ??= readDeviceZone())
+
+/** Makes the next use of the device zone read it again. */
+export const invalidateDeviceZone = (): void => {
+  deviceZone = null
+}
 
 /** Returns the rules of the IANA zone `name`, or of the device zone for null. */
 export const getZoneRules = (name: string | null): TimeZoneRules =>
-  name === null ? DEVICE_RULES : getOrCreate(rulesByName, name, createIanaRules)
+  name === null ? getDeviceZone().rules : getOrCreate(rulesByName, name, createIanaRules)
 
-/** Returns the IANA name of the device zone. It is cached until the device's offsets change. */
-export const getDeviceTimeZone = (): string => {
-  const now = Date.now()
-  const offsetKey = `${DEVICE_RULES.getOffset(now)}/${DEVICE_RULES.getOffset(now + HALF_YEAR_MS)}`
-  if (deviceZone?.offsetKey !== offsetKey) {
-    deviceZone = { offsetKey, name: new Intl.DateTimeFormat().resolvedOptions().timeZone }
-  }
-  return deviceZone.name
-}
+/** Returns the IANA name of the device zone. */
+export const getDeviceTimeZone = (): string => getDeviceZone().name
 
 /** Returns the rules in which the recurrence of `schedule` is evaluated. */
 export const getScheduleRules = (schedule: EventSchedule): TimeZoneRules =>
