@@ -117,7 +117,7 @@ export interface ImportedEventLink extends PlanOperation {
   /** The failure of the write (state `failed`) or of its undo (any later state). */
   error: WriteError | null
   attempt?: WriteAttempt
-  /** Start of the device event after the latest write by any record. */
+  /** The last start that a write by any record gave or found. Unset while a create is in flight. */
   latestStart?: IsoDate
 }
 

@@ -100,6 +100,20 @@ describe.each(NATIVE_PLATFORMS)(
       await fc.assert(property, PARAMETERS)
     })
 
+    it('undoing every record, oldest first, leaves no imported event', async () => {
+      const property = fc.asyncProperty(stepsArbitrary, async steps => {
+        const driver = createRunDriver(platform)
+        await runSteps(driver, steps)
+
+        for (const record of (await driver.readRecords()).reverse()) {
+          if (record.status !== 'undone') await driver.runUndo(record, { includeEdited: true })
+        }
+
+        expect(driver.device.getContents()).toEqual([])
+      })
+      await fc.assert(property, PARAMETERS)
+    })
+
     it('undoing every record, newest first, restores the starting calendar', async () => {
       const property = fc.asyncProperty(stepsArbitrary, async steps => {
         const driver = createRunDriver(platform)

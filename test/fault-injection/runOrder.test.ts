@@ -7,6 +7,11 @@ import {
 import { FAMILY_CALENDAR } from '@test/fakes/calendar/defaultCalendars'
 import { createRunDriver } from './createRunDriver'
 
+const SERIES = { title: 'Training', rrule: 'FREQ=WEEKLY;COUNT=4' }
+const SECOND_START = '2027-03-13T09:00:00Z'
+
+const setUniqueUid = operation => ({ ...operation, uid: '9f3c7a1be04d5c21@club.example' })
+
 describe('the undo of a removal, after the undo of the import that added the event', () => {
   it('does not restore the event', async () => {
     const { importEvents, listTitles, runImport, runUndo } = createRunDriver()
@@ -48,6 +53,34 @@ describe('a retry', () => {
     await runRetry(earlier.record)
 
     expect(device.getContents()).toMatchObject([{ location: null }])
+  })
+
+  it.each([
+    ['skips', 'shows', [], ['Training']],
+    ['adds', 'excludes', [SECOND_START], ['Moved', 'Training']],
+  ])(
+    '%s a moved occurrence that a later version of its series %s',
+    async (_action, _state, exDates, expectedTitles) => {
+      const { listTitles, runImport, runRetry } = createRunDriver()
+      const series = createCreateOperation({ ...SERIES, exDates: [SECOND_START] })
+      const override = { ...createCreateOperation({ title: 'Moved' }), recurrenceId: SECOND_START }
+      const { record } = await runImport([series, override].map(setUniqueUid), { cancelAfter: 0 })
+      await runImport([setUniqueUid(createCreateOperation({ ...SERIES, exDates }))])
+
+      await runRetry(record)
+
+      expect(listTitles()).toEqual(expectedTitles)
+    },
+  )
+
+  it('does not add an event that later imports have added and removed', async () => {
+    const { importEvents, listTitles, runImport, runRetry } = createRunDriver()
+    const { record } = await runImport([createCreateOperation()], { cancelAfter: 0 })
+    await runImport((await importEvents({})).links.map(createDeleteOperation))
+
+    await runRetry(record)
+
+    expect(listTitles()).toEqual([])
   })
 
   it('does not double an event that the user has typed in without its location', async () => {

@@ -29,5 +29,5 @@ export const buildUndoPlan = async (
 
   const editedItemIndexes = [...editedIndexes]
   const editedEvents = editedItemIndexes.flatMap(itemIndex => items[itemIndex] ?? [])
-  return { record, links, editedEvents, editedItemIndexes }
+  return { record, items, links, editedEvents, editedItemIndexes }
 }

@@ -1,6 +1,6 @@
-import { findChangedFields } from '@/features/snapshot/snapshotFields'
 import type { DeviceEvent } from '@/types/device'
 import type { ImportedEventLink } from '@/types/history'
+import { hasContent } from './eventIdentity'
 import { findOccurrenceEdits } from './findOccurrenceEdits'
 import type { OccurrenceIndex } from './occurrenceIndex'
 
@@ -14,9 +14,10 @@ export const isEditedSinceWrite = async (
   occurrences: OccurrenceIndex,
 ): Promise<boolean> => {
   const hasKnownContent = [link.writtenSnapshot, link.previousSnapshot].some(
-    snapshot => snapshot && findChangedFields(snapshot, event.snapshot).length === 0,
+    snapshot => snapshot && hasContent(event, snapshot),
   )
   if (!hasKnownContent) return true
+  if (event.snapshot.rrule === null) return false
   const { hasChangedOccurrence, absentStarts } = await findOccurrenceEdits(event, occurrences)
   return hasChangedOccurrence || absentStarts.length > 0
 }

@@ -1,4 +1,4 @@
-import type { RecordContent } from '@/services/history/HistoryStore'
+import type { RunContent } from '@/services/history/HistoryStore'
 import type { ImportedEventLink, UndoCounts, WriteAction } from '@/types/history'
 import type { PlanItem } from '@/types/plan'
 import { listItemIndexes } from './linkState'
@@ -29,7 +29,7 @@ export const countLink = (tally: ItemTally, link: ImportedEventLink, delta: 1 | 
   if (link.attempt) tally.unresolvedCount += delta
 }
 
-export const tallyItems = ({ items, links }: RecordContent): ItemTally[] => {
+export const tallyItems = ({ items, links }: RunContent): ItemTally[] => {
   const tallies = items.map(item => ({
     item,
     unresolvedCount: 0,

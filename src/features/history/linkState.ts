@@ -37,7 +37,7 @@ export const markSucceeded = (
   error: null,
   attempt: undefined,
   calendarEventId,
-  latestStart: link.attempt?.after?.start,
+  latestStart: (link.attempt?.after ?? link.attempt?.before)?.start,
 })
 
 /** For an attempt that is known to have had no effect. */

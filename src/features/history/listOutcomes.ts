@@ -1,4 +1,4 @@
-import type { RecordContent } from '@/services/history/HistoryStore'
+import type { RunContent } from '@/services/history/HistoryStore'
 import type { EventOutcome, OutcomeStatus, WriteError } from '@/types/history'
 import { getImportStatus, getUndoStatus, type ItemTally, tallyItems } from './itemTally'
 import { listItemIndexes } from './linkState'
@@ -9,11 +9,12 @@ const buildOutcome = (
   error: WriteError | null = null,
 ): EventOutcome => {
   const skipReason = status === 'skipped' ? (item.skipReason ?? 'superseded') : null
-  return { ...item, status, skipReason, error }
+  const { title, start, allDay, rrule, action, changedFields } = item
+  return { title, start, allDay, rrule, action, changedFields, status, skipReason, error }
 }
 
 /** Returns one outcome for each file event, in plan order. */
-export const listOutcomes = (content: RecordContent): EventOutcome[] => {
+export const listOutcomes = (content: RunContent): EventOutcome[] => {
   const importErrors = new Map<number, WriteError>()
   const undoErrors = new Map<number, WriteError>()
   for (const link of content.links) {

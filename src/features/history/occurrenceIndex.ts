@@ -1,5 +1,6 @@
-import { groupByKey } from '@/features/collections/maps'
+import { getOrCreate, groupByKey } from '@/features/collections/maps'
 import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
+import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
 import { DAY_MS, formatIsoInstant } from '@/features/timeZone/isoDate'
 import type { CalendarGateway } from '@/services/calendar/CalendarGateway'
 import type { DeviceOccurrence } from '@/types/device'
@@ -31,12 +32,30 @@ const getFirstStart = (snapshot: EventSnapshot) =>
 /** Platforms trim text and change its line endings. */
 export const collapseWhitespace = (text: string | null) => text?.replace(/\s+/g, ' ').trim() ?? ''
 
-const getSearchKey = (title: string, start: IsoDate) => `${start} ${collapseWhitespace(title)}`
+interface PeriodIndex {
+  byEventId: Map<string, DeviceOccurrence[]>
+  byStart: Map<IsoDate, DeviceOccurrence[]>
+  /** Filled for each start on first use, because normalizing every title is slow. */
+  byStartAndTitle: Map<IsoDate, Map<string, DeviceOccurrence[]>>
+}
 
-const indexOccurrences = (occurrences: DeviceOccurrence[]) => ({
-  bySearchKey: groupByKey(occurrences, ({ title, start }) => getSearchKey(title, start)),
-  byEventId: groupByKey(occurrences, occurrence => occurrence.eventId),
-})
+const createGroup = (): DeviceOccurrence[] => []
+
+const indexOccurrences = async (occurrences: DeviceOccurrence[], prefix: string) => {
+  const index: PeriodIndex = {
+    byEventId: new Map(),
+    byStart: new Map(),
+    byStartAndTitle: new Map(),
+  }
+  const slicer = createTimeSlicer()
+  for (const occurrence of occurrences) {
+    if (!occurrence.start.startsWith(prefix)) continue
+    getOrCreate(index.byEventId, occurrence.eventId, createGroup).push(occurrence)
+    getOrCreate(index.byStart, occurrence.start, createGroup).push(occurrence)
+    if (slicer.isExpired()) await slicer.yieldControl()
+  }
+  return index
+}
 
 /** Use the `year` period for many lookups and `day` for a few. */
 export const createOccurrenceIndex = (
@@ -44,9 +63,9 @@ export const createOccurrenceIndex = (
   period: keyof typeof PERIODS = 'year',
 ): OccurrenceIndex => {
   const { prefixLength, durationMs } = PERIODS[period]
-  const periodIndexes = new Map<string, ReturnType<typeof indexOccurrences>>()
+  const periodIndexes = new Map<string, PeriodIndex>()
 
-  const listPeriod = async (calendarId: string, prefix: string) => {
+  const indexPeriod = async (calendarId: string, prefix: string) => {
     const periodStart = Date.parse(prefix)
     // The margin covers all-day events, which start at midnight in the device zone.
     const occurrences = await calendar.listOccurrences({
@@ -54,13 +73,13 @@ export const createOccurrenceIndex = (
       end: formatIsoInstant(periodStart + durationMs + DAY_MS),
       calendarIds: [calendarId],
     })
-    return occurrences.filter(({ start }) => start.startsWith(prefix))
+    return indexOccurrences(occurrences, prefix)
   }
 
   const loadPeriod = async (calendarId: string, date: IsoDate) => {
     const prefix = date.slice(0, prefixLength)
     const key = `${prefix} ${calendarId}`
-    const index = periodIndexes.get(key) ?? indexOccurrences(await listPeriod(calendarId, prefix))
+    const index = periodIndexes.get(key) ?? (await indexPeriod(calendarId, prefix))
     periodIndexes.set(key, index)
     return index
   }
@@ -68,8 +87,13 @@ export const createOccurrenceIndex = (
   return {
     findByTitleAndStart: async (calendarId, snapshot) => {
       const start = getFirstStart(snapshot)
-      const { bySearchKey } = await loadPeriod(calendarId, start)
-      return bySearchKey.get(getSearchKey(snapshot.title, start)) ?? []
+      const { byStart, byStartAndTitle } = await loadPeriod(calendarId, start)
+      const group = byStart.get(start)
+      if (!group) return []
+      const byTitle = getOrCreate(byStartAndTitle, start, () =>
+        groupByKey(group, ({ title }) => collapseWhitespace(title)),
+      )
+      return byTitle.get(collapseWhitespace(snapshot.title)) ?? []
     },
     groupByEvent: async (calendarId, date) => (await loadPeriod(calendarId, date)).byEventId,
   }

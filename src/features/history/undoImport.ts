@@ -24,7 +24,7 @@ export const undoImport = async (
   { includeEdited, ...options }: RunOptions & { includeEdited: boolean },
 ): Promise<RunResult> => {
   const { record } = plan
-  const content = await services.history.readRecordContent(record.id)
+  const content = { items: plan.items, links: plan.links }
   const editedIndexes = new Set(plan.editedItemIndexes)
 
   return executeRun({ direction: 'undo', record, content, services, options }, async run => {

@@ -7,9 +7,13 @@ export interface RecordListing {
   unreadableCount: number
 }
 
-export interface RecordContent {
+/** What a run works on. */
+export interface RunContent {
   items: PlanItem[]
   links: ImportedEventLink[]
+}
+
+export interface RecordContent extends RunContent {
   deselectedEvents: DeselectedEvent[]
 }
 

@@ -7,7 +7,7 @@ import {
   tallyItems,
 } from '@/features/history/itemTally'
 import { listItemIndexes } from '@/features/history/linkState'
-import type { RecordContent } from '@/services/history/HistoryStore'
+import type { RunContent } from '@/services/history/HistoryStore'
 import type { ImportCounts, ImportedEventLink, UndoCounts } from '@/types/history'
 
 export interface RunCounts {
@@ -19,7 +19,7 @@ export interface RunCounts {
 }
 
 /** Keeps a record's counts of file events current, in constant time per link change. */
-export const createCounter = (content: RecordContent) => {
+export const createCounter = (content: RunContent) => {
   const tallies = tallyItems(content)
   const importCounts = { created: 0, updated: 0, deleted: 0, skipped: 0, failed: 0, pending: 0 }
   const undoCounts = { removed: 0, restored: 0, missing: 0, kept: 0 }

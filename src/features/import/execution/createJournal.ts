@@ -1,5 +1,5 @@
-import type { HistoryStore, RecordContent } from '@/services/history/HistoryStore'
-import type { ImportedEventLink, ImportRecord, StopReason } from '@/types/history'
+import type { HistoryStore, RunContent } from '@/services/history/HistoryStore'
+import type { DeselectedEvent, ImportedEventLink, ImportRecord, StopReason } from '@/types/history'
 import { createCounter } from './createCounter'
 import { RECORD_BUILDERS, type RunDirection } from './recordBuilders'
 import { throwStorageError } from './runErrors'
@@ -13,7 +13,7 @@ export interface Journal {
   getLinkByEventId: (calendarEventId: string) => ImportedEventLink | undefined
   /** Whether a link has had this device id at any time in the run. */
   hadEventId: (calendarEventId: string) => boolean
-  createRecord: () => Promise<void>
+  createRecord: (deselectedEvents: DeselectedEvent[]) => Promise<void>
   /** Marks a stored record as interrupted again. */
   reopenRecord: () => Promise<void>
   saveLink: (link: ImportedEventLink) => Promise<void>
@@ -24,7 +24,7 @@ export interface Journal {
 interface JournalOptions {
   direction: RunDirection
   record: ImportRecord
-  content: RecordContent
+  content: RunContent
 }
 
 export const createJournal = (
@@ -63,8 +63,10 @@ export const createJournal = (
     getLinkByEventId: calendarEventId => linkByEventId.get(calendarEventId),
     hadEventId: calendarEventId => allIds.has(calendarEventId),
 
-    createRecord: () =>
-      history.createRecord(buildRecord('interrupted'), content).catch(throwStorageError),
+    createRecord: deselectedEvents =>
+      history
+        .createRecord(buildRecord('interrupted'), { ...content, deselectedEvents })
+        .catch(throwStorageError),
 
     reopenRecord: () => saveProgress([]),
 

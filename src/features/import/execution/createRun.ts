@@ -1,7 +1,7 @@
 import { createOccurrenceIndex, type OccurrenceIndex } from '@/features/history/occurrenceIndex'
 import { createTimeSlicer, type TimeSlicer } from '@/features/scheduling/timeSlicer'
 import type { CalendarGateway } from '@/services/calendar/CalendarGateway'
-import type { RecordContent } from '@/services/history/HistoryStore'
+import type { RunContent } from '@/services/history/HistoryStore'
 import type { DataServices } from '@/services/Services'
 import type { ImportRecord } from '@/types/history'
 import type { WriteProgress } from '@/types/plan'
@@ -20,7 +20,7 @@ export interface RunRequest {
   direction: RunDirection
   /** `record` and `content` are the state before the run. */
   record: ImportRecord
-  content: RecordContent
+  content: RunContent
   services: DataServices
   options: RunOptions
 }
@@ -43,9 +43,9 @@ export const createRun = ({ services, ...request }: RunRequest): Run => {
   return {
     ...request,
     calendar,
+    slicer: createTimeSlicer(),
     journal: createJournal(request, history),
     occurrences: createOccurrenceIndex(calendar),
-    slicer: createTimeSlicer(),
     loadOtherImports: () => {
       otherImports ??= readOtherImports(record, content.links, history).catch(throwStorageError)
       return otherImports

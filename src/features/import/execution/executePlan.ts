@@ -59,10 +59,10 @@ export const executePlan = async (
     (operation, index) => buildLink(operation, record.id, index),
     createTimeSlicer(),
   )
-  const content = { items: plan.items, links, deselectedEvents: plan.deselectedEvents }
+  const content = { items: plan.items, links }
 
   return executeRun({ direction: 'import', record, content, services, options }, async run => {
-    await run.journal.createRecord()
+    await run.journal.createRecord(plan.deselectedEvents)
     await skipExistingOccurrences(run)
     const pendingLinks = run.journal.links.filter(link => link.state === 'pending')
     await writeLinks(run, pendingLinks)

@@ -14,6 +14,7 @@ export const executeRun = async (
   runSteps: (run: Run) => Promise<void>,
 ): Promise<RunResult> => {
   const run = createRun(request)
+  if (run.slicer.isExpired()) await run.slicer.yieldControl()
   const stopReason = await runSteps(run).then(() => null, getStopReason)
   const record = await run.journal.finishRecord(stopReason)
   return { record, outcomes: listOutcomes({ ...request.content, links: [...run.journal.links] }) }

@@ -21,8 +21,8 @@ export const confirmByLaterWrite = async (
 ): Promise<ImportedEventLink | null> => {
   const { calendarEventId, latestStart } = link
   const writtenLink = { ...markSucceeded(link, calendarEventId), latestStart }
-  // Only a later write can have stored an id for an unresolved create.
-  if (!before) return calendarEventId === null ? null : writtenLink
+  // Only a later write can have stored a start for an unresolved create.
+  if (!before) return latestStart === undefined ? null : writtenLink
 
   const foundSnapshot = (await findLaterLink(run, link))?.previousSnapshot
   if (!foundSnapshot || !after) return null

@@ -1,3 +1,4 @@
+import { readRemovedLinks } from '@/features/matching/removedLinks'
 import type { HistoryStore } from '@/services/history/HistoryStore'
 import type { ImportedEventLink, ImportRecord } from '@/types/history'
 
@@ -8,6 +9,7 @@ export interface OtherImports {
   earlierLinks: ImportedEventLink[]
   /** By `eventKey`. */
   laterLinks: ReadonlyMap<string, ImportedEventLink>
+  laterDeleteLinks: ImportedEventLink[]
   /** Events that the record deleted and whose creation has been undone since. */
   undoneEventKeys: ReadonlySet<string>
 }
@@ -49,10 +51,15 @@ export const readOtherImports = async (
   const laterLinks = otherLinks.filter(link => laterRecordIds.has(link.recordId))
   const ownEventKeys = new Set(links.map(link => link.eventKey))
   const unrelatedLinks = otherLinks.filter(link => !ownEventKeys.has(link.eventKey))
+  const laterSchedules = schedules.map(schedule => ({
+    ...schedule,
+    records: schedule.records.filter(({ id }) => laterRecordIds.has(id)),
+  }))
   return {
     linkByEventId: new Map(unrelatedLinks.map(link => [link.calendarEventId, link])),
     earlierLinks: otherLinks.filter(link => !laterRecordIds.has(link.recordId)),
     laterLinks: new Map(laterLinks.map(link => [link.eventKey, link])),
+    laterDeleteLinks: await readRemovedLinks(laterSchedules, history),
     undoneEventKeys: await readUndoneEventKeys(records.slice(recordIndex + 1), links, history),
   }
 }

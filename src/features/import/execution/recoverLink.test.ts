@@ -1,6 +1,10 @@
 import { CalendarError } from '@/services/calendar/CalendarError'
 import { createSnapshot } from '@test/factories/events'
-import { createCreateOperation, createUpdateOperation } from '@test/factories/history'
+import {
+  createCreateOperation,
+  createDeleteOperation,
+  createUpdateOperation,
+} from '@test/factories/history'
 import { FAMILY_CALENDAR } from '@test/fakes/calendar/defaultCalendars'
 import { createRunDriver } from '@test/fault-injection/createRunDriver'
 
@@ -67,6 +71,18 @@ describe('an unresolved write on which a later import has built', () => {
 
     expect(outcomes).toMatchObject([{ status }])
     expect(driver.listTitles()).toEqual(['Replay'])
+  })
+
+  it('is not repeated by a retry when the later import has deleted the event', async () => {
+    const driver = createRunDriver()
+    const record = await runUnresolvedWrite(driver, createCreateOperation())
+    const [link] = await driver.readLinks(record)
+    const [{ id }] = driver.device.listStoredEvents()
+    await driver.runImport([createDeleteOperation({ ...link, calendarEventId: id })])
+
+    await driver.runRetry(record)
+
+    expect(driver.listTitles()).toEqual([])
   })
 })
 

@@ -72,6 +72,8 @@ export const resolveChange = async (
   if (isEdited && !canOverwriteEdits) throw createEditedError(current)
 
   if (target && run.calendar.canUpdateInPlace(current.snapshot, target)) return { current, target }
+  // `isEditedSinceWrite` has already compared the occurrences.
+  if (isApplied(link) && !isEdited) return { current, target }
 
   // Deleting or replacing a series also deletes its changed occurrences.
   const { hasChangedOccurrence, absentStarts } = await findOccurrenceEdits(current, run.occurrences)

@@ -1,59 +1,12 @@
-import { groupByKey } from '@/features/collections/maps'
 import { isSameText } from '@/features/history/eventIdentity'
-import { findLinkedEvents } from '@/features/history/findLinkedEvents'
 import { getNextChange, listItemIndexes, markSuperseded } from '@/features/history/linkState'
-import { classifyUid } from '@/features/matching/classifyUid'
-import { getUidKey } from '@/features/matching/pairing'
-import { mapInSlices } from '@/features/scheduling/timeSlicer'
 import { findChangedFields } from '@/features/snapshot/snapshotFields'
-import { DAY_MS, parseIsoDate } from '@/features/timeZone/isoDate'
 import type { ImportedEventLink } from '@/types/history'
 import type { EventSnapshot } from '@/types/snapshot'
 import type { Run } from './createRun'
+import { findOutdatedItems } from './findOutdatedItems'
 import { hasLaterWrite } from './laterWrites'
 import type { OtherImports } from './readOtherImports'
-
-const WEEK_MS = 7 * DAY_MS
-
-/** Whether two links with the same UID describe one file event. */
-const isSameFileEvent = (link: ImportedEventLink, other: ImportedEventLink) => {
-  const uidClass = classifyUid(link)
-  if (uidClass === 'unique') return true
-  const { title, start } = link.fileSnapshot
-  const distance = Math.abs(parseIsoDate(start) - parseIsoDate(other.fileSnapshot.start))
-  return title === other.fileSnapshot.title && (uidClass === 'named' || distance < WEEK_MS)
-}
-
-/** Returns a predicate: another import has put a version of the link's file event on the device. */
-const createUidMatcher = async (run: Run, links: ImportedEventLink[], others: OtherImports) => {
-  const uidKeys = new Set(links.map(getUidKey))
-  const groupExistingLinks = async (otherLinks: ImportedEventLink[]) => {
-    const candidates = otherLinks.filter(other => uidKeys.has(getUidKey(other)))
-    const events = await findLinkedEvents(candidates, run.calendar)
-    return groupByKey(
-      candidates.filter((_, index) => events[index]),
-      getUidKey,
-    )
-  }
-  const laterGroups = await groupExistingLinks([...others.laterLinks.values()])
-  const earlierGroups = await groupExistingLinks(others.earlierLinks)
-  const ownGroups = groupByKey(run.journal.links, getUidKey)
-
-  return (link: ImportedEventLink) => {
-    const uidKey = getUidKey(link)
-    const isSharedUid = ownGroups.get(uidKey)?.some(own => own.itemIndex !== link.itemIndex)
-    const isWholeEvent = run.content.items[link.itemIndex]?.action === link.action
-    const isCreate = link.action === 'created'
-    if (isSharedUid || !(isWholeEvent || isCreate)) return false
-    if (laterGroups.get(uidKey)?.some(other => isSameFileEvent(link, other))) return true
-
-    // An earlier import can have been finished after this one was planned.
-    const isCreatedByRetry = (other: ImportedEventLink) =>
-      other.calendarId === link.calendarId && other.fileSnapshot.title === link.fileSnapshot.title
-    const isNewEvent = isWholeEvent && isCreate && classifyUid(link) !== 'counter'
-    return isNewEvent && (earlierGroups.get(uidKey) ?? []).some(isCreatedByRetry)
-  }
-}
 
 /** Returns a predicate that pairs each link with at most one equal event of another origin. */
 const createContentMatcher = (
@@ -103,16 +56,8 @@ export const skipSupersededLinks = async (run: Run, links: ImportedEventLink[]) 
   // An equal event of an earlier import existed beside the event that an undo restores.
   const ignoredLinks = run.direction === 'undo' ? others.earlierLinks : []
   const hasEqualEvent = createContentMatcher(run, others, ignoredLinks)
-  const createLinks = links.filter(link => getNextChange(link).before === null)
-  const hasOtherVersion = await createUidMatcher(run, createLinks, others)
   // The other version decides the whole file event, so its updates and deletes are outdated too.
-  const outdatedItemIndexes = new Set(
-    await mapInSlices(
-      createLinks,
-      link => (hasOtherVersion(link) ? link.itemIndex : null),
-      run.slicer,
-    ),
-  )
+  const outdatedItemIndexes = await findOutdatedItems(run, links, others)
 
   for (const link of links) {
     if (run.slicer.isExpired()) await run.slicer.yieldControl()

@@ -56,19 +56,19 @@ const splitText = (text: string) => {
   return parts
 }
 
+/** Returns the texts, by key, that hold one long `text`. */
+const serializeParts = (key: string, text: string) => {
+  const parts = Object.fromEntries(splitText(text).map((part, index) => [`${key}#${index}`, part]))
+  const head = JSON.stringify({ version: FORMAT_VERSION, partKeys: Object.keys(parts) })
+  return { [key]: head, ...parts }
+}
+
 const serializeEntries = (entries: Entry[]) => {
   const texts: Record<string, string> = Object.create(null)
   for (const [key, data] of entries) {
     const text = JSON.stringify({ version: FORMAT_VERSION, data })
-    if (text.length <= MAX_VALUE_LENGTH) {
-      texts[key] = text
-      continue
-    }
-    const parts = Object.fromEntries(
-      splitText(text).map((part, index) => [`${key}#${index}`, part]),
-    )
-    texts[key] = JSON.stringify({ version: FORMAT_VERSION, partKeys: Object.keys(parts) })
-    Object.assign(texts, parts)
+    if (text.length <= MAX_VALUE_LENGTH) texts[key] = text
+    else Object.assign(texts, serializeParts(key, text))
   }
   return texts
 }
