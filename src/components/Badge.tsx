@@ -16,7 +16,7 @@ export const Badge = ({ label, icon, tone }: BadgeProps) => {
 
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <Icon name={icon} size={13} color={tone} />
+      <Icon isInline name={icon} size={13} color={tone} />
       <AppText variant="badge" color={tone} style={styles.label}>
         {label}
       </AppText>

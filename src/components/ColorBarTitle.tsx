@@ -4,6 +4,13 @@ import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout'
 import { AppText } from './AppText'
 
 const MAX_LARGE_TITLE_LENGTH = 40
+const MAX_MEDIUM_TITLE_LENGTH = 80
+
+/** A long title gets a smaller size, so that the content below it stays in view. */
+const getTitleVariant = (titleLength: number, isNarrow: boolean) => {
+  if (titleLength <= MAX_LARGE_TITLE_LENGTH) return isNarrow ? 'heading' : 'title'
+  return titleLength <= MAX_MEDIUM_TITLE_LENGTH && !isNarrow ? 'heading' : 'bodyStrong'
+}
 
 interface ColorBarTitleProps {
   title: string
@@ -13,13 +20,13 @@ interface ColorBarTitleProps {
 }
 
 export const ColorBarTitle = ({ title, subtitle, color }: ColorBarTitleProps) => {
-  const isCompact = useIsNarrowLayout() || title.length > MAX_LARGE_TITLE_LENGTH
+  const variant = getTitleVariant(title.length, useIsNarrowLayout())
 
   return (
     <View style={styles.container}>
       <View style={[styles.bar, { backgroundColor: color }]} />
       <View style={styles.text}>
-        <AppText role="heading" variant={isCompact ? 'heading' : 'title'} selectable>
+        <AppText role="heading" variant={variant} selectable>
           {title}
         </AppText>
         {subtitle !== undefined && (

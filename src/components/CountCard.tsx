@@ -21,12 +21,20 @@ interface CountCardProps {
   items: CountItem[]
 }
 
+/** Zero counts are omitted when they would cause a second row. */
+const listVisibleItems = (items: CountItem[], availableWidth: number) => {
+  const defaultItems = items.filter(item => item.count > 0 || !item.isHiddenAtZero)
+  const nonZeroItems = items.filter(item => item.count > 0)
+  const fitsOneRow = defaultItems.length * MIN_COLUMN_WIDTH <= availableWidth
+  return fitsOneRow || nonZeroItems.length === 0 ? defaultItems : nonZeroItems
+}
+
 export const CountCard = ({ items }: CountCardProps) => {
   const { colors } = useTheme()
   const { width, fontScale } = useWindowDimensions()
 
-  const visibleItems = items.filter(item => item.count > 0 || !item.isHiddenAtZero)
   const availableWidth = (Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACE.lg) / fontScale
+  const visibleItems = listVisibleItems(items, availableWidth)
   const rowCount = Math.ceil((visibleItems.length * MIN_COLUMN_WIDTH) / availableWidth)
   const columnCount = Math.ceil(visibleItems.length / rowCount)
   const isCrowded =

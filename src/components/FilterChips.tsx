@@ -1,5 +1,7 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
-import { MIN_TARGET_SIZE, PRESSED_OPACITY, RADIUS, SPACE } from '@/theme/metrics'
+import { useEffect, useRef } from 'react'
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
+import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, PRESSED_OPACITY, RADIUS, SPACE } from '@/theme/metrics'
 import { useTheme } from '@/theme/useTheme'
 import { AppText } from './AppText'
 import type { ChoiceProps } from './ChoiceProps'
@@ -11,9 +13,22 @@ export const FilterChips = <Value extends string>({
   onChange,
 }: ChoiceProps<Value>) => {
   const { colors } = useTheme()
+  const visibleWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH)
+  const isMotionReduced = useReducedMotion()
+  const scrollViewRef = useRef<ScrollView>(null)
+  const centerByValue = useRef(new Map<Value, number>())
+
+  // Centres the selected chip, which may have been tapped while partly off screen.
+  useEffect(() => {
+    const center = centerByValue.current.get(value)
+    if (center === undefined) return
+    const x = Math.max(0, center - visibleWidth / 2)
+    scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced })
+  }, [isMotionReduced, value, visibleWidth])
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
@@ -26,6 +41,9 @@ export const FilterChips = <Value extends string>({
               key={option.value}
               role="radio"
               aria-checked={isChecked}
+              onLayout={({ nativeEvent: { layout } }) =>
+                centerByValue.current.set(option.value, layout.x + layout.width / 2)
+              }
               onPress={() => onChange(option.value)}
               style={({ pressed }) => [styles.target, pressed && styles.pressed]}>
               <View

@@ -13,7 +13,7 @@ interface StatusMessageProps extends StatusContent {
   titleVariant?: 'heading' | 'title'
 }
 
-/** A centred icon, title and sentence. The title is announced to screen readers. */
+/** A centred icon, title and sentence, announced to screen readers. */
 export const StatusMessage = ({
   icon,
   tone,
@@ -21,7 +21,8 @@ export const StatusMessage = ({
   message,
   titleVariant = 'heading',
 }: StatusMessageProps) => {
-  useAnnouncement(title)
+  // The message of a loading state is a counter, which changes too often to announce.
+  useAnnouncement(icon === 'spinner' || message === undefined ? title : `${title}\n${message}`)
 
   return (
     <View style={styles.container}>

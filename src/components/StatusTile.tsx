@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native'
 import Animated, { ZoomIn } from 'react-native-reanimated'
 import type { Tone } from '@/theme/colors'
 import { MOTION_DURATION_MS, RADIUS } from '@/theme/metrics'
+import { useIsShortLayout } from '@/theme/useIsShortLayout'
 import { useTheme } from '@/theme/useTheme'
 import { Icon, type IconName } from './Icon'
 
@@ -15,15 +16,22 @@ export interface StatusTileProps {
 
 export const StatusTile = ({ icon, tone = 'accent' }: StatusTileProps) => {
   const { colors } = useTheme()
+  const isShort = useIsShortLayout()
   // The light neutral tint equals the screen background.
   const backgroundColor = tone === 'neutral' ? colors.controlFill : colors[`${tone}Tint`]
 
   return (
-    <Animated.View entering={ENTERING_ANIMATION} style={[styles.tile, { backgroundColor }]}>
+    <Animated.View
+      entering={ENTERING_ANIMATION}
+      style={[styles.tile, isShort && styles.smallTile, { backgroundColor }]}>
       {icon === 'spinner' ? (
-        <ActivityIndicator aria-label="Loading" size="large" color={colors[tone]} />
+        <ActivityIndicator
+          aria-label="Loading"
+          size={isShort ? 'small' : 'large'}
+          color={colors[tone]}
+        />
       ) : (
-        <Icon name={icon} size={38} color={tone} />
+        <Icon name={icon} size={isShort ? 28 : 38} color={tone} />
       )}
     </Animated.View>
   )
@@ -38,4 +46,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.largeTile,
   },
+  smallTile: { width: 48, height: 48, borderRadius: RADIUS.card },
 })

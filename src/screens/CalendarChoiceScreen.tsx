@@ -35,7 +35,7 @@ export const CalendarChoiceScreen = ({ navigation }: ScreenProps<'CalendarChoice
           icon="calendar-alert"
           tone="error"
           title="Your calendars could not be read"
-          message="Nothing has been written, and your selection is kept.">
+          message="Nothing has been written, and the events you picked are still selected.">
           <Button label="Try again" onPress={() => loadCalendars({ shouldPrompt: true })} />
         </StatusView>
       )}

@@ -6,12 +6,8 @@ import { convertDeviceTime, createHourEventText } from '@test/factories/preview'
 import { createFakeCalendarGateway } from '@test/fakes/calendar/createFakeCalendarGateway'
 import { FAMILY_CALENDAR } from '@test/fakes/calendar/defaultCalendars'
 import { mockLocaleAndClock } from '@test/support/mockLocaleAndClock'
-import {
-  getEventRow,
-  openEventDetail,
-  previewEvents,
-  previewNewVersion,
-} from '@test/support/previewActions'
+import { openEventDetail, previewEvents, previewNewVersion } from '@test/support/previewActions'
+import { getEventRow } from '@test/support/screenQueries'
 import { pressButton, pressControl } from '@test/support/userActions'
 
 mockLocaleAndClock('en-GB', new Date(2027, 2, 1))

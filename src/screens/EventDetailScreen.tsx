@@ -1,9 +1,9 @@
 import { useLayoutEffect } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import { ColorBarTitle } from '@/components/ColorBarTitle'
+import { HeaderTextButton } from '@/components/HeaderTextButton'
 import { NoticeBanner } from '@/components/NoticeBanner'
 import { ScreenContainer } from '@/components/ScreenContainer'
-import { TextButton } from '@/components/TextButton'
 import { useScrollPadding } from '@/components/useScrollPadding'
 import { formatTitle } from '@/features/formatting/eventFormat'
 import { DetailGroup } from '@/features/preview/components/DetailGroup'
@@ -17,7 +17,6 @@ import { truncateText } from '@/features/preview/truncateText'
 import type { ScreenProps } from '@/navigation/routes'
 import { selectEvent } from '@/store/selectors'
 import { useAppStore } from '@/store/StoreProvider'
-import { SPACE } from '@/theme/metrics'
 import { useTheme } from '@/theme/useTheme'
 
 export const EventDetailScreen = ({ navigation, route }: ScreenProps<'EventDetail'>) => {
@@ -26,11 +25,7 @@ export const EventDetailScreen = ({ navigation, route }: ScreenProps<'EventDetai
   const event = useAppStore(state => selectEvent(state, route.params.eventId))
 
   useLayoutEffect(() => {
-    const renderDoneButton = () => (
-      <View style={styles.doneButton}>
-        <TextButton label="Done" variant="bodyStrong" onPress={navigation.goBack} />
-      </View>
-    )
+    const renderDoneButton = () => <HeaderTextButton label="Done" onPress={navigation.goBack} />
     navigation.setOptions({ headerLeft: () => null, headerRight: renderDoneButton })
   }, [navigation])
 
@@ -55,7 +50,3 @@ export const EventDetailScreen = ({ navigation, route }: ScreenProps<'EventDetai
     </ScreenContainer>
   )
 }
-
-const styles = StyleSheet.create({
-  doneButton: { paddingHorizontal: SPACE.sm },
-})

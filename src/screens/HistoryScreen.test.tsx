@@ -74,3 +74,14 @@ it('reports an unreadable record beside the readable ones', async () => {
   expect(screen.getByText(/^1 history entry could not be read/)).toBeOnTheScreen()
   expect(listTexts(/\.ics$/)).toHaveLength(2)
 })
+
+it('does not describe an unreadable history as empty', async () => {
+  const history = createFakeHistoryStore()
+  history.setReadFailure(true)
+  await renderApp({ history })
+
+  await pressButton('History')
+
+  expect(screen.getByRole('heading', { name: 'Your history could not be read' })).toBeOnTheScreen()
+  expect(screen.queryByText('Nothing imported yet.')).toBeNull()
+})

@@ -1,6 +1,7 @@
-import { useCallback, useMemo, useState } from 'react'
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
 import type { ChoiceOption } from '@/components/ChoiceProps'
 import { FilterChips } from '@/components/FilterChips'
 import { ScreenContainer } from '@/components/ScreenContainer'
@@ -12,6 +13,7 @@ import { filterRecords } from '@/features/history/filterRecords'
 import type { ScreenProps } from '@/navigation/routes'
 import { useAppStore } from '@/store/StoreProvider'
 import { SPACE, TEXT_MARGIN } from '@/theme/metrics'
+import { useIsShortLayout } from '@/theme/useIsShortLayout'
 import type { HistoryFilter } from '@/types/history'
 
 const FILTER_OPTIONS: ChoiceOption<HistoryFilter>[] = [
@@ -23,10 +25,18 @@ const FILTER_OPTIONS: ChoiceOption<HistoryFilter>[] = [
 ]
 
 export const HistoryScreen = ({ navigation }: ScreenProps<'History'>) => {
-  const isLoading = useAppStore(state => state.historyStatus === 'loading')
+  const status = useAppStore(state => state.historyStatus)
+  const loadHistory = useAppStore(state => state.loadHistory)
   const allRecords = useAppStore(state => state.records)
   const [filter, setFilter] = useState<HistoryFilter>('all')
   const records = useMemo(() => filterRecords(allRecords, filter), [allRecords, filter])
+  const isUnreadable = status === 'failed' && allRecords.length === 0
+
+  // In a low window the title moves into the header, to leave room for the list.
+  const isShort = useIsShortLayout()
+  useLayoutEffect(() => {
+    navigation.setOptions({ title: isShort ? 'History' : '' })
+  }, [isShort, navigation])
 
   const handleOpenRecord = useCallback(
     (recordId: string) => navigation.navigate('HistoryDetail', { recordId }),
@@ -34,7 +44,18 @@ export const HistoryScreen = ({ navigation }: ScreenProps<'History'>) => {
   )
 
   const renderContent = () => {
-    if (isLoading) return <StatusView icon="spinner" title="Reading your history" />
+    if (status === 'loading') return <StatusView icon="spinner" title="Reading your history" />
+    if (isUnreadable) {
+      return (
+        <StatusView
+          icon="history"
+          tone="warning"
+          title="Your history could not be read"
+          message="Your calendar is not affected, and nothing has been deleted.">
+          <Button label="Try again" onPress={loadHistory} />
+        </StatusView>
+      )
+    }
     if (records.length === 0) {
       return <EmptyHistory filter={filter} onShowAll={() => setFilter('all')} />
     }
@@ -45,9 +66,11 @@ export const HistoryScreen = ({ navigation }: ScreenProps<'History'>) => {
   return (
     <ScreenContainer>
       <View style={styles.header}>
-        <AppText role="heading" variant="largeTitle" style={styles.title}>
-          History
-        </AppText>
+        {!isShort && (
+          <AppText role="heading" variant="largeTitle" style={styles.title}>
+            History
+          </AppText>
+        )}
         <FilterChips
           label="Filter history"
           options={FILTER_OPTIONS}
@@ -55,7 +78,7 @@ export const HistoryScreen = ({ navigation }: ScreenProps<'History'>) => {
           onChange={setFilter}
         />
       </View>
-      <UnreadableHistoryNotice />
+      {!isUnreadable && <UnreadableHistoryNotice />}
       {renderContent()}
     </ScreenContainer>
   )

@@ -58,3 +58,9 @@ it('removes the notice when a second read succeeds', async () => {
 
   expect(screen.queryByText('Your history could not be read.')).toBeNull()
 })
+
+it('does not describe an unreadable history as empty', async () => {
+  await renderWithUnreadableHistory()
+
+  expect(screen.queryByText(/^No imports yet/)).toBeNull()
+})

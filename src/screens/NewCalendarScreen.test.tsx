@@ -48,6 +48,16 @@ it('continues to Summary with the new calendar as the target', async () => {
   expect(await screen.findByRole('button', { name: 'Calendar, Football' })).toBeOnTheScreen()
 })
 
+// The native stack presents a screen as a modal when a modal is below it.
+it('leaves no modal below Summary', async () => {
+  await openNewCalendar()
+  await pressButton('Create')
+
+  await pressButton('Calendar, fixtures')
+
+  expect(screen.getByRole('button', { name: 'New calendar' })).toBeOnTheScreen()
+})
+
 it('creates one calendar on a double tap', async () => {
   const { calendar } = await openNewCalendar()
 

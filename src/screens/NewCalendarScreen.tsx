@@ -3,6 +3,7 @@ import { useCallback, useEffect, useLayoutEffect } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { HeaderTextButton } from '@/components/HeaderTextButton'
+import { KeyboardSafeArea } from '@/components/KeyboardSafeArea'
 import { NoticeBanner } from '@/components/NoticeBanner'
 import { ScreenContainer } from '@/components/ScreenContainer'
 import { SectionHeader } from '@/components/SectionHeader'
@@ -71,34 +72,37 @@ export const NewCalendarScreen = ({ navigation }: ScreenProps<'NewCalendar'>) =>
   }, [navigation, renderCancelButton, renderCreateButton])
 
   useEffect(() => {
+    // Not `navigate`: the native stack presents every screen above a modal as a modal.
     if (isCreated) navigation.replace('Summary')
   }, [isCreated, navigation])
 
   return (
     <ScreenContainer>
-      <ScrollView
-        automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, scrollPadding]}>
-        {form.hasFailed && (
-          <NoticeBanner icon="alert-circle" tone="error" message={FAILURE_MESSAGE} />
-        )}
-        <SectionHeader title="Name" />
-        <CalendarNameField
-          name={form.name}
-          color={form.color}
-          error={form.nameError}
-          onChange={form.setName}
-        />
-        <SectionHeader title="Colour" />
-        <ColorPicker
-          label="Colour"
-          options={CALENDAR_COLORS}
-          value={form.color}
-          onChange={form.setColor}
-        />
-      </ScrollView>
+      <KeyboardSafeArea>
+        <ScrollView
+          automaticallyAdjustKeyboardInsets
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, scrollPadding]}>
+          {form.hasFailed && (
+            <NoticeBanner icon="alert-circle" tone="error" message={FAILURE_MESSAGE} />
+          )}
+          <SectionHeader title="Name" />
+          <CalendarNameField
+            name={form.name}
+            color={form.color}
+            error={form.nameError}
+            onChange={form.setName}
+          />
+          <SectionHeader title="Colour" />
+          <ColorPicker
+            label="Colour"
+            options={CALENDAR_COLORS}
+            value={form.color}
+            onChange={form.setColor}
+          />
+        </ScrollView>
+      </KeyboardSafeArea>
     </ScreenContainer>
   )
 }

@@ -4,7 +4,8 @@ import { convertDeviceTime, createHourEventText } from '@test/factories/preview'
 import { createFakeCalendarGateway } from '@test/fakes/calendar/createFakeCalendarGateway'
 import { FAMILY_CALENDAR } from '@test/fakes/calendar/defaultCalendars'
 import { mockLocaleAndClock } from '@test/support/mockLocaleAndClock'
-import { getEventRow, listRowTitles, previewEvents } from '@test/support/previewActions'
+import { previewEvents } from '@test/support/previewActions'
+import { getEventRow, listRowTitles } from '@test/support/screenQueries'
 import { pressButton } from '@test/support/userActions'
 
 mockLocaleAndClock('en-GB', new Date(2027, 0, 10))
@@ -40,7 +41,7 @@ it('lists the events of the chosen day, with recurrences', async () => {
 it('says so when the file has nothing on the chosen day', async () => {
   await pressButton(/17 March, no events$/)
 
-  expect(screen.getByText('Nothing in this file')).toBeOnTheScreen()
+  expect(screen.getByText('Nothing in this file on this day')).toBeOnTheScreen()
 })
 
 it('lists what the device calendars hold on the chosen day', async () => {

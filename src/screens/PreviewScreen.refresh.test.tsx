@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native'
 import { createCalendarText } from '@test/factories/calendarText'
 import { createHourEventText } from '@test/factories/preview'
 import { mockLocaleAndClock } from '@test/support/mockLocaleAndClock'
-import { getEventRow, listRowTitles, previewNewVersion } from '@test/support/previewActions'
+import { previewNewVersion } from '@test/support/previewActions'
+import { getEventRow, listRowTitles } from '@test/support/screenQueries'
 import { renderApp } from '@test/support/renderApp'
 import {
   confirmImport,

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { createHourEventText } from '@test/factories/preview'
+import { mockLocaleAndClock } from '@test/support/mockLocaleAndClock'
 import { previewEvents } from '@test/support/previewActions'
 import { toggleEvent } from '@test/support/userActions'
 import * as describeRowModule from '@/features/preview/describeRow'
@@ -8,6 +9,9 @@ import * as previewListModule from '@/features/preview/hooks/usePreviewList'
 // Each render of a row calls describeRow once, and each render of the screen calls usePreviewList.
 const rowRenderSpy = jest.spyOn(describeRowModule, 'describeRow')
 const screenRenderSpy = jest.spyOn(previewListModule, 'usePreviewList')
+
+// With a stopped clock no time slice expires, so indexing ends before renders are counted.
+mockLocaleAndClock('en-GB', new Date(2027, 2, 1))
 
 const EVENT_COUNT = 500
 const EVENTS = Array.from({ length: EVENT_COUNT }, (_, index) =>

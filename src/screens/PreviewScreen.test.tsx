@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { createCalendarText, createEventText } from '@test/factories/calendarText'
 import { createHourEventText } from '@test/factories/preview'
 import { mockLocaleAndClock } from '@test/support/mockLocaleAndClock'
-import { getEventRow, listRowTitles, previewEvents } from '@test/support/previewActions'
+import { previewEvents } from '@test/support/previewActions'
+import { getEventRow, listRowTitles } from '@test/support/screenQueries'
 import { renderApp } from '@test/support/renderApp'
 import { pressButton, pressControl, shareFile, toggleEvent } from '@test/support/userActions'
 
@@ -138,4 +139,10 @@ describe('file problems', () => {
 
     expect(screen.getByText(/not UTF-8/)).toBeOnTheScreen()
   })
+})
+
+it('omits "Deselect flagged" when no event is flagged', async () => {
+  await previewEvents([createHourEventText('Training', '20270306T100000')])
+
+  expect(screen.queryByRole('button', { name: 'Deselect flagged' })).toBeNull()
 })

@@ -16,14 +16,15 @@ export const ProgressScreen = ({ navigation }: ScreenProps<'Progress'>) => {
   const cancelRun = useAppStore(state => state.cancelRun)
   const kind = run?.kind ?? 'import'
   const isFinished = run?.status === 'finished'
+  const hasFailed = !run || run.status === 'failed'
   const { title, cancelHint, failureTitle } = getRunText(kind)
 
   // Back is ignored rather than treated as Cancel, so an accidental gesture stops nothing.
   usePreventRemove(isWriting, () => {})
 
   useLayoutEffect(() => {
-    navigation.setOptions({ title })
-  }, [navigation, title])
+    navigation.setOptions({ title: hasFailed ? '' : title })
+  }, [hasFailed, navigation, title])
 
   useEffect(() => {
     if (!isFinished) return
@@ -31,7 +32,7 @@ export const ProgressScreen = ({ navigation }: ScreenProps<'Progress'>) => {
     else navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: 'Result' }] })
   }, [isFinished, kind, navigation])
 
-  if (!run || run.status === 'failed') {
+  if (hasFailed) {
     return (
       <ScreenContainer>
         <StatusView

@@ -31,7 +31,9 @@ beforeEach(async () => {
 it('announces the result to screen readers', async () => {
   await confirmImport()
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('3 events imported')
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '3 events imported\nThey are now in Family.',
+  )
 })
 
 it('opens the record from "View in history"', async () => {

@@ -11,6 +11,8 @@ export const LIGHT_COLORS = {
   selectedControl: '#FFFFFF',
   /** Chevrons and illustrations. Its contrast is too low for text. */
   decoration: '#B8B8BE',
+  /** The checkbox of a row that is selected but will be skipped. */
+  inactiveFill: '#8E8E93',
   primaryButton: '#0070EB',
   onPrimary: '#FFFFFF',
   accent: '#0068D9',
@@ -39,6 +41,7 @@ export const DARK_COLORS: ThemeColors = {
   controlFill: '#2C2C2E',
   selectedControl: '#545458',
   decoration: '#636366',
+  inactiveFill: '#8E8E93',
   primaryButton: '#0070EB',
   onPrimary: '#FFFFFF',
   accent: '#4DA3FF',

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native'
 
-const MIN_REGULAR_WIDTH = 350
+export const MIN_REGULAR_WIDTH = 350
 
 /** True on a small phone or with large text, where side-by-side content must stack. */
 export const useIsNarrowLayout = (): boolean => {

@@ -1,9 +1,7 @@
-import { screen } from '@testing-library/react-native'
 import { createCalendarText } from '@test/factories/calendarText'
 import { renderApp } from './renderApp'
+import { getEventRow } from './screenQueries'
 import { importFile, openPreview, pressButton } from './userActions'
-
-const createRowNamePattern = title => new RegExp(`^${title},`)
 
 /** Launches the app and opens Preview for a file with the given VEVENT texts. */
 export const previewEvents = async (eventTexts, serviceOverrides = {}) => {
@@ -19,11 +17,4 @@ export const previewNewVersion = async ({ before, after, userEdit = {} }) => {
   await openPreview(services, createCalendarText(...after))
 }
 
-export const getEventRow = title =>
-  screen.getByRole('button', { name: createRowNamePattern(title) })
-
-export const openEventDetail = title => pressButton(createRowNamePattern(title))
-
-/** `state` narrows the rows, as in `{ checked: true }`. */
-export const listRowTitles = (state = {}) =>
-  screen.queryAllByRole('checkbox', state).map(checkbox => checkbox.props.accessibilityLabel)
+export const openEventDetail = title => pressButton(getEventRow(title).props.accessibilityLabel)

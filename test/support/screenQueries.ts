@@ -10,12 +10,15 @@ export const listRowTitles = (state = {}) =>
     .sort((left, right) => getListIndex(left) - getListIndex(right))
     .map(checkbox => checkbox.props.accessibilityLabel)
 
-/** Returns the queries of the Preview row `title`. */
-export const withinRow = title =>
-  within(
-    screen
-      .getAllByRole('button')
-      .find(button => button.props.accessibilityLabel?.startsWith(`${title},`)),
-  )
+/** Returns the button that opens the Preview row `title`. */
+export const getEventRow = title => {
+  const row = screen
+    .getAllByRole('button')
+    .find(button => button.props.accessibilityLabel?.startsWith(`${title},`))
+  if (!row) throw new Error(`No rendered row has the title "${title}"`)
+  return row
+}
+
+export const withinRow = title => within(getEventRow(title))
 
 export const listStoredTitles = ({ calendar }) => calendar.getContents().map(event => event.title)

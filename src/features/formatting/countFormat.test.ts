@@ -4,7 +4,7 @@ describe('formatCount', () => {
   it.each([
     [0, '0 events'],
     [1, '1 event'],
-    [5000, `${(5000).toLocaleString()} events`],
+    [5000, '5,000 events'],
   ])('formats %i as "%s"', (count, expected) => {
     expect(formatCount(count, 'event')).toBe(expected)
   })

@@ -30,6 +30,19 @@ it.each([
     'You edited this in your calendar',
     { dupState: 'changed', match: { ...match, conflictingFields: ['notes'] } },
   ],
+  [
+    'Renamed or moved in your calendar',
+    { dupState: 'changed', match: { ...match, reviewReason: 'renamedOrMoved' } },
+  ],
+  [
+    'Matches an event from another import',
+    { dupState: 'changed', match: { ...match, reviewReason: 'otherSchedule' } },
+  ],
+  ['A newer file removed this event', { selected: false, match: { ...match, isOlder: true } }],
+  [
+    'An edited copy may be in your calendar',
+    { selected: false, match: { ...match, reviewReason: 'renamedOrMoved' } },
+  ],
 ])('gives the reason %j', (expectedReason, fields) => {
   expect(describeEvent(fields).reason).toBe(expectedReason)
 })

@@ -34,11 +34,24 @@ const describeOutcome = (event: ParsedEvent) => {
   }
 }
 
-const describeReason = ({ match, selected, wasDeselected, dupState, status }: ParsedEvent) => {
-  if (wasDeselected && !selected) return 'You left this out last time'
+/** Why an event of the file starts deselected; null when it does not. */
+export const describeDeselection = ({ wasDeselected, dupState, match }: ParsedEvent) => {
+  if (wasDeselected) return 'You left this out last time'
+  if (dupState !== 'new' || !match) return null
+  return match.isOlder
+    ? 'A newer file removed this event'
+    : 'An edited copy may be in your calendar'
+}
+
+const describeReason = (event: ParsedEvent) => {
+  const { match, selected, dupState, status } = event
+  const deselection = describeDeselection(event)
+  if (deselection && !selected) return deselection
   if (!match || (status === 'confirmed' && dupState === 'duplicate')) return null
   if (match.isOlder) return 'Older than the version you imported'
-  return match.conflictingFields.length > 0 ? 'You edited this in your calendar' : null
+  if (match.reviewReason === 'otherSchedule') return 'Matches an event from another import'
+  if (match.conflictingFields.length > 0) return 'You edited this in your calendar'
+  return match.reviewReason === 'renamedOrMoved' ? 'Renamed or moved in your calendar' : null
 }
 
 const describePreviousTime = (event: ParsedEvent, showsDate: boolean) => {

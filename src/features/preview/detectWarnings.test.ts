@@ -29,6 +29,9 @@ describe('title links', () => {
     'Offer at https://deals.example/now',
     'Visit www.deals.com',
     'Visit CASINO.COM today',
+    'Visit CASINO.NET today',
+    'Visit www.Casino.Com',
+    'Open https://invoice.zip',
     'Подарок на пример.рф',
     '詳細はdeals.comまで',
   ])('flags %j', title => {
@@ -37,6 +40,9 @@ describe('title links', () => {
 
   it.each([
     'Node.js meetup',
+    'Introduction to ASP.NET',
+    'Socket.IO workshop',
+    'Hand in main.py and README.md',
     'M.Sc seminar',
     'Lecture in room 2.14',
     'Review report.pdf',

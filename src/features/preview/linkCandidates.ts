@@ -17,7 +17,16 @@ const CANDIDATE_PATTERN = new RegExp(`(?<=(${LABEL}))((?:\\.${LABEL}){1,16})(${P
 /** Bounds the memory that one crafted text can take. */
 const MAX_CANDIDATE_COUNT = 10_000
 const TRAILING_PUNCTUATION = ".,;:!?)]'/"
-const CAPITALIZED_SUFFIX_PATTERN = /\.[A-Z][a-z]+$/
+/** Words that end like a top-level domain. */
+const DOTTED_WORD_PATTERNS = [
+  // An abbreviation or a missing space: "M.Sc", "Dr.Li".
+  /\.[A-Z][a-z]+$/,
+  // A product name: "Socket.IO", "ASP.NET".
+  /^[A-Z][a-z]+\.(?:AI|IO|NET)$/,
+  /^(?:ado|asp|ml|vb)\.net$/i,
+  // A file name: "README.md", "slides.zip".
+  /\.(?:java|md|mov|py|sh|zip)$/i,
+]
 
 const trimPunctuation = (path: string) => {
   let length = path.length
@@ -55,6 +64,8 @@ export const findLinkCandidates = (text: string): LinkCandidate[] => {
   return candidates
 }
 
-/** A capitalized suffix is an abbreviation or a missing space, as in "M.Sc" or "Dr.Li". */
+const isDottedWord = (host: string) =>
+  !/^www\./i.test(host) && DOTTED_WORD_PATTERNS.some(pattern => pattern.test(host))
+
 export const isLink = ({ host, hasScheme }: LinkCandidate): boolean =>
-  hasScheme || (!CAPITALIZED_SUFFIX_PATTERN.test(host) && isLinkable(host, 'url'))
+  hasScheme || (!isDottedWord(host) && isLinkable(host, 'url'))

@@ -13,7 +13,7 @@ const EMPTY_CONTENT: Record<HistoryFilter, StatusContent> = {
   imports: {
     icon: 'tray-arrow-down',
     title: 'No imports',
-    message: 'Files that only added new events are listed here.',
+    message: 'When a file adds only new events, its import is listed here.',
   },
   updates: {
     icon: 'swap-horizontal',
@@ -25,7 +25,7 @@ const EMPTY_CONTENT: Record<HistoryFilter, StatusContent> = {
     icon: 'undo',
     tone: 'neutral',
     title: 'Nothing undone',
-    message: 'Imports that you take back are listed here.',
+    message: 'When you take an import back with Undo, it is listed here.',
   },
   needsAttention: {
     icon: 'check-bold',

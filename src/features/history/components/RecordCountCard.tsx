@@ -1,11 +1,11 @@
 import { CountCard, type CountItem } from '@/components/CountCard'
-import type { ImportCounts } from '@/types/history'
+import type { ImportRecord } from '@/types/history'
 
 interface RecordCountCardProps {
-  counts: ImportCounts
+  record: ImportRecord
 }
 
-export const RecordCountCard = ({ counts }: RecordCountCardProps) => {
+export const RecordCountCard = ({ record: { counts, status } }: RecordCountCardProps) => {
   const items: CountItem[] = [
     { label: 'Added', count: counts.created, tone: 'success' },
     { label: 'Updated', count: counts.updated, tone: 'changed' },
@@ -14,5 +14,8 @@ export const RecordCountCard = ({ counts }: RecordCountCardProps) => {
     { label: 'Failed', count: counts.failed, tone: 'error' },
   ]
 
-  return <CountCard items={items} />
+  // The counts of an undone import no longer describe the calendar.
+  const isUndone = status === 'undone'
+
+  return <CountCard items={isUndone ? items.map(item => ({ ...item, tone: 'neutral' })) : items} />
 }

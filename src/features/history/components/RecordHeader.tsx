@@ -27,7 +27,7 @@ export const RecordHeader = ({ record }: RecordHeaderProps) => {
         color={record.calendarColor}
       />
       {report && <NoticeBanner {...report} actions={actions} />}
-      <RecordCountCard counts={record.counts} />
+      <RecordCountCard record={record} />
     </>
   )
 }

@@ -36,7 +36,7 @@ export const describeFailures = ({ counts, kind }: ImportRecord) =>
 const listNonZeroCounts = (countByLabel: Record<string, number>) =>
   Object.entries(countByLabel)
     .filter(([, count]) => count > 0)
-    .map(([label, count]) => `${formatNumber(count)} ${label}`)
+    .map(([label, count]) => `${formatNumber(count)}\u00a0${label}`)
 
 const listSummaryParts = (record: ImportRecord): string[] => {
   const { counts, undoCounts, status } = record

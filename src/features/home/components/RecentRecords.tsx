@@ -16,10 +16,10 @@ interface RecentRecordsProps {
 }
 
 export const RecentRecords = ({ onOpenHistory, onOpenRecord }: RecentRecordsProps) => {
-  const isLoading = useAppStore(state => state.historyStatus === 'loading')
+  const isLoaded = useAppStore(state => state.historyStatus === 'ready')
   const records = useAppStore(state => state.records).slice(0, RECENT_RECORD_COUNT)
 
-  if (isLoading) return null
+  if (records.length === 0 && !isLoaded) return null
 
   if (records.length === 0) {
     return (

@@ -1,9 +1,9 @@
+import { LabelValueRow } from '@/components/LabelValueRow'
 import { SwitchRow } from '@/components/SwitchRow'
 import { formatCount } from '@/features/formatting/countFormat'
 import { useAppStore } from '@/store/StoreProvider'
 import type { ImportPlan } from '@/types/plan'
 import { ReminderPicker } from './ReminderPicker'
-import { SettingRow } from './SettingRow'
 
 interface PlanSettingsProps {
   plan: ImportPlan
@@ -18,15 +18,15 @@ export const PlanSettings = ({ plan, onChangeCalendar }: PlanSettingsProps) => {
 
   return (
     <>
-      <SettingRow
+      <LabelValueRow
         isFirst
         label="Calendar"
         value={calendar.title}
-        dotColor={calendar.color}
+        valueDotColor={calendar.color}
         icon="chevron-right"
         onPress={onChangeCalendar}
       />
-      <SettingRow isLast={!hasNewEvents} label="File" value={plan.fileName} />
+      <LabelValueRow isLast={!hasNewEvents} label="File" value={plan.fileName} />
       {hasNewEvents && (
         <ReminderPicker
           value={options.reminder}

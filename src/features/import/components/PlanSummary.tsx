@@ -18,10 +18,11 @@ export const PlanSummary = ({ plan, onChangeCalendar, onOpenEvent }: PlanSummary
   const overlaps = useAppStore(state => state.overlaps)
   const calendars = useAppStore(state => state.calendars)
 
-  const sections = useMemo(() => {
-    const items = session ? listCheckItems({ plan, session, overlaps, calendars }) : []
-    return [{ title: 'Check before you import', items }]
-  }, [calendars, overlaps, plan, session])
+  const items = useMemo(
+    () => (session ? listCheckItems({ plan, session, overlaps, calendars }) : []),
+    [calendars, overlaps, plan, session],
+  )
+  const sections = useMemo(() => [{ title: 'Check before you import', items }], [items])
 
   return (
     <GroupedList
@@ -31,7 +32,7 @@ export const PlanSummary = ({ plan, onChangeCalendar, onOpenEvent }: PlanSummary
       )}
       header={
         <>
-          <PlanOverview plan={plan} />
+          <PlanOverview plan={plan} checkItemCount={items.length} />
           <PlanSettings plan={plan} onChangeCalendar={onChangeCalendar} />
         </>
       }

@@ -4,10 +4,10 @@ import Animated, { FadeIn } from 'react-native-reanimated'
 import { AppText } from '@/components/AppText'
 import { GroupedRow } from '@/components/GroupedRow'
 import { Icon } from '@/components/Icon'
+import { LabelValueRow } from '@/components/LabelValueRow'
 import { describeAlarm } from '@/features/formatting/alarmFormat'
 import { MOTION_DURATION_MS, SPACE } from '@/theme/metrics'
 import type { ReminderChoice } from '@/types/plan'
-import { SettingRow } from './SettingRow'
 
 const REMINDER_CHOICES: ReminderChoice[] = ['file', 'none', 5, 15, 30, 60, 24 * 60]
 const ENTERING_ANIMATION = FadeIn.duration(MOTION_DURATION_MS)
@@ -33,11 +33,11 @@ export const ReminderPicker = ({ value, onChange }: ReminderPickerProps) => {
 
   return (
     <>
-      <SettingRow
+      <LabelValueRow
         label="Reminder"
         value={describeReminder(value)}
         icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-        isExpanded={isExpanded}
+        aria-expanded={isExpanded}
         isLast={!isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />

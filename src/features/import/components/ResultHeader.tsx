@@ -22,7 +22,7 @@ export const ResultHeader = ({ record }: ResultHeaderProps) => {
         <StatusMessage titleVariant={isNarrow ? 'heading' : 'title'} {...describeResult(record)} />
         {retryAction && <TextButton variant="bodyStrong" {...retryAction} />}
       </View>
-      <RecordCountCard counts={record.counts} />
+      <RecordCountCard record={record} />
     </>
   )
 }

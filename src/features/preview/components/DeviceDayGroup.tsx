@@ -20,7 +20,7 @@ export const DeviceDayGroup = ({ day }: DeviceDayGroupProps) => {
   const rows = (useSlicedTask(loadOccurrences) ?? []).map(occurrence => ({
     label: formatTitle(occurrence.title),
     value: formatTimeSpan(occurrence),
-    dotColor: occurrence.calendarColor,
+    labelDotColor: occurrence.calendarColor,
   }))
 
   return <ExpandableGroup title="Already in your calendars" rows={rows} />

@@ -13,8 +13,8 @@ interface CaptionLineProps {
 }
 
 const CaptionLine = ({ icon, text, numberOfLines }: CaptionLineProps) => (
-  <View style={styles.line}>
-    <Icon name={icon} size={13} />
+  <View style={[styles.line, styles.captionLine]}>
+    <Icon isInline name={icon} size={13} />
     <AppText
       variant="caption"
       color="secondaryText"
@@ -56,7 +56,7 @@ export const EventRowText = ({ event, text }: EventRowTextProps) => {
           style={styles.lineText}>
           {text.time}
         </AppText>
-        {isSeries(event) && <Icon name="repeat" size={15} color="accent" />}
+        {isSeries(event) && <Icon isInline name="repeat" size={15} color="accent" />}
       </View>
       {text.location !== null && (
         <CaptionLine icon="map-marker-outline" text={text.location} numberOfLines={1} />
@@ -68,6 +68,7 @@ export const EventRowText = ({ event, text }: EventRowTextProps) => {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  captionLine: { alignItems: 'baseline' },
   lineText: { flexShrink: 1 },
   struckOut: { textDecorationLine: 'line-through' },
 })

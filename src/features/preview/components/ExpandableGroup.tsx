@@ -1,9 +1,9 @@
 import { useState } from 'react'
 import { AppText } from '@/components/AppText'
 import { getRowPosition, GroupedRow } from '@/components/GroupedRow'
+import { LabelValueRow, type LabelValue } from '@/components/LabelValueRow'
 import { SectionHeader } from '@/components/SectionHeader'
 import { formatNumber } from '@/features/formatting/countFormat'
-import { LabelValueRow, type LabelValue } from './LabelValueRow'
 
 const INITIAL_ROW_COUNT = 6
 const PAGE_ROW_COUNT = 100

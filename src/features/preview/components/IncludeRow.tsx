@@ -3,6 +3,7 @@ import { SwitchRow } from '@/components/SwitchRow'
 import { canSelectEvent } from '@/features/matching/rowAction'
 import { useAppStore } from '@/store/StoreProvider'
 import type { ParsedEvent } from '@/types/event'
+import { describeDeselection } from '../describeRow'
 
 interface IncludeRowProps {
   event: ParsedEvent
@@ -24,7 +25,7 @@ export const IncludeRow = ({ event }: IncludeRowProps) => {
   return (
     <SwitchRow
       label={event.status === 'confirmed' ? 'Include in import' : 'Remove from calendar'}
-      detail={event.wasDeselected ? 'You left this out last time' : undefined}
+      detail={describeDeselection(event) ?? undefined}
       value={event.selected}
       onChange={selected => setSelected([event.id], selected)}
     />

@@ -1,6 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import { useCallback, useEffect, useMemo, useRef } from 'react'
-import { useWindowDimensions } from 'react-native'
+import { KeyboardSafeArea } from '@/components/KeyboardSafeArea'
+import { useAnnouncement } from '@/components/useAnnouncement'
+import { formatCount } from '@/features/formatting/countFormat'
+import { useIsShortLayout } from '@/theme/useIsShortLayout'
 import type { DroppedEvent, ParsedEvent } from '@/types/event'
 import type { PreviewListState } from '../hooks/usePreviewList'
 import { buildDroppedItems, buildListItems, type PreviewListItem } from '../listItems'
@@ -8,9 +11,6 @@ import { EntryList } from './EntryList'
 import { NoResults } from './NoResults'
 import { PreviewNotices } from './PreviewNotices'
 import { PreviewToolbar } from './PreviewToolbar'
-
-/** Below this height, as in landscape or with large text, the toolbar scrolls with the rows. */
-const MIN_PINNED_TOOLBAR_HEIGHT = 500
 
 interface ListViewProps {
   events: ParsedEvent[]
@@ -22,9 +22,10 @@ interface ListViewProps {
 export const ListView = ({ events, droppedEvents, list, onOpenEvent }: ListViewProps) => {
   const { entries, visibleEntries, query, sortOrder, filter } = list
   const listRef = useRef<FlashListRef<PreviewListItem>>(null)
-  const { height, fontScale } = useWindowDimensions()
-  const isToolbarPinned = height / fontScale >= MIN_PINNED_TOOLBAR_HEIGHT
+  const isToolbarPinned = !useIsShortLayout()
   const showsWholeFile = visibleEntries.length === entries.length
+  const hasSearchResults = !showsWholeFile && visibleEntries.length > 0
+  useAnnouncement(hasSearchResults ? `${formatCount(visibleEntries.length, 'event')} shown` : null)
 
   const items = useMemo(() => {
     const eventItems = buildListItems(visibleEntries, sortOrder)
@@ -42,7 +43,7 @@ export const ListView = ({ events, droppedEvents, list, onOpenEvent }: ListViewP
   )
 
   return (
-    <>
+    <KeyboardSafeArea>
       {isToolbarPinned && <PreviewToolbar list={list} />}
       <EntryList
         ref={listRef}
@@ -56,6 +57,6 @@ export const ListView = ({ events, droppedEvents, list, onOpenEvent }: ListViewP
         footer={items.length === 0 ? <NoResults list={list} /> : null}
         onOpenEvent={onOpenEvent}
       />
-    </>
+    </KeyboardSafeArea>
   )
 }

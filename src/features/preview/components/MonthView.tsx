@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react'
-import { ActivityIndicator } from 'react-native'
+import { ActivityIndicator, StyleSheet } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { GroupedRow } from '@/components/GroupedRow'
 import { Icon } from '@/components/Icon'
@@ -7,6 +7,8 @@ import { SectionHeader } from '@/components/SectionHeader'
 import { formatLongDay } from '@/features/formatting/dateFormat'
 import { formatIsoInstant } from '@/features/timeZone/isoDate'
 import { getDeviceDay } from '@/features/timeZone/localTime'
+import { SPACE } from '@/theme/metrics'
+import { useTheme } from '@/theme/useTheme'
 import type { ParsedEvent } from '@/types/event'
 import { useMonthEntries } from '../hooks/useMonthEntries'
 import type { PreviewListState } from '../hooks/usePreviewList'
@@ -24,6 +26,7 @@ interface MonthViewProps {
 }
 
 export const MonthView = ({ events, list, onOpenEvent }: MonthViewProps) => {
+  const { colors } = useTheme()
   const [today] = useState(() => getDeviceDay(formatIsoInstant(Date.now())))
   const [initialMonth] = useState(() => findInitialMonth(list.entries, list.pastIds, today))
   const { monthStart, entriesByDay, selectedDay, selectDay, shiftMonth } = useMonthEntries(
@@ -48,7 +51,11 @@ export const MonthView = ({ events, list, onOpenEvent }: MonthViewProps) => {
       {entriesByDay ? (
         <SectionHeader title={formatLongDay(selectedDay)} />
       ) : (
-        <ActivityIndicator aria-label="Loading" />
+        <ActivityIndicator
+          aria-label="Loading"
+          color={colors.secondaryText}
+          style={styles.spinner}
+        />
       )}
     </>
   )
@@ -57,8 +64,8 @@ export const MonthView = ({ events, list, onOpenEvent }: MonthViewProps) => {
       {items.length === 0 && (
         <GroupedRow isFirst isLast>
           <Icon name="calendar-blank-outline" />
-          <AppText variant="detail" color="secondaryText">
-            Nothing in this file
+          <AppText variant="detail" color="secondaryText" style={styles.emptyText}>
+            Nothing in this file on this day
           </AppText>
         </GroupedRow>
       )}
@@ -68,3 +75,8 @@ export const MonthView = ({ events, list, onOpenEvent }: MonthViewProps) => {
 
   return <EntryList items={items} header={header} footer={footer} onOpenEvent={onOpenEvent} />
 }
+
+const styles = StyleSheet.create({
+  spinner: { margin: SPACE.xl },
+  emptyText: { flex: 1 },
+})

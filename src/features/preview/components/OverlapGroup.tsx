@@ -19,7 +19,7 @@ export const OverlapGroup = ({ event }: OverlapGroupProps) => {
   const rows = overlaps.map(overlap => ({
     label: formatTitle(overlap.title),
     value: showsDates ? formatDayAndTimeSpan(overlap) : formatTimeSpan(overlap),
-    dotColor: overlap.calendarColor,
+    labelDotColor: overlap.calendarColor,
   }))
 
   return <ExpandableGroup title="Overlaps in your calendars" rows={rows} />

@@ -1,6 +1,6 @@
+import type { LabelValue } from '@/components/LabelValueRow'
 import type { Attendee, ParsedEvent } from '@/types/event'
 import { ExpandableGroup } from './ExpandableGroup'
-import type { LabelValue } from './LabelValueRow'
 
 const REPLIES = new Map<string, Pick<LabelValue, 'value' | 'valueColor'>>([
   ['ACCEPTED', { value: 'Accepted', valueColor: 'success' }],

@@ -44,7 +44,7 @@ export const PreviewNotices = memo(({ events, onShowGroup }: PreviewNoticesProps
         <NoticeBanner message="This file is not UTF-8, so some characters could not be read." />
       )}
       {isHistoryUnreadable && (
-        <NoticeBanner message="Your history could not be read, so events you imported before may show as new." />
+        <NoticeBanner message="Your history could not be read, so earlier imports may show as new." />
       )}
     </>
   )

@@ -34,8 +34,10 @@ export const PreviewToolbar = ({ list }: PreviewToolbarProps) => {
     label: `${FILTER_LABELS[filter]} ${formatNumber(list.filterCounts[filter])}`,
   }))
 
+  const hasFilters = filterOptions.length > 1
+
   return (
-    <View style={styles.toolbar}>
+    <View style={hasFilters ? styles.withFilters : styles.withoutFilters}>
       <View style={styles.searchRow}>
         <SearchField value={list.query} onChange={list.setQuery} />
         <SegmentedControl
@@ -46,7 +48,7 @@ export const PreviewToolbar = ({ list }: PreviewToolbarProps) => {
           onChange={list.setSortOrder}
         />
       </View>
-      {filterOptions.length > 1 && (
+      {hasFilters && (
         <FilterChips
           label="Filter"
           options={filterOptions}
@@ -59,7 +61,8 @@ export const PreviewToolbar = ({ list }: PreviewToolbarProps) => {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingBottom: SPACE.xs },
+  withFilters: { paddingBottom: SPACE.xs },
+  withoutFilters: { paddingBottom: SPACE.sm },
   searchRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -11,7 +11,7 @@ import type { ParsedEvent } from '@/types/event'
 const FILL_COLORS = {
   create: LIGHT_COLORS.primaryButton,
   update: LIGHT_COLORS.primaryButton,
-  skip: LIGHT_COLORS.neutral,
+  skip: LIGHT_COLORS.inactiveFill,
   remove: LIGHT_COLORS.error,
   none: 'transparent',
 }
@@ -34,6 +34,9 @@ export const RowCheckbox = ({ event, label, style }: RowCheckboxProps) => {
     <Pressable
       role="checkbox"
       aria-label={label}
+      accessibilityHint={
+        event.status === 'confirmed' ? 'Include in import' : 'Remove from calendar'
+      }
       aria-checked={event.selected}
       disabled={!isEnabled}
       onPress={() => setSelected([event.id], !event.selected)}

@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput, View } from 'react-native'
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { IconButton } from '@/components/IconButton'
 import { MIN_TARGET_SIZE, RADIUS } from '@/theme/metrics'
@@ -6,6 +6,7 @@ import { FONTS, MAX_FONT_SCALE, TEXT_STYLES } from '@/theme/typography'
 import { useTheme } from '@/theme/useTheme'
 
 const MAX_QUERY_LENGTH = 200
+const MIN_FIELD_WIDTH = 150
 
 interface SearchFieldProps {
   value: string
@@ -14,8 +15,9 @@ interface SearchFieldProps {
 
 export const SearchField = ({ value, onChange }: SearchFieldProps) => {
   const { colors } = useTheme()
+  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale
   return (
-    <View style={[styles.field, { backgroundColor: colors.controlFill }]}>
+    <View style={[styles.field, { flexBasis, backgroundColor: colors.controlFill }]}>
       <View style={styles.icon}>
         <Icon name="magnify" />
       </View>
@@ -49,7 +51,7 @@ export const SearchField = ({ value, onChange }: SearchFieldProps) => {
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 150, justifyContent: 'center', borderRadius: RADIUS.control },
+  field: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', borderRadius: RADIUS.control },
   icon: { position: 'absolute', start: 10 },
   input: {
     minHeight: MIN_TARGET_SIZE,

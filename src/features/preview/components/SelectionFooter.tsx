@@ -8,6 +8,9 @@ import { MAX_CONTENT_WIDTH, SPACE } from '@/theme/metrics'
 import type { PreviewEntry } from '../previewEntry'
 import { describeSelection, listSelectAllIds, listSelectedFlaggedIds } from '../selection'
 
+/** With less width per unit of text size, the counts would wrap and the footer would hide the list. */
+const MIN_COUNTED_LABEL_WIDTH = 300
+
 interface SelectionFooterProps {
   /** The rows on which "Select all" and "Select none" act. */
   entries: PreviewEntry[]
@@ -19,8 +22,9 @@ export const SelectionFooter = memo(({ entries, onNext }: SelectionFooterProps) 
   const setSelected = useAppStore(state => state.setSelected)
   const { width, fontScale } = useWindowDimensions()
   const fitsOneLine = width / fontScale >= MAX_CONTENT_WIDTH
+  const hasFlaggedEvents = events.some(event => event.warnings.length > 0)
   const flaggedIds = listSelectedFlaggedIds(events)
-  const selection = describeSelection(events)
+  const selection = width / fontScale >= MIN_COUNTED_LABEL_WIDTH ? describeSelection(events) : null
 
   const handleSelectAll = () => setSelected(listSelectAllIds(entries), true)
   const handleSelectNone = () => {
@@ -37,7 +41,7 @@ export const SelectionFooter = memo(({ entries, onNext }: SelectionFooterProps) 
           alwaysBounceHorizontal={false}
           keyboardShouldPersistTaps="handled"
           style={styles.scrollView}
-          contentContainerStyle={styles.buttons}>
+          contentContainerStyle={[styles.buttons, fitsOneLine && styles.oneLineButtons]}>
           <TextButton
             label="Select all"
             disabled={entries.length === 0}
@@ -48,11 +52,13 @@ export const SelectionFooter = memo(({ entries, onNext }: SelectionFooterProps) 
             disabled={entries.length === 0}
             onPress={handleSelectNone}
           />
-          <TextButton
-            label="Deselect flagged"
-            disabled={flaggedIds.length === 0}
-            onPress={() => setSelected(flaggedIds, false)}
-          />
+          {hasFlaggedEvents && (
+            <TextButton
+              label="Deselect flagged"
+              disabled={flaggedIds.length === 0}
+              onPress={() => setSelected(flaggedIds, false)}
+            />
+          )}
         </ScrollView>
         <View style={styles.next}>
           <Button
@@ -69,8 +75,9 @@ export const SelectionFooter = memo(({ entries, onNext }: SelectionFooterProps) 
 const styles = StyleSheet.create({
   content: { rowGap: 10, columnGap: SPACE.xl },
   oneLine: { flexDirection: 'row', alignItems: 'center' },
+  oneLineButtons: { gap: SPACE.xl },
   next: { flexGrow: 1, flexShrink: 1 },
-  scrollView: { marginHorizontal: -SPACE.lg, marginVertical: -SPACE.sm },
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACE.lg, marginVertical: -SPACE.sm },
   buttons: {
     flexGrow: 1,
     justifyContent: 'space-between',

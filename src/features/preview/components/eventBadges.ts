@@ -24,4 +24,4 @@ export const listRowBadges = (event: ParsedEvent, hasOverlap: boolean): BadgePro
 
 /** The colour of the event's month dot and title bar. */
 export const getEventTone = (event: ParsedEvent): Tone =>
-  listRowBadges(event, false)[0]?.tone ?? 'accent'
+  event.status === 'missing' ? 'neutral' : (listRowBadges(event, false)[0]?.tone ?? 'accent')

@@ -19,11 +19,12 @@ export const useMonthEntries = (events: ParsedEvent[], initialMonth: string, tod
   const result = useSlicedTask(expandMonth)
   const entriesByDay = result?.monthStart === monthStart ? result.entriesByDay : null
   const eventDays = [...(entriesByDay?.keys() ?? [])].sort()
+  const fallbackDay = getMonthStart(today) === monthStart ? today : monthStart
 
   return {
     monthStart,
     entriesByDay,
-    selectedDay: chosenDay ?? eventDays.find(day => day >= today) ?? eventDays[0] ?? monthStart,
+    selectedDay: chosenDay ?? eventDays.find(day => day >= today) ?? eventDays[0] ?? fallbackDay,
     selectDay: setChosenDay,
     shiftMonth: (monthOffset: number) => {
       setMonthStart(getMonthStart(monthStart, monthOffset))
