@@ -21,6 +21,7 @@ export const createLayoutExtremesText = () =>
       end: '11:00',
       location:
         'Congress Centre, north wing, third floor, main auditorium, entrance from the river side',
+      notes: 'Slides: https://bit.ly/rail-plenary-example',
       lines: [
         'CLASS:PRIVATE',
         'ORGANIZER;CN=Conference office:mailto:office@rail.example',

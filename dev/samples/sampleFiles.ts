@@ -1,3 +1,4 @@
+import { createDamagedText } from './damaged'
 import { createFixturesText, createRevisedFixturesText } from './fixtures'
 import { createLayoutExtremesText } from './layoutExtremes'
 import { createSpamText } from './spam'
@@ -15,7 +16,17 @@ export const SAMPLE_FILES = [
     createText: createRevisedFixturesText,
   },
   { label: 'Spam', fileName: 'webinar-series.ics', createText: createSpamText },
-  { label: '800 events', fileName: 'old-work-calendar.ics', createText: createWorkCalendarText },
+  {
+    label: '800 events',
+    fileName: 'old-work-calendar.ics',
+    createText: () => createWorkCalendarText(800),
+  },
+  {
+    label: '5,000 events',
+    fileName: 'full-export.ics',
+    createText: () => createWorkCalendarText(5000),
+  },
+  { label: 'Damaged', fileName: 'school-dates.ics', createText: createDamagedText },
   {
     label: 'Long text',
     fileName: 'international-conference-programme-final-version-with-all-workshops (2).ics',

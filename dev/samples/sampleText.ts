@@ -33,7 +33,7 @@ const createAlarmLines = minutesBefore => [
   'END:VALARM',
 ]
 
-const createSampleEvent = event =>
+export const createSampleEvent = event =>
   createEventText(
     `UID:${event.uid}@samples.example`,
     `SUMMARY:${escapeText(event.title)}`,

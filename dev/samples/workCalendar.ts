@@ -1,6 +1,5 @@
 import { createSampleText } from './sampleText'
 
-const EVENT_COUNT = 800
 const FIRST_DAY = -60
 const TOPICS = [
   'Planning',
@@ -31,7 +30,7 @@ const createMeeting = index => {
   }
 }
 
-export const createWorkCalendarText = (eventCount = EVENT_COUNT) =>
+export const createWorkCalendarText = eventCount =>
   createSampleText(
     'Old work calendar',
     Array.from({ length: eventCount }, (_, index) => createMeeting(index)),
