@@ -117,6 +117,8 @@ export interface ImportedEventLink extends PlanOperation {
   /** The failure of the write (state `failed`) or of its undo (any later state). */
   error: WriteError | null
   attempt?: WriteAttempt
+  /** The newest record when a retry wrote the link. Its plan predates the write. */
+  retriedAfterRecordId?: string
   /** The last start that a write by any record gave or found. Unset while a create is in flight. */
   latestStart?: IsoDate
 }

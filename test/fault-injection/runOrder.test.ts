@@ -2,6 +2,8 @@ import { createSnapshot } from '@test/factories/events'
 import {
   createCreateOperation,
   createDeleteOperation,
+  createPlan,
+  createPlanItem,
   createUpdateOperation,
 } from '@test/factories/history'
 import { FAMILY_CALENDAR } from '@test/fakes/calendar/defaultCalendars'
@@ -81,6 +83,23 @@ describe('a retry', () => {
     await runRetry(record)
 
     expect(listTitles()).toEqual([])
+  })
+
+  it('does not add a second replacement after the retry of an earlier version', async () => {
+    const { importEvents, listTitles, runPlan, runRetry } = createRunDriver()
+    const [link] = (await importEvents({ title: 'Training' })).links
+    const planReplacement = start =>
+      createPlan([], {
+        items: [createPlanItem({ action: 'updated' })],
+        operations: [createDeleteOperation(link), createCreateOperation({ ...SERIES, start })],
+      })
+    const earlier = await runPlan(planReplacement('2027-03-06T07:00:00Z'), { cancelAfter: 0 })
+    const later = await runPlan(planReplacement('2027-03-06T08:00:00Z'), { cancelAfter: 0 })
+    await runRetry(earlier.record)
+
+    await runRetry(later.record)
+
+    expect(listTitles()).toEqual(['Training'])
   })
 
   it('does not double an event that the user has typed in without its location', async () => {

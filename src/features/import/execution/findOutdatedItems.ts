@@ -57,15 +57,30 @@ const createUidMatcher = async (run: Run, links: ImportedEventLink[], others: Ot
   }
 }
 
+/** Whether two links with the same UID belong to one series in one calendar. */
+const isSameSeries = (link: ImportedEventLink, other: ImportedEventLink) =>
+  other.calendarId === link.calendarId &&
+  (classifyUid(link) === 'unique' || other.fileSnapshot.title === link.fileSnapshot.title)
+
 /** Whether `series` is a version of the override's series that does not exclude its occurrence. */
 const lacksExclusion = (override: ImportedEventLink, series: ImportedEventLink) =>
   series.recurrenceId === null &&
-  series.calendarId === override.calendarId &&
-  (classifyUid(override) === 'unique' ||
-    series.fileSnapshot.title === override.fileSnapshot.title) &&
+  isSameSeries(override, series) &&
   !series.writtenSnapshot?.exDates.some(start => start === override.recurrenceId)
 
-/** Returns the `itemIndex` of each create in `links` of which another import has a version. */
+/** Returns the links that were planned before a retry wrote another version of their file event. */
+const listStaleLinks = (run: Run, links: ImportedEventLink[], { retriedLinks }: OtherImports) => {
+  if (run.direction === 'undo') return []
+  const retriedByUid = groupByKey(retriedLinks, link => link.uid)
+  const ownGroups = groupByKey(run.journal.links, getUidKey)
+  return links.filter(
+    link =>
+      retriedByUid.get(link.uid)?.some(other => isSameSeries(link, other)) &&
+      ownGroups.get(getUidKey(link))?.every(own => own.itemIndex === link.itemIndex),
+  )
+}
+
+/** Returns the `itemIndex` of each of `links` of which another import has a version. */
 export const findOutdatedItems = async (
   run: Run,
   links: ImportedEventLink[],
@@ -78,9 +93,11 @@ export const findOutdatedItems = async (
   ).flat()
 
   const outdatedUids = new Set(outdatedLinks.flatMap(link => (link.recurrenceId ? [] : link.uid)))
-  const earlierVersions = others.earlierLinks.filter(link => outdatedUids.has(link.uid))
+  const otherVersions = [...others.earlierLinks, ...others.laterDeleteLinks].filter(link =>
+    outdatedUids.has(link.uid),
+  )
   const versionsByUid = groupByKey(
-    [...others.laterLinks.values(), ...earlierVersions],
+    [...others.laterLinks.values(), ...otherVersions],
     link => link.uid,
   )
   const outdatedOverrides = createLinks.filter(
@@ -89,5 +106,8 @@ export const findOutdatedItems = async (
       link.recurrenceId !== null &&
       versionsByUid.get(link.uid)?.some(series => lacksExclusion(link, series)),
   )
-  return new Set([...outdatedLinks, ...outdatedOverrides].map(link => link.itemIndex))
+  const staleLinks = listStaleLinks(run, links, others)
+  return new Set(
+    [...outdatedLinks, ...outdatedOverrides, ...staleLinks].map(link => link.itemIndex),
+  )
 }

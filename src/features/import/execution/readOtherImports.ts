@@ -10,6 +10,9 @@ export interface OtherImports {
   /** By `eventKey`. */
   laterLinks: ReadonlyMap<string, ImportedEventLink>
   laterDeleteLinks: ImportedEventLink[]
+  /** The `earlierLinks` that a retry wrote after the record was planned. */
+  retriedLinks: ImportedEventLink[]
+  newestRecordId: string
   /** Events that the record deleted and whose creation has been undone since. */
   undoneEventKeys: ReadonlySet<string>
 }
@@ -49,6 +52,7 @@ export const readOtherImports = async (
     .flatMap(schedule => schedule.links)
     .filter(link => link.recordId !== record.id)
   const laterLinks = otherLinks.filter(link => laterRecordIds.has(link.recordId))
+  const earlierLinks = otherLinks.filter(link => !laterRecordIds.has(link.recordId))
   const ownEventKeys = new Set(links.map(link => link.eventKey))
   const unrelatedLinks = otherLinks.filter(link => !ownEventKeys.has(link.eventKey))
   const laterSchedules = schedules.map(schedule => ({
@@ -57,7 +61,12 @@ export const readOtherImports = async (
   }))
   return {
     linkByEventId: new Map(unrelatedLinks.map(link => [link.calendarEventId, link])),
-    earlierLinks: otherLinks.filter(link => !laterRecordIds.has(link.recordId)),
+    earlierLinks,
+    retriedLinks: earlierLinks.filter(
+      ({ retriedAfterRecordId: id }) =>
+        id !== undefined && (id === record.id || laterRecordIds.has(id)),
+    ),
+    newestRecordId: records[0]?.id ?? record.id,
     laterLinks: new Map(laterLinks.map(link => [link.eventKey, link])),
     laterDeleteLinks: await readRemovedLinks(laterSchedules, history),
     undoneEventKeys: await readUndoneEventKeys(records.slice(recordIndex + 1), links, history),

@@ -22,6 +22,10 @@ export const retryImport = async (
     await journal.reopenRecord()
     await recoverLinks(run)
     await skipSupersededLinks(run, journal.links.filter(isOpen))
-    await writeLinks(run, journal.links.filter(isOpen))
+    const { newestRecordId } = await run.loadOtherImports()
+    const links = journal.links
+      .filter(isOpen)
+      .map(link => ({ ...link, retriedAfterRecordId: newestRecordId }))
+    await writeLinks(run, links)
   })
 }

@@ -68,6 +68,7 @@ export const encodeLinkState = (link: ImportedEventLink): LinkState => {
     error: link.error,
     calendarId: link.calendarId,
     calendarEventId: link.calendarEventId,
+    retriedAfterRecordId: link.retriedAfterRecordId,
     previousDelta: previousSnapshot && buildDelta(fileSnapshot, previousSnapshot),
     writtenDelta: writtenSnapshot && buildDelta(fileSnapshot, writtenSnapshot),
     attempt: attempt && {
@@ -80,7 +81,16 @@ export const encodeLinkState = (link: ImportedEventLink): LinkState => {
 
 export const decodeLink = (
   { recordId, index, content, fileSnapshot }: PageEntry,
-  { state, error, calendarId, calendarEventId, previousDelta, writtenDelta, attempt }: LinkState,
+  {
+    state,
+    error,
+    calendarId,
+    calendarEventId,
+    retriedAfterRecordId,
+    previousDelta,
+    writtenDelta,
+    attempt,
+  }: LinkState,
 ): ImportedEventLink => ({
   recordId,
   index,
@@ -101,6 +111,7 @@ export const decodeLink = (
   error,
   calendarId,
   calendarEventId,
+  retriedAfterRecordId,
   previousSnapshot: previousDelta && applyDelta(fileSnapshot, previousDelta),
   writtenSnapshot: writtenDelta && applyDelta(fileSnapshot, writtenDelta),
   attempt: attempt && {

@@ -121,6 +121,7 @@ export const linkStateSchema = v.object({
   error: v.nullable(v.picklist(['rejected', 'missing', 'readOnly', 'edited'])),
   calendarId: v.string(),
   calendarEventId: nullableString,
+  retriedAfterRecordId: v.optional(v.string()),
   previousDelta: nullableDelta,
   writtenDelta: nullableDelta,
   attempt: v.optional(
