@@ -17,6 +17,8 @@ export interface PlannedChange {
   change: DeviceChange
   /** The row under which Result lists the write. */
   owner: RowPlan
+  /** The items of the other rows that need the write. */
+  sharedItemIndexes?: number[]
   /** The row that the written link describes. Null when the link keeps its present identity. */
   source: ParsedEvent | null
 }
@@ -25,6 +27,7 @@ export interface PlannedChange {
 interface SeriesEntry {
   change: DeviceChange
   owner: RowPlan | null
+  sharedItemIndexes?: number[]
 }
 
 const listSeriesEntries = (
@@ -52,6 +55,9 @@ const transformEntries = (
     if (change === entry.change) continue
     entry.change = change
     entry.owner ??= owner
+    if (entry.owner !== owner) {
+      entry.sharedItemIndexes = [...(entry.sharedItemIndexes ?? []), owner.itemIndex]
+    }
     isChanged = true
   }
   return isChanged
@@ -98,10 +104,10 @@ const planSeries = async (
     if (slicer.isExpired()) await slicer.yieldControl()
   }
 
-  return entries.flatMap(({ change, owner }) => {
+  return entries.flatMap(({ change, owner, sharedItemIndexes }) => {
     if (!owner || !(change.linkedEvent ?? change.writtenSnapshot)) return []
     const keepsIdentity = owner !== seriesPlan && change.linkedEvent !== null
-    return { change, owner, source: keepsIdentity ? null : (seriesRow ?? null) }
+    return { change, owner, sharedItemIndexes, source: keepsIdentity ? null : (seriesRow ?? null) }
   })
 }
 

@@ -37,7 +37,7 @@ const buildIdentity = (event: ParsedEvent, seriesRow: ParsedEvent | undefined): 
 
 /** `seriesRow` is the series of the owning row, when that is an override and the file has both. */
 export const buildOperation = (
-  { change, owner, source }: PlannedChange,
+  { change, owner, sharedItemIndexes, source }: PlannedChange,
   seriesRow: ParsedEvent | undefined,
 ): PlanOperation => {
   const { linkedEvent, fileSnapshot, writtenSnapshot } = change
@@ -53,6 +53,7 @@ export const buildOperation = (
   return {
     action: linkedEvent ? linkedAction : 'created',
     itemIndex: owner.itemIndex,
+    sharedItemIndexes,
     uid: identity.uid,
     recurrenceId: identity.recurrenceId,
     fingerprint: identity.fingerprint,
