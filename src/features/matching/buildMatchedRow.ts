@@ -1,8 +1,10 @@
+import { buildSnapshot } from '@/features/snapshot/buildEventSnapshots'
+import { areSnapshotsEqual } from '@/features/snapshot/snapshotFields'
 import type { ParsedEvent } from '@/types/event'
 import type { EventMatch, LinkedEvent } from '@/types/match'
 
 import { diffEvent, type DiffOptions } from './diffEvent'
-import { getVersions } from './linkedEvent'
+import { getVersions, isOverriddenSeries } from './linkedEvent'
 import { summarizeChanges, summarizeEdits, type MatchedEvents } from './summarizeChanges'
 
 /** A row and what matching has found for it. */
@@ -27,6 +29,31 @@ const isRenamedOrMoved = (linked: LinkedEvent) => {
   return current.title !== written.title || current.start !== written.start
 }
 
+/** Whether `buildSnapshot(row)` states everything that decides the occurrences of the row. */
+const isDescribedBySnapshot = (row: ParsedEvent, linked: LinkedEvent) => {
+  const { rDates, customTimeZone, nominalDayCount, seriesContext } = row
+  if (rDates.length > 0 || customTimeZone || nominalDayCount) return false
+  if (!seriesContext) return true
+
+  const { overriddenStarts, detachedStarts, revertedOverrides } = seriesContext
+  const excludedStarts = new Set(getVersions(linked).current.exDates)
+  return (
+    detachedStarts.length + revertedOverrides.length === 0 &&
+    overriddenStarts.every(start => excludedStarts.has(start))
+  )
+}
+
+/** Recognizes most unchanged rows without expanding a series. False means that a diff is needed. */
+const equalsImportedSnapshot = (row: ParsedEvent, linkedEvents: MatchedEvents) => {
+  const linked = linkedEvents[0]
+  return (
+    linkedEvents.length === 1 &&
+    !isOverriddenSeries(row, linked) &&
+    isDescribedBySnapshot(row, linked) &&
+    areSnapshotsEqual(buildSnapshot(row), linked.link.fileSnapshot)
+  )
+}
+
 /** RFC 5546 §3.2.5: a cancellation may state nothing but the UID of its event. */
 const completeCancellation = (row: ParsedEvent, { before }: EventMatch): ParsedEvent => {
   const { title, start, end, allDay, timeZone, location } = before
@@ -46,9 +73,10 @@ export const buildMatchedRow = (
       : row
   }
 
-  const summary = isRemoval
-    ? summarizeEdits(row, linkedEvents)
-    : summarizeChanges(row, linkedEvents, diffEvent(row, linkedEvents, options))
+  const summary =
+    isRemoval || equalsImportedSnapshot(row, linkedEvents)
+      ? summarizeEdits(row, linkedEvents)
+      : summarizeChanges(row, linkedEvents, diffEvent(row, linkedEvents, options))
   const match: EventMatch = { linkedEvents, importedAt, isOlder: false, ...summary }
   if (!isRemoval && summary.changedFields.length === 0) {
     return { ...row, dupState: 'duplicate', match }

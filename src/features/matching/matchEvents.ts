@@ -20,6 +20,7 @@ import { recognizeSchedule } from './recognizeSchedule'
 import { markCancelledOccurrences, readRemovedLinks } from './removedLinks'
 import { reviewNewRows } from './reviewNewRows'
 import { findOverriddenSeries, listSeriesRelations, pairOverrides } from './seriesRelations'
+import { shareSnapshots } from './shareSnapshots'
 
 interface MatchResult {
   /** The file's rows with default choices, then rows for imported events that it no longer has. */
@@ -129,6 +130,11 @@ export const matchEvents = async (
   const { pairing, recognition, uncertainRowIds, goneLinks } = historyPairing
   const removedLinks = await readRemovedLinks(schedules, history)
   markCancelledOccurrences(pairing, removedLinks)
+  await mapInSlices(
+    rows,
+    row => shareSnapshots(row, pairing.pairs.get(row)?.linkedEvents ?? []),
+    slicer,
+  )
 
   const deselectedRowIds = new Set([...(recognition?.deselectedRows ?? [])].map(row => row.id))
   const { canStoreSeries } = calendar

@@ -1,14 +1,42 @@
+import { groupByKey } from '@/features/collections/maps'
 import type { PreviewEntry } from './previewEntry'
 
 export type SortOrder = 'date' | 'name'
 
 const titleCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' })
 
-const compareDates = (left: PreviewEntry, right: PreviewEntry) =>
-  left.startInstant - right.startInstant || Number(right.event.allDay) - Number(left.event.allDay)
+const compareTitles = (left: string, right: string) => titleCollator.compare(left, right)
 
-const compareNames = (left: PreviewEntry, right: PreviewEntry) =>
-  titleCollator.compare(left.event.title, right.event.title) || compareDates(left, right)
+/** A stable sort. A typed array sorts the keys natively, without a call for each comparison. */
+const sortByKey = (entries: readonly PreviewEntry[], getKey: (entry: PreviewEntry) => number) => {
+  const entriesByKey = groupByKey(entries, getKey)
+  const sortedKeys = Array.from(Float64Array.from(entriesByKey.keys()).sort())
+  return sortedKeys.flatMap(key => entriesByKey.get(key) ?? [])
+}
 
-export const sortEntries = (entries: readonly PreviewEntry[], order: SortOrder): PreviewEntry[] =>
-  [...entries].sort(order === 'date' ? compareDates : compareNames)
+/** An all-day event precedes a timed one that starts at midnight. */
+const getDateKey = ({ startInstant, event }: PreviewEntry) =>
+  event.allDay ? startInstant - 1 : startInstant
+
+/** Collates each distinct title once. Titles that collate as equal have the same rank. */
+const rankTitles = (entries: readonly PreviewEntry[]) => {
+  const titles = [...new Set(entries.map(entry => entry.event.title))].sort(compareTitles)
+  const rankByTitle = new Map<string, number>()
+  let rank = 0
+  let previousTitle = ''
+  for (const title of titles) {
+    if (compareTitles(previousTitle, title) !== 0) rank += 1
+    rankByTitle.set(title, rank)
+    previousTitle = title
+  }
+  return rankByTitle
+}
+
+/** Entries with equal names are in date order. */
+export const sortEntries = (entries: readonly PreviewEntry[], order: SortOrder): PreviewEntry[] => {
+  const entriesInDateOrder = sortByKey(entries, getDateKey)
+  if (order === 'date') return entriesInDateOrder
+
+  const rankByTitle = rankTitles(entries)
+  return sortByKey(entriesInDateOrder, entry => rankByTitle.get(entry.event.title) ?? 0)
+}

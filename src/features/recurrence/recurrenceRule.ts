@@ -1,3 +1,5 @@
+import { memoizeFunction } from '@/features/collections/memoizeFunction'
+
 const FREQUENCIES = [
   'SECONDLY',
   'MINUTELY',
@@ -127,8 +129,9 @@ const parsePart = (name: string, value: string): Partial<RuleParts> | null => {
 /**
  * Ignores letter case, whitespace, parts without a value and `X-` parts. Returns null when FREQ is
  * missing or another part is invalid or unknown, since ignoring that part would change the dates.
+ * Calls with equal `text` share one result.
  */
-export const parseRecurrenceRule = (text: string): RuleParts | null => {
+export const parseRecurrenceRule = memoizeFunction((text: string): Readonly<RuleParts> | null => {
   const normalizedText = text
     .toUpperCase()
     .replace(/\s+/g, '')
@@ -165,7 +168,7 @@ export const parseRecurrenceRule = (text: string): RuleParts | null => {
     weekStart: null,
     ...parts,
   }
-}
+})
 
 const isWeekStartSignificant = (parts: RuleParts) =>
   parts.byWeekNo.length > 0 ||

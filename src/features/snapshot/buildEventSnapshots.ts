@@ -23,8 +23,10 @@ export interface EventSnapshots {
 
 const normalizeText = (text: string | null) => text?.trim() || null
 
-const normalizeAlarms = (alarms: Alarm[]) =>
-  [...new Set(alarms.map(alarm => alarm.minutesBefore))].sort((left, right) => left - right)
+const normalizeAlarms = (alarms: Alarm[]) => {
+  const minutes = alarms.map(alarm => alarm.minutesBefore)
+  return minutes.length > 1 ? [...new Set(minutes)].sort((left, right) => left - right) : minutes
+}
 
 /** Maps the fields of `event` as the file states them, without evaluating its recurrence. */
 export const buildSnapshot = (event: FileEvent): EventSnapshot => ({

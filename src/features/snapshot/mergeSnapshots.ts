@@ -25,6 +25,7 @@ interface MergeResult {
 /** Returns the fields that the user edited, including edits that an earlier update kept. */
 export const findEditedFields = (versions: SnapshotVersions): SnapshotField[] => {
   const { base, written, current, hasChosenReminder } = versions
+  if (current === base && current === written) return []
   // An import can write values of these fields that `base` does not have.
   const isSetByImport = (field: SnapshotField) =>
     field === 'exDates' || (field === 'alarms' && hasChosenReminder)

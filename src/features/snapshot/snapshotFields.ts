@@ -1,16 +1,5 @@
 import type { EventSnapshot, SnapshotField } from '@/types/snapshot'
 
-const SNAPSHOT_FIELDS: SnapshotField[] = [
-  'title',
-  'time',
-  'location',
-  'notes',
-  'url',
-  'rrule',
-  'exDates',
-  'alarms',
-]
-
 const areListsEqual = (left: readonly unknown[], right: readonly unknown[]) =>
   left.length === right.length && left.every((value, index) => value === right[index])
 
@@ -20,20 +9,26 @@ const areTimesEqual = (left: EventSnapshot, right: EventSnapshot) =>
   (left.end ?? left.start) === (right.end ?? right.start) &&
   (left.rrule === null || right.rrule === null || left.timeZone === right.timeZone)
 
-const isFieldEqual = (left: EventSnapshot, right: EventSnapshot, field: SnapshotField) => {
-  switch (field) {
-    case 'time':
-      return areTimesEqual(left, right)
-    case 'exDates':
-    case 'alarms':
-      return areListsEqual(left[field], right[field])
-    default:
-      return left[field] === right[field]
-  }
+export const findChangedFields = (before: EventSnapshot, after: EventSnapshot): SnapshotField[] => {
+  const fields: SnapshotField[] = []
+  if (before === after) return fields
+  if (before.title !== after.title) fields.push('title')
+  if (!areTimesEqual(before, after)) fields.push('time')
+  if (before.location !== after.location) fields.push('location')
+  if (before.notes !== after.notes) fields.push('notes')
+  if (before.url !== after.url) fields.push('url')
+  if (before.rrule !== after.rrule) fields.push('rrule')
+  if (!areListsEqual(before.exDates, after.exDates)) fields.push('exDates')
+  if (!areListsEqual(before.alarms, after.alarms)) fields.push('alarms')
+  return fields
 }
 
-export const findChangedFields = (before: EventSnapshot, after: EventSnapshot): SnapshotField[] =>
-  SNAPSHOT_FIELDS.filter(field => !isFieldEqual(before, after, field))
+/** Whether every property is equal, including those whose difference is not a changed field. */
+export const areSnapshotsEqual = (left: EventSnapshot, right: EventSnapshot): boolean =>
+  left.end === right.end &&
+  left.allDay === right.allDay &&
+  left.timeZone === right.timeZone &&
+  findChangedFields(left, right).length === 0
 
 const pickField = (snapshot: EventSnapshot, field: SnapshotField): Partial<EventSnapshot> => {
   const { start, end, allDay, timeZone } = snapshot
