@@ -62,9 +62,10 @@ const getSeriesEvidence = (
   const evidence = getRowEvidence(seriesRow, importedSeries)
   const seriesContext: SeriesContext = {
     overriddenStarts: overrideRows.map(getOriginalStart),
+    // With an `attempt`, an interrupted write and not the user may have deleted the occurrence.
     detachedStarts: (importedSeries?.goneLinks ?? []).flatMap(
-      ({ fileSnapshot: { rrule, start } }) =>
-        rrule === null ? (findOccurrence(seriesRow, start)?.start ?? []) : [],
+      ({ fileSnapshot: { rrule, start }, attempt }) =>
+        rrule === null && !attempt ? (findOccurrence(seriesRow, start)?.start ?? []) : [],
     ),
     revertedOverrides: [],
   }

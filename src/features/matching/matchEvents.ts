@@ -11,6 +11,7 @@ import { buildMatchedRow, type RowEvidence } from './buildMatchedRow'
 import { collectSeriesEvidence, getRowEvidence } from './collectSeriesEvidence'
 import { getEventKind } from './eventKind'
 import { isOnDevice, listImportedEvents, type ImportedEvent } from './importedEvents'
+import { listOrphanedOverrides } from './listOrphanedOverrides'
 import { loadDeviceContent } from './loadDeviceContent'
 import { hasConfirmedUid, pairByCounterUid, type ConfirmedEvents } from './pairByCounterUid'
 import { pairByIdentity } from './pairByIdentity'
@@ -87,7 +88,7 @@ const pairWithHistory = async (
 type HistoryPairing = Awaited<ReturnType<typeof pairWithHistory>>
 
 const collectEvidence = async (rows: ParsedEvent[], historyPairing: HistoryPairing) => {
-  const { pairing, recognition, relations } = historyPairing
+  const { pairing, recognition, relations, uncertainRowIds } = historyPairing
   const { pairs, slicer } = pairing
   const evidenceByRowId = new Map<string, RowEvidence>()
   const setEvidence = (evidence: RowEvidence) => evidenceByRowId.set(evidence.row.id, evidence)
@@ -103,6 +104,9 @@ const collectEvidence = async (rows: ParsedEvent[], historyPairing: HistoryPairi
   )
   const missingEvents = recognition?.missingEvents.filter(event => !relatedEvents.has(event)) ?? []
   await mapInSlices(missingEvents, event => setEvidence(buildAbsentRow(event, 'missing')), slicer)
+  const certainRows = rows.filter(row => !uncertainRowIds.has(row.id))
+  const orphanedOverrides = await listOrphanedOverrides(certainRows, pairing, relatedEvents)
+  orphanedOverrides.forEach(setEvidence)
   return [...evidenceByRowId.values()]
 }
 

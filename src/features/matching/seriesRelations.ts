@@ -68,7 +68,10 @@ export const findOverriddenSeries = async (
 type OverriddenSeries = Awaited<ReturnType<typeof findOverriddenSeries>>
 
 /** `override` has the UID of `series`. */
-const belongsToSeries = (override: ImportedEvent, series: ParsedEvent | ImportedEvent) => {
+export const belongsToSeries = (
+  override: ImportedEvent,
+  series: ParsedEvent | ImportedEvent,
+): boolean => {
   if (series.recurrenceId !== null && getOriginalStart(override) <= series.recurrenceId) {
     return false
   }
