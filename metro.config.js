@@ -1,3 +1,24 @@
-const { getDefaultConfig } = require('@react-native/metro-config')
+const fs = require('node:fs')
+const path = require('node:path')
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config')
 
-module.exports = getDefaultConfig(__dirname)
+const FEATURE_DIRECTORY = path.join(__dirname, 'src/features')
+
+// An inlined require is a module lookup at each use of an import, which is costly in a loop over
+// 5,000 events. The store and the components keep inlining, so this logic still loads on first use.
+const logicFilePaths = fs
+  .readdirSync(FEATURE_DIRECTORY, { recursive: true })
+  .filter(filePath => filePath.endsWith('.ts') && !/components|hooks/.test(filePath))
+  .map(filePath => path.join(FEATURE_DIRECTORY, filePath))
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  transformer: {
+    getTransformOptions: async () => ({
+      transform: {
+        inlineRequires: {
+          blockList: Object.fromEntries(logicFilePaths.map(filePath => [filePath, true])),
+        },
+      },
+    }),
+  },
+})

@@ -1,8 +1,8 @@
-import { memoizeFunction } from '@/features/collections/memoizeFunction'
 import type { Attendee } from '@/types/event'
 
 import { getProperties, getProperty, type Component } from '../syntax/component'
 import type { ContentLine } from '../syntax/contentLine'
+import { copyTrimmed } from '../syntax/copyTrimmed'
 import { getCommonName, getEmail, getParticipationStatus } from '../syntax/parameters'
 import { unescapeText } from '../values/text'
 
@@ -17,20 +17,25 @@ const readEmail = (line: ContentLine): string =>
 
 const parseParticipant = (line: ContentLine): Attendee | null => {
   const name = unescapeText(getCommonName(line) ?? '').trim()
-  const email = readEmail(line).trim()
+  const email = copyTrimmed(readEmail(line))
   // RFC 5545 §3.2.12 sets the default status.
   return name || email
     ? { name, email, status: getParticipationStatus(line) ?? 'NEEDS-ACTION' }
     : null
 }
 
-/** The same people attend many events of a file, so each distinct line is parsed once. */
+/** The same people attend many events of a file, so a repeated line is not parsed again. */
 export const createParticipantReader = (): ParticipantReader => {
-  const parseKey = memoizeFunction((key: string) => {
-    const [parameterText = '', value = ''] = key.split('\n')
-    return parseParticipant({ name: 'ATTENDEE', parameterText, value })
-  })
-  const readParticipant = (line: ContentLine) => parseKey(`${line.parameterText}\n${line.value}`)
+  // Keyed by the parameters, whose text is shared between lines and therefore quick to look up.
+  const latestResults = new Map<string, { value: string; participant: Attendee | null }>()
+
+  const readParticipant = (line: ContentLine) => {
+    const latestResult = latestResults.get(line.parameterText)
+    if (latestResult?.value === line.value) return latestResult.participant
+    const participant = parseParticipant(line)
+    latestResults.set(line.parameterText, { value: line.value, participant })
+    return participant
+  }
 
   return {
     readAttendees: component =>

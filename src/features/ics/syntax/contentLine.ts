@@ -1,3 +1,6 @@
+import { memoizeFunction } from '@/features/collections/memoizeFunction'
+
+import { copyTrimmed } from './copyTrimmed'
 import { findPropertyName, type PropertyName } from './propertyNames'
 
 /** One `name;parameter=value:value` line (RFC 5545 §3.1). */
@@ -10,10 +13,17 @@ export interface ContentLine {
   value: string
 }
 
+/** The text before a colon. */
+interface Header extends Omit<ContentLine, 'value'> {
+  /** The colon is inside a quoted parameter value. */
+  hasOpenQuote: boolean
+  isProseWord: boolean
+}
+
 /** A link on a line of its own is stray text, not a property named HTTPS. */
 const PROPERTY_NAME = /^(?!HTTPS?$)[A-Z][A-Z0-9_.-]*$/
 /** So is a line such as `Doors: 19:00`. */
-const PROSE_LABEL = /^[A-Z][a-z]+: /
+const PROSE_WORD = /^[A-Z][a-z]+$/
 /** Longer quoted parameters are embedded data, such as Thunderbird's ALTREP, and are cut off. */
 const MAX_QUOTED_PARAMETER_LENGTH = 2000
 const IGNORED_LINE: ContentLine = { name: null, parameterText: '', value: '' }
@@ -25,36 +35,42 @@ const findUnquotedColon = (text: string): number | null => {
   return null
 }
 
+/** Returns null unless `text` starts with a property name. */
+const parseHeader = (text: string): Header | null => {
+  const nameEnd = text.includes(';') ? text.indexOf(';') : text.length
+  const upperCaseName = text.slice(0, nameEnd).trim().toUpperCase()
+  if (!PROPERTY_NAME.test(upperCaseName)) return null
+
+  const hasQuote = text.includes('"')
+  const parameterEnd = hasQuote ? MAX_QUOTED_PARAMETER_LENGTH : text.length
+  return {
+    name: findPropertyName(upperCaseName),
+    parameterText: copyTrimmed(text.slice(nameEnd, parameterEnd)),
+    hasOpenQuote: hasQuote && text.replace(/[=]"[^"]*"/g, '').includes('="'),
+    isProseWord: PROSE_WORD.test(text),
+  }
+}
+
 /** Returns a function that parses an unfolded line, and returns null for a malformed one. */
 export const createContentLineParser = (): ((text: string) => ContentLine | null) => {
-  const namesByText = new Map<string, PropertyName | null>()
+  // A file repeats few distinct headers.
+  const readHeader = memoizeFunction(parseHeader)
 
   return text => {
     let colonIndex = text.indexOf(':')
     if (colonIndex < 0) return null
-    const semicolonIndex = text.indexOf(';')
-    const nameEnd = semicolonIndex >= 0 && semicolonIndex < colonIndex ? semicolonIndex : colonIndex
-
-    const nameText = text.slice(0, nameEnd)
-    let name = namesByText.get(nameText)
-    if (name === undefined) {
-      const upperCaseName = nameText.trim().toUpperCase()
-      if (!PROPERTY_NAME.test(upperCaseName)) return null
-      name = findPropertyName(upperCaseName)
-      if (name === null && PROSE_LABEL.test(text)) return null
-      namesByText.set(nameText, name)
-    }
-    if (name === null) return IGNORED_LINE
-    if (nameEnd === colonIndex) {
-      return { name, parameterText: '', value: text.slice(colonIndex + 1) }
+    let header = readHeader(text.slice(0, colonIndex))
+    if (!header) return null
+    if (header.name === null) {
+      return header.isProseWord && text[colonIndex + 1] === ' ' ? null : IGNORED_LINE
     }
 
-    let parameterText = text.slice(nameEnd, colonIndex)
-    if (parameterText.includes('"')) {
+    if (header.hasOpenQuote) {
       // An unbalanced quote can leave no colon outside quotes.
       colonIndex = findUnquotedColon(text) ?? colonIndex
-      parameterText = text.slice(nameEnd, Math.min(colonIndex, MAX_QUOTED_PARAMETER_LENGTH))
+      header = readHeader(text.slice(0, colonIndex)) ?? header
     }
+    const { name, parameterText } = header
     return { name, parameterText, value: text.slice(colonIndex + 1) }
   }
 }

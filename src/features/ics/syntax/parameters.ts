@@ -1,3 +1,5 @@
+import { memoizeFunction } from '@/features/collections/memoizeFunction'
+
 import type { ContentLine } from './contentLine'
 
 type ParameterReader = (line: ContentLine) => string | undefined
@@ -14,18 +16,19 @@ const createParameterReader = (name: string): ParameterReader => {
   const pattern = new RegExp(assignment, 'i')
   const quoteSkippingPattern = new RegExp(`^(?:[^"]|"[^"]*")*?${assignment}`, 'i')
 
-  return ({ parameterText }) => {
-    if (parameterText === '') return undefined
+  const findValue = memoizeFunction((parameterText: string) => {
     const match = (parameterText.includes('"') ? quoteSkippingPattern : pattern).exec(parameterText)
-    const value = match?.[1] ?? match?.[2]
+    const value = match?.[1] ?? match?.[2] ?? null
     return value?.includes('^') ? unescapeCarets(value) : value
-  }
+  })
+  return ({ parameterText }) =>
+    parameterText === '' ? undefined : (findValue(parameterText) ?? undefined)
 }
 
 /** An enumerated value is case-insensitive, so it is returned in upper case. */
 const createKeywordReader = (name: string): ParameterReader => {
   const readParameter = createParameterReader(name)
-  return line => (line.parameterText === '' ? undefined : readParameter(line)?.toUpperCase())
+  return line => readParameter(line)?.toUpperCase()
 }
 
 export const getTzid = createParameterReader('TZID')

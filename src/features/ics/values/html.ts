@@ -1,5 +1,7 @@
 import { decodeHTMLStrict } from 'entities/decode'
 
+import { memoizeFunction } from '@/features/collections/memoizeFunction'
+
 import { copyTrimmed } from '../syntax/copyTrimmed'
 import {
   containsHtml,
@@ -21,9 +23,13 @@ interface Link {
   label: string
 }
 
-// Strict decoding requires the semicolon, and so leaves `?a=1&copy=2` in a link intact.
+const decodeEntity = memoizeFunction((entity: string) =>
+  decodeHTMLStrict(entity).replace('\u00A0', ' '),
+)
+
+// Requiring the semicolon leaves `?a=1&copy=2` in a link intact.
 const decodeEntities = (text: string): string =>
-  text.includes('&') ? decodeHTMLStrict(text).replaceAll('\u00A0', ' ') : text
+  text.includes('&') ? text.replace(/&#?\w{1,32};/g, decodeEntity) : text
 
 const normalizeAddress = (address: string): string =>
   address
