@@ -40,9 +40,14 @@ const ORIGINAL_EVENTS = [
 ]
 
 const CHANGES_BY_TITLE = {
-  'Rovers v Northside': { start: '10:30', end: '12:00', location: 'Riverside Park, pitch 2' },
-  'Rovers v Hillcrest': { start: '11:00', end: '12:30' },
-  'Rovers v Lakeside': { lines: ['STATUS:CANCELLED'] },
+  'Rovers v Northside': {
+    sequence: 1,
+    start: '10:30',
+    end: '12:00',
+    location: 'Riverside Park, pitch 2',
+  },
+  'Rovers v Hillcrest': { sequence: 1, start: '11:00', end: '12:30' },
+  'Rovers v Lakeside': { sequence: 1, lines: ['STATUS:CANCELLED'] },
 }
 
 const REVISED_EVENTS = [

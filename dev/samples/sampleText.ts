@@ -36,6 +36,7 @@ const createAlarmLines = minutesBefore => [
 export const createSampleEvent = event =>
   createEventText(
     `UID:${event.uid}@samples.example`,
+    `SEQUENCE:${event.sequence ?? 0}`,
     `SUMMARY:${escapeText(event.title)}`,
     ...createTimeLines(event),
     ...(event.location ? [`LOCATION:${escapeText(event.location)}`] : []),

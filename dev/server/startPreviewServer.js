@@ -30,11 +30,9 @@ const sendFile = (response, filePath) => {
 
 /** Serves the browser preview on loopback. Port 0 selects a free port. */
 const startPreviewServer = async ({ port, isWatching }) => {
-  const config = await loadConfig(
-    { config: path.join(__dirname, 'metro.config.js') },
-    isWatching ? {} : { reporter: { update: () => {} } },
-  )
-  const metro = await createConnectMiddleware(config, { watch: isWatching })
+  const config = await loadConfig({ config: path.join(__dirname, 'metro.config.js') })
+  const reporter = isWatching ? config.reporter : { update: () => {} }
+  const metro = await createConnectMiddleware({ ...config, reporter }, { watch: isWatching })
   const server = http.createServer((request, response) => {
     const filePath = STATIC_FILES.get(request.url.split('?')[0])
     if (filePath) sendFile(response, filePath)
