@@ -1,3 +1,4 @@
+import { memoizeFunction } from '@/features/collections/memoizeFunction'
 import type { EventIdentity } from '@/types/history'
 
 /**
@@ -23,15 +24,16 @@ const getLocalPart = (uid: string) => uid.toLowerCase().split('@', 1)[0] ?? ''
 const getSignificantText = (uid: string) =>
   getLocalPart(uid).replace(DATE_STAMP, '-').replace(ZERO_PADDING, '0')
 
-export const classifyUid = ({ uid, fingerprint }: EventIdentity): UidClass => {
-  // The fallback for a missing UID is no evidence beyond the fingerprint itself.
-  if (uid === fingerprint) return 'counter'
-
+const classifyStatedUid = memoizeFunction((uid: string): UidClass => {
   const text = getSignificantText(uid)
   if (text.split(/[^a-z\d]+/).some(isRandomToken)) return 'unique'
   if (uid.length < MIN_NAMED_UID_LENGTH) return 'counter'
   return REFERENCE_NUMBER.test(text) || !/\d/.test(getLocalPart(uid)) ? 'named' : 'counter'
-}
+})
+
+/** The fallback for a missing UID is no evidence beyond the fingerprint itself. */
+export const classifyUid = ({ uid, fingerprint }: EventIdentity): UidClass =>
+  uid === fingerprint ? 'counter' : classifyStatedUid(uid)
 
 /** Whether a counter UID is a bare number, such as `7`, without a label as in `match-7`. */
 export const isShortUid = (uid: string): boolean => !/[a-z]/.test(getSignificantText(uid))

@@ -11,6 +11,11 @@ export const normalizeTitle = (title: string): string => title.trim().toLowerCas
 export const getTitleAndTimeKey = ({ title, start, end }: TitleAndTime): string =>
   `${normalizeTitle(title)}|${start}|${end ?? start}`
 
+const HEX_BY_BYTE = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'))
+
+/** js-sha256 concatenates single digits, which allocates 63 intermediate strings for each hash. */
+const encodeHex = (bytes: number[]) => bytes.map(byte => HEX_BY_BYTE[byte]).join('')
+
 const encodeDate = (value: IsoDate) => (parseIsoDate(value) / SECOND_MS).toString(36)
 
 /**
@@ -18,4 +23,6 @@ const encodeDate = (value: IsoDate) => (parseIsoDate(value) / SECOND_MS).toStrin
  * 64-byte block instead of two. History stores the result, so the input format must not change.
  */
 export const computeFingerprint = ({ title, start, end }: TitleAndTime): string =>
-  sha256(`${normalizeTitle(title)}|${encodeDate(start)}|${encodeDate(end ?? start)}`)
+  encodeHex(
+    sha256.array(`${normalizeTitle(title)}|${encodeDate(start)}|${encodeDate(end ?? start)}`),
+  )

@@ -93,7 +93,12 @@ const collectEvidence = async (rows: ParsedEvent[], historyPairing: HistoryPairi
   const evidenceByRowId = new Map<string, RowEvidence>()
   const setEvidence = (evidence: RowEvidence) => evidenceByRowId.set(evidence.row.id, evidence)
 
-  await mapInSlices(rows, row => setEvidence(getRowEvidence(row, pairs.get(row))), slicer)
+  const addRow = (row: ParsedEvent) => {
+    const importedEvent = pairs.get(row)
+    if (importedEvent) shareSnapshots(row, importedEvent.linkedEvents)
+    setEvidence(getRowEvidence(row, importedEvent))
+  }
+  await mapInSlices(rows, addRow, slicer)
   for (const relation of relations) {
     const seriesEvidence = await collectSeriesEvidence(relation, pairing)
     seriesEvidence.forEach(setEvidence)
@@ -134,11 +139,6 @@ export const matchEvents = async (
   const { pairing, recognition, uncertainRowIds, goneLinks } = historyPairing
   const removedLinks = await readRemovedLinks(schedules, history)
   markCancelledOccurrences(pairing, removedLinks)
-  await mapInSlices(
-    rows,
-    row => shareSnapshots(row, pairing.pairs.get(row)?.linkedEvents ?? []),
-    slicer,
-  )
 
   const deselectedRowIds = new Set([...(recognition?.deselectedRows ?? [])].map(row => row.id))
   const { canStoreSeries } = calendar

@@ -44,6 +44,9 @@ export const pairByCounterUid = async (
   pairing: Pairing<ImportedEvent>,
 ): Promise<ConfirmedEvents> => {
   const { pairs, slicer } = pairing
+  const uidClasses = await mapInSlices(rows, classifyUid, slicer)
+  if (!uidClasses.includes('counter')) return new Map()
+
   const rowsByUidKey = groupByKey(rows, getUidKey)
   const candidatesByScheduleId = groupByKey(candidates, event => event.scheduleId)
 

@@ -20,6 +20,12 @@ describe('prepareEvents', () => {
     expect(row.fingerprint).toBe(hash.digest('hex'))
   })
 
+  it('keeps every field of the file event, including optional ones', async () => {
+    const event = createFileEvent({ nominalDayCount: 1 })
+
+    expect(await prepareRows(event)).toMatchObject([event])
+  })
+
   it('uses the fingerprint in place of a missing UID', async () => {
     const [row] = await prepareRows({ uid: '' })
 

@@ -28,3 +28,13 @@ it('sorts equal names by date', () => {
 
   expect(listEntryIds(sortEntries(entries, 'name'))).toEqual(['earlier', 'later'])
 })
+
+it('sorts names that differ only in case by date', () => {
+  const entries = createPreviewEntries(
+    { id: 'third', title: 'Yoga', start: '2027-03-20T09:00:00Z' },
+    { id: 'second', title: 'yoga', start: '2027-03-13T09:00:00Z' },
+    { id: 'first', title: 'Yoga', start: '2027-03-06T09:00:00Z' },
+  )
+
+  expect(listEntryIds(sortEntries(entries, 'name'))).toEqual(['first', 'second', 'third'])
+})
