@@ -17,6 +17,8 @@ export interface DeviceEvent {
   id: string
   calendarId: string
   snapshot: EventSnapshot
+  /** Set by a lookup when the event's calendar does not allow modifications. */
+  isReadOnly?: true
 }
 
 /** One visible instance of a device event. All instances of a series share `eventId`. */

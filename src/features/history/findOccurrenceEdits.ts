@@ -1,7 +1,9 @@
+import { getOrCreate } from '@/features/collections/maps'
 import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
 import { DAY_MS, formatIsoDay, parseIsoDate } from '@/features/timeZone/isoDate'
 import type { DeviceEvent, DeviceOccurrence } from '@/types/device'
-import type { IsoDate } from '@/types/event'
+import type { IsoDate, Occurrence } from '@/types/event'
+import type { EventSnapshot } from '@/types/snapshot'
 import { isSameText } from './eventIdentity'
 import type { OccurrenceIndex } from './occurrenceIndex'
 
@@ -23,6 +25,30 @@ const listComparedYears = (start: IsoDate) => {
   const years = [firstYear, firstYear + 1, currentYear - 1, currentYear, currentYear + 1]
   return new Set(years.filter(year => year >= firstYear))
 }
+
+/** An undo compares each series twice: for its plan, and again before the write. */
+const expansionCache = new WeakMap<EventSnapshot, Map<number, Occurrence[]>>()
+
+const expandYear = (snapshot: EventSnapshot, year: number) => {
+  const occurrencesByYear = expansionCache.get(snapshot) ?? new Map<number, Occurrence[]>()
+  expansionCache.set(snapshot, occurrencesByYear)
+  return getOrCreate(occurrencesByYear, year, () => {
+    const range = { from: Date.UTC(year, 0), to: Date.UTC(year + 1, 0) }
+    return expandOccurrences(snapshot, { ...range, limit: MAX_OCCURRENCES_PER_YEAR }).occurrences
+  })
+}
+
+const hasSeriesContent = (
+  { isDetached, title, location }: DeviceOccurrence,
+  series: EventSnapshot,
+) => !isDetached && isSameText(title, series.title) && isSameText(location, series.location)
+
+const haveEqualTimes = (actual: DeviceOccurrence[], expected: Occurrence[]) =>
+  actual.length === expected.length &&
+  expected.every(
+    ({ start, end }, index) =>
+      actual[index]?.start === start && actual[index].end === (end ?? start),
+  )
 
 /** iOS relates a detached occurrence to its series only when an unedited one is listed with it. */
 const mayBeDetachedFromSeries = (
@@ -48,16 +74,17 @@ export const findOccurrenceEdits = async (
   if (snapshot.rrule === null) return edits
 
   for (const year of listComparedYears(snapshot.start)) {
-    const range = { from: Date.UTC(year, 0), to: Date.UTC(year + 1, 0) }
-    const groups = await occurrences.groupByEvent(event.calendarId, formatIsoDay(range.from))
-    const expansion = expandOccurrences(snapshot, { ...range, limit: MAX_OCCURRENCES_PER_YEAR })
-    const endByStart = new Map(expansion.occurrences.map(({ start, end }) => [start, end ?? start]))
-    for (const { start, end, title, location, isDetached } of groups.get(event.id) ?? []) {
-      edits.hasChangedOccurrence ||=
-        isDetached ||
-        endByStart.get(start) !== end ||
-        !isSameText(title, snapshot.title) ||
-        !isSameText(location, snapshot.location)
+    const groups = await occurrences.groupByEvent(event.calendarId, formatIsoDay(Date.UTC(year, 0)))
+    const actual = groups.get(event.id) ?? []
+    const expected = expandYear(snapshot, year)
+    edits.hasChangedOccurrence ||= !actual.every(occurrence =>
+      hasSeriesContent(occurrence, snapshot),
+    )
+    if (haveEqualTimes(actual, expected)) continue
+
+    const endByStart = new Map(expected.map(({ start, end }) => [start, end ?? start]))
+    for (const { start, end } of actual) {
+      edits.hasChangedOccurrence ||= endByStart.get(start) !== end
       endByStart.delete(start)
     }
     if (endByStart.size === 0) continue

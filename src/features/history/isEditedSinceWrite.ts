@@ -13,11 +13,13 @@ export const isEditedSinceWrite = async (
   event: DeviceEvent,
   occurrences: OccurrenceIndex,
 ): Promise<boolean> => {
-  const hasKnownContent = [link.writtenSnapshot, link.previousSnapshot].some(
+  const knownSnapshot = [link.writtenSnapshot, link.previousSnapshot].find(
     snapshot => snapshot && hasContent(event, snapshot),
   )
-  if (!hasKnownContent) return true
+  if (!knownSnapshot) return true
   if (event.snapshot.rrule === null) return false
-  const { hasChangedOccurrence, absentStarts } = await findOccurrenceEdits(event, occurrences)
+  // The expansion is cached by snapshot object, and each lookup of `event` returns a new one.
+  const series = { ...event, snapshot: knownSnapshot }
+  const { hasChangedOccurrence, absentStarts } = await findOccurrenceEdits(series, occurrences)
   return hasChangedOccurrence || absentStarts.length > 0
 }

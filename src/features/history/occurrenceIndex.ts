@@ -32,29 +32,28 @@ const getFirstStart = (snapshot: EventSnapshot) =>
 /** Platforms trim text and change its line endings. */
 export const collapseWhitespace = (text: string | null) => text?.replace(/\s+/g, ' ').trim() ?? ''
 
+type OccurrenceGroups = Map<string, DeviceOccurrence[]>
+
+/** Each grouping is built on first use: an import mostly needs `start`, and an undo `eventId`. */
 interface PeriodIndex {
-  byEventId: Map<string, DeviceOccurrence[]>
-  byStart: Map<IsoDate, DeviceOccurrence[]>
-  /** Filled for each start on first use, because normalizing every title is slow. */
-  byStartAndTitle: Map<IsoDate, Map<string, DeviceOccurrence[]>>
+  prefix: string
+  occurrences: DeviceOccurrence[]
+  groupsByField: { eventId?: OccurrenceGroups; start?: OccurrenceGroups }
+  byStartAndTitle: Map<IsoDate, OccurrenceGroups>
 }
 
 const createGroup = (): DeviceOccurrence[] => []
 
-const indexOccurrences = async (occurrences: DeviceOccurrence[], prefix: string) => {
-  const index: PeriodIndex = {
-    byEventId: new Map(),
-    byStart: new Map(),
-    byStartAndTitle: new Map(),
-  }
+const buildGroups = async (index: PeriodIndex, field: 'eventId' | 'start') => {
+  const groups: OccurrenceGroups = new Map()
   const slicer = createTimeSlicer()
-  for (const occurrence of occurrences) {
-    if (!occurrence.start.startsWith(prefix)) continue
-    getOrCreate(index.byEventId, occurrence.eventId, createGroup).push(occurrence)
-    getOrCreate(index.byStart, occurrence.start, createGroup).push(occurrence)
+  for (const occurrence of index.occurrences) {
+    if (!occurrence.start.startsWith(index.prefix)) continue
+    getOrCreate(groups, occurrence[field], createGroup).push(occurrence)
     if (slicer.isExpired()) await slicer.yieldControl()
   }
-  return index
+  index.groupsByField[field] = groups
+  return groups
 }
 
 /** Use the `year` period for many lookups and `day` for a few. */
@@ -65,7 +64,7 @@ export const createOccurrenceIndex = (
   const { prefixLength, durationMs } = PERIODS[period]
   const periodIndexes = new Map<string, PeriodIndex>()
 
-  const indexPeriod = async (calendarId: string, prefix: string) => {
+  const indexPeriod = async (calendarId: string, prefix: string): Promise<PeriodIndex> => {
     const periodStart = Date.parse(prefix)
     // The margin covers all-day events, which start at midnight in the device zone.
     const occurrences = await calendar.listOccurrences({
@@ -73,7 +72,7 @@ export const createOccurrenceIndex = (
       end: formatIsoInstant(periodStart + durationMs + DAY_MS),
       calendarIds: [calendarId],
     })
-    return indexOccurrences(occurrences, prefix)
+    return { prefix, occurrences, groupsByField: {}, byStartAndTitle: new Map() }
   }
 
   const loadPeriod = async (calendarId: string, date: IsoDate) => {
@@ -87,14 +86,18 @@ export const createOccurrenceIndex = (
   return {
     findByTitleAndStart: async (calendarId, snapshot) => {
       const start = getFirstStart(snapshot)
-      const { byStart, byStartAndTitle } = await loadPeriod(calendarId, start)
+      const index = await loadPeriod(calendarId, start)
+      const byStart = index.groupsByField.start ?? (await buildGroups(index, 'start'))
       const group = byStart.get(start)
       if (!group) return []
-      const byTitle = getOrCreate(byStartAndTitle, start, () =>
+      const byTitle = getOrCreate(index.byStartAndTitle, start, () =>
         groupByKey(group, ({ title }) => collapseWhitespace(title)),
       )
       return byTitle.get(collapseWhitespace(snapshot.title)) ?? []
     },
-    groupByEvent: async (calendarId, date) => (await loadPeriod(calendarId, date)).byEventId,
+    groupByEvent: async (calendarId, date) => {
+      const index = await loadPeriod(calendarId, date)
+      return index.groupsByField.eventId ?? buildGroups(index, 'eventId')
+    },
   }
 }

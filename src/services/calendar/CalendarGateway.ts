@@ -39,8 +39,11 @@ export interface CalendarGateway {
    * `current` and checked `canUpdateInPlace`. Excluding an absent occurrence succeeds.
    */
   updateEvent: (current: DeviceEvent, snapshot: EventSnapshot) => Promise<void>
-  /** Deletes the event, or the whole series. Succeeds when it no longer exists. */
-  deleteEvent: (id: string) => Promise<void>
+  /**
+   * Deletes the event, or the whole series. The caller has just read `current`. Succeeds when it no
+   * longer exists.
+   */
+  deleteEvent: (current: DeviceEvent) => Promise<void>
 
   /** Whether one native recurring event can express the snapshot's rule, zone and exclusions. */
   canStoreSeries: (snapshot: EventSnapshot) => boolean

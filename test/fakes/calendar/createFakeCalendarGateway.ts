@@ -77,7 +77,7 @@ export const createMemoryDevice = (options: DeviceOptions) => {
       controls.user.editEvent(current.id, copyFields({} as EventSnapshot, snapshot, changedFields))
     },
 
-    deleteEvent: async id => {
+    deleteEvent: async ({ id }) => {
       await state.delayWrite()
       assertPermission()
       const stored = database.readEvent(id)

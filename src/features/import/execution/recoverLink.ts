@@ -89,12 +89,12 @@ const recoverCreate = async (
     if (!hasContent(created, after)) {
       throw new LinkError('edited', `Both event id ${created.id} and its original were edited`)
     }
-    await calendar.deleteEvent(created.id)
+    await calendar.deleteEvent(created)
     return null
   }
 
   await completeExclusions(run, created)
-  if (original) await calendar.deleteEvent(original.id)
+  if (original) await calendar.deleteEvent(original)
   return { eventId: created.id }
 }
 

@@ -29,7 +29,7 @@ const applyChange = async (
   }
   // A replacement is created first, so that no interruption leaves the calendar without the event.
   const eventId = target && (await calendar.createEvent(calendarId, target))
-  if (current) await calendar.deleteEvent(current.id)
+  if (current) await calendar.deleteEvent(current)
   return eventId
 }
 

@@ -9,10 +9,11 @@ const NEW_CALENDAR = { title: 'Fixtures', color: '#112233' }
 const WRITES = {
   createEvent: ({ gateway, event }) => gateway.createEvent(event.calendarId, event.snapshot),
   updateEvent: ({ updateSnapshot }) => updateSnapshot({ location: 'Pitch 2' }),
-  deleteEvent: ({ gateway, event }) => gateway.deleteEvent(event.id),
+  deleteEvent: async ({ gateway, event }) => gateway.deleteEvent(await gateway.findEvent(event)),
 }
 const OPERATIONS = {
   ...WRITES,
+  deleteEvent: ({ gateway, event }) => gateway.deleteEvent(event),
   listCalendars: ({ gateway }) => gateway.listCalendars(),
   createCalendar: ({ gateway }) => gateway.createCalendar(NEW_CALENDAR),
   listOccurrences: ({ gateway }) => gateway.listOccurrences(MARCH),

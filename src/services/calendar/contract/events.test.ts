@@ -108,7 +108,7 @@ describe.each(TEST_PLATFORMS)('deleteEvent on %s', platform => {
   it.each([null, 'FREQ=WEEKLY'])('deletes an event with rrule %s', async rrule => {
     const device = await createDeviceWithEvent(platform, { rrule })
 
-    await device.gateway.deleteEvent(device.event.id)
+    await device.gateway.deleteEvent(device.event)
 
     expect(device.getContents()).toEqual([])
   })
@@ -117,6 +117,6 @@ describe.each(TEST_PLATFORMS)('deleteEvent on %s', platform => {
     const { gateway, user, event } = await createDeviceWithEvent(platform)
     user.deleteEvent(event.id)
 
-    await expect(gateway.deleteEvent(event.id)).resolves.toBeUndefined()
+    await expect(gateway.deleteEvent(event)).resolves.toBeUndefined()
   })
 })

@@ -89,3 +89,12 @@ describe.each(NATIVE_PLATFORMS)('native failures on %s', platform => {
     })
   })
 })
+
+it.each(NATIVE_PLATFORMS)('deletes an event without a lookup on %s', async platform => {
+  const { gateway, nativeModule, event } = await createDeviceWithEvent(platform)
+  jest.spyOn(nativeModule, 'findEventById')
+
+  await gateway.deleteEvent(event)
+
+  expect(nativeModule.findEventById).not.toHaveBeenCalled()
+})

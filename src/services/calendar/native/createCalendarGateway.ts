@@ -71,7 +71,7 @@ export const createCalendarGateway = (
       classifyErrors(nativeModule, () => writer.createEvent(calendarId, snapshot), calendarId),
     updateEvent: (current, snapshot) =>
       classifyErrors(nativeModule, () => writer.updateEvent(current, snapshot), current.calendarId),
-    deleteEvent: id => classifyErrors(nativeModule, () => writer.deleteEvent(id)),
+    deleteEvent: current => classifyErrors(nativeModule, () => writer.deleteEvent(current)),
     canStoreSeries: mapping.canStoreSeries,
     canUpdateInPlace: mapping.canUpdateInPlace,
   }

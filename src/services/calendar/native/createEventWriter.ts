@@ -11,11 +11,8 @@ import type { PlatformMapping } from './PlatformMapping'
 const OCCURRENCE_MISSING_MESSAGE = 'No event found.'
 
 // Android's provider accepts writes to a read-only calendar, which the next sync then reverts.
-const assertWritable = ({ calendar }: NativeEvent) => {
-  if (calendar?.allowsModifications === false) {
-    throw new CalendarError('readOnly', `calendarId ${calendar.id} does not allow modifications`)
-  }
-}
+const createReadOnlyError = (calendarId: string) =>
+  new CalendarError('readOnly', `calendarId ${calendarId} does not allow modifications`)
 
 export const createEventWriter = (nativeModule: NativeCalendarModule, mapping: PlatformMapping) => {
   // Without `futureEvents`, iOS removes only the first occurrence of a series.
@@ -66,7 +63,7 @@ export const createEventWriter = (nativeModule: NativeCalendarModule, mapping: P
     // Android reports success for an unknown id.
     const event = await nativeModule.findEventById(id)
     if (!event) throw new Error(`event id ${id} does not exist`)
-    assertWritable(event)
+    if (event.calendar?.allowsModifications === false) throw createReadOnlyError(event.calendar.id)
 
     await saveChangedFields(event, before, after)
     await removeOccurrences(id, mapping.listStartsToRemove(before, after), () =>
@@ -74,15 +71,13 @@ export const createEventWriter = (nativeModule: NativeCalendarModule, mapping: P
     )
   }
 
-  const deleteEvent = async (id: string) => {
-    const event = await nativeModule.findEventById(id)
-    if (!event) return
-    assertWritable(event)
-
-    // Android returns false both for a failure and for an event that no longer exists.
-    const isRemoved = await removeEvent(id)
-    if (!isRemoved && (await nativeModule.findEventById(id))) {
-      throw new Error(`removeEvent returned false for id ${id}`)
+  const deleteEvent = async ({ id, calendarId, isReadOnly }: DeviceEvent) => {
+    if (isReadOnly) throw createReadOnlyError(calendarId)
+    try {
+      if (!(await removeEvent(id))) throw new Error(`removeEvent returned false for id ${id}`)
+    } catch (error) {
+      // Both platforms report an event that no longer exists as a failure.
+      if (await nativeModule.findEventById(id)) throw error
     }
   }
 

@@ -55,5 +55,6 @@ export const readDeviceEvent = (
     id: known.id,
     calendarId: event.calendar?.id ?? known.calendarId,
     snapshot: copyFields(known.snapshot, current, findChangedFields(known.snapshot, current)),
+    isReadOnly: event.calendar?.allowsModifications === false ? true : undefined,
   }
 }
