@@ -13,6 +13,7 @@ import {
   openSummary,
   pressButton,
   pressControl,
+  returnToForeground,
 } from '@test/support/userActions'
 
 const createTrainingCalendarText = (...lines) =>
@@ -191,6 +192,33 @@ describe('while the target calendar is checked', () => {
     await pressButton('Try again')
 
     expect(await screen.findByText('Ready to import')).toBeOnTheScreen()
+  })
+})
+
+describe.each([
+  ['was deleted', user => user.deleteCalendar(FAMILY_CALENDAR.id), 'That calendar is gone'],
+  [
+    'became read-only',
+    user => user.setCalendarWritable(FAMILY_CALENDAR.id, false),
+    'That calendar is now read-only',
+  ],
+])('when the target calendar %s', (_description, changeCalendar, expectedTitle) => {
+  beforeEach(async () => {
+    await summarizeFile(createTrainingCalendarText())
+    changeCalendar(services.calendar.user)
+    await returnToForeground()
+  })
+
+  it('names the cause', async () => {
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen()
+  })
+
+  it('imports into another calendar', async () => {
+    await pressButton('Choose another calendar')
+    await pressButton(/^Work/)
+    await confirmImport()
+
+    expect(services.calendar.getContents()).toMatchObject([{ calendarId: WORK_CALENDAR.id }])
   })
 })
 

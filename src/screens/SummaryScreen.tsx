@@ -4,6 +4,7 @@ import { Button } from '@/components/Button'
 import { Footer } from '@/components/Footer'
 import { ScreenContainer } from '@/components/ScreenContainer'
 import { StatusView } from '@/components/StatusView'
+import { PlanFailure } from '@/features/import/components/PlanFailure'
 import { PlanSummary } from '@/features/import/components/PlanSummary'
 import type { ScreenProps } from '@/navigation/routes'
 import { useAppStore } from '@/store/StoreProvider'
@@ -32,14 +33,7 @@ export const SummaryScreen = ({ navigation }: ScreenProps<'Summary'>) => {
   if (planStatus === 'failed') {
     return (
       <ScreenContainer>
-        <StatusView
-          icon="calendar-alert"
-          tone="error"
-          title="Your calendar could not be checked"
-          message="Calsift looks for duplicates before it writes anything. Check that it still has calendar access, then try again.">
-          <Button label="Try again" onPress={refreshPlan} />
-          <Button label="Choose another calendar" variant="secondary" onPress={navigation.goBack} />
-        </StatusView>
+        <PlanFailure onRetry={refreshPlan} onChangeCalendar={navigation.goBack} />
       </ScreenContainer>
     )
   }
