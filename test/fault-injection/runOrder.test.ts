@@ -75,10 +75,41 @@ describe('a retry', () => {
     },
   )
 
+  it('does not restore an occurrence that a later import has moved', async () => {
+    const { device, readLinks, runImport, runRetry } = createRunDriver()
+    const series = createCreateOperation({ ...SERIES, exDates: [SECOND_START] })
+    const override = { ...createCreateOperation({ title: 'Moved' }), recurrenceId: SECOND_START }
+    const [link] = await readLinks((await runImport([setUniqueUid(series)])).record)
+    const { record } = await runImport([createUpdateOperation(link, { exDates: [] })], {
+      cancelAfter: 0,
+    })
+    await runImport([setUniqueUid(override)])
+
+    await runRetry(record)
+
+    expect(device.getContents()).toMatchObject([{ title: 'Moved' }, { exDates: [SECOND_START] }])
+  })
+
   it('does not add an event that later imports have added and removed', async () => {
     const { importEvents, listTitles, runImport, runRetry } = createRunDriver()
     const { record } = await runImport([createCreateOperation()], { cancelAfter: 0 })
     await runImport((await importEvents({})).links.map(createDeleteOperation))
+
+    await runRetry(record)
+
+    expect(listTitles()).toEqual([])
+  })
+
+  it('does not add a series that later imports have added as single events and removed', async () => {
+    const { listTitles, readLinks, runImport, runRetry } = createRunDriver()
+    const { record } = await runImport([createCreateOperation(SERIES)], { cancelAfter: 0 })
+    const { start, end, rrule } = createSnapshot(SERIES)
+    const occurrence = {
+      ...createCreateOperation({ title: 'Training' }),
+      parentSeries: { start, end, rrule },
+    }
+    const links = await readLinks((await runImport([occurrence])).record)
+    await runImport(links.map(createDeleteOperation))
 
     await runRetry(record)
 

@@ -2,6 +2,7 @@ import { groupByKey } from '@/features/collections/maps'
 import { findLinkedEvents } from '@/features/history/findLinkedEvents'
 import { getNextChange } from '@/features/history/linkState'
 import { classifyUid } from '@/features/matching/classifyUid'
+import { getGroupKey } from '@/features/matching/linkedEvent'
 import { getUidKey } from '@/features/matching/pairing'
 import { mapInSlices } from '@/features/scheduling/timeSlicer'
 import { DAY_MS, parseIsoDate } from '@/features/timeZone/isoDate'
@@ -44,10 +45,14 @@ const createUidMatcher = async (run: Run, links: ImportedEventLink[], others: Ot
     if (isSharedUid || !(isWholeEvent || isCreate)) return false
     if (laterGroups.get(uidKey)?.some(other => isSameFileEvent(link, other))) return true
 
-    // The delete of one occurrence of an expanded series says nothing about the others.
-    const isWholeDelete = (other: ImportedEventLink) =>
-      (other.parentSeries === null || other.recurrenceId !== null) && isSameFileEvent(link, other)
-    if (isCreate && laterDeleteGroups.get(uidKey)?.some(isWholeDelete)) return true
+    // The delete of one occurrence of the link's own expanded series says nothing about the others.
+    const isOwnOccurrence = (other: ImportedEventLink) =>
+      other.parentSeries !== null &&
+      other.recurrenceId === null &&
+      getGroupKey(other) === getGroupKey(link)
+    const isRemovedVersion = (other: ImportedEventLink) =>
+      !isOwnOccurrence(other) && isSameFileEvent(link, other)
+    if (isCreate && laterDeleteGroups.get(uidKey)?.some(isRemovedVersion)) return true
 
     // An earlier import can have been finished after this one was planned.
     const isCreatedByRetry = (other: ImportedEventLink) =>
@@ -68,14 +73,26 @@ const lacksExclusion = (override: ImportedEventLink, series: ImportedEventLink) 
   isSameSeries(override, series) &&
   !series.writtenSnapshot?.exDates.some(start => start === override.recurrenceId)
 
-/** Returns the links that were planned before a retry wrote another version of their file event. */
-const listStaleLinks = (run: Run, links: ImportedEventLink[], { retriedLinks }: OtherImports) => {
+/**
+ * Returns the links that were planned before another version of their file event was written. A
+ * series and its overrides are one version: mixing two versions can double an occurrence.
+ */
+const listStaleLinks = (run: Run, links: ImportedEventLink[], others: OtherImports) => {
   if (run.direction === 'undo') return []
-  const retriedByUid = groupByKey(retriedLinks, link => link.uid)
+  const retriedByUid = groupByKey(others.retriedLinks, link => link.uid)
+  const laterLinks = [...others.laterLinks.values(), ...others.laterDeleteLinks]
+  const laterByUid = groupByKey(laterLinks, link => link.uid)
+  const hasRetriedVersion = (link: ImportedEventLink) =>
+    retriedByUid.get(link.uid)?.some(other => isSameSeries(link, other))
+  const changesLaterVersion = (link: ImportedEventLink) =>
+    link.action !== 'created' &&
+    laterByUid
+      .get(link.uid)
+      ?.some(other => isSameSeries(link, other) && isSameFileEvent(link, other))
   const ownGroups = groupByKey(run.journal.links, getUidKey)
   return links.filter(
     link =>
-      retriedByUid.get(link.uid)?.some(other => isSameSeries(link, other)) &&
+      (hasRetriedVersion(link) || changesLaterVersion(link)) &&
       ownGroups.get(getUidKey(link))?.every(own => own.itemIndex === link.itemIndex),
   )
 }
@@ -90,7 +107,9 @@ export const findOutdatedItems = async (
   const hasOtherVersion = await createUidMatcher(run, createLinks, others)
   const outdatedLinks = (
     await mapInSlices(createLinks, link => (hasOtherVersion(link) ? [link] : []), run.slicer)
-  ).flat()
+  )
+    .flat()
+    .concat(listStaleLinks(run, links, others))
 
   const outdatedUids = new Set(outdatedLinks.flatMap(link => (link.recurrenceId ? [] : link.uid)))
   const otherVersions = [...others.earlierLinks, ...others.laterDeleteLinks].filter(link =>
@@ -106,8 +125,5 @@ export const findOutdatedItems = async (
       link.recurrenceId !== null &&
       versionsByUid.get(link.uid)?.some(series => lacksExclusion(link, series)),
   )
-  const staleLinks = listStaleLinks(run, links, others)
-  return new Set(
-    [...outdatedLinks, ...outdatedOverrides, ...staleLinks].map(link => link.itemIndex),
-  )
+  return new Set([...outdatedLinks, ...outdatedOverrides].map(link => link.itemIndex))
 }
