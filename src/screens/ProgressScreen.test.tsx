@@ -3,7 +3,13 @@ import { BackHandler } from 'react-native'
 import { createTitledCalendarText } from '@test/factories/sampleCalendars'
 import { pauseCreateEvent } from '@test/support/pauseCreateEvent'
 import { renderApp } from '@test/support/renderApp'
-import { openPreview, openSummary, pressButton } from '@test/support/userActions'
+import {
+  confirmImport,
+  openPreview,
+  openSummary,
+  pressButton,
+  toggleEvent,
+} from '@test/support/userActions'
 
 const backListenerSpy = jest.spyOn(BackHandler, 'addEventListener')
 
@@ -50,4 +56,38 @@ it('leaves only Home below Result', async () => {
   await pressHardwareBack()
 
   expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen()
+})
+
+describe('when the record cannot be stored', () => {
+  let services
+
+  beforeEach(async () => {
+    services = await renderApp()
+    await openPreview(services, createTitledCalendarText('Open day', 'Training'), 'club.ics')
+    await toggleEvent('Open day')
+    await openSummary()
+    services.history.setWriteFailure(true)
+    await pressButton('Confirm import')
+    await screen.findByText('The import could not start')
+    services.history.setWriteFailure(false)
+  })
+
+  it('names the cause', () => {
+    expect(screen.getByText(/could not save it to History/)).toBeOnTheScreen()
+  })
+
+  it('returns to Summary with the same selection', async () => {
+    await pressButton('Back')
+    await confirmImport()
+
+    expect(services.calendar.getContents()).toMatchObject([{ title: 'Training' }])
+  })
+
+  it('lists no record for the failed start', async () => {
+    await pressButton('Back')
+    await confirmImport()
+    await pressButton('Done')
+
+    expect(screen.getAllByText('club.ics')).toHaveLength(1)
+  })
 })

@@ -17,7 +17,7 @@ export const ProgressScreen = ({ navigation }: ScreenProps<'Progress'>) => {
   const kind = run?.kind ?? 'import'
   const isFinished = run?.status === 'finished'
   const hasFailed = !run || run.status === 'failed'
-  const { title, cancelHint, failureTitle } = getRunText(kind)
+  const { title, cancelHint, failureTitle, failureMessage } = getRunText(kind)
 
   // Back is ignored rather than treated as Cancel, so an accidental gesture stops nothing.
   usePreventRemove(isWriting, () => {})
@@ -35,11 +35,7 @@ export const ProgressScreen = ({ navigation }: ScreenProps<'Progress'>) => {
   if (hasFailed) {
     return (
       <ScreenContainer>
-        <StatusView
-          icon="alert-circle"
-          tone="error"
-          title={failureTitle}
-          message="Your calendar has not changed. Check that this phone has free space, then try again.">
+        <StatusView icon="alert-circle" tone="error" title={failureTitle} message={failureMessage}>
           <Button label="Back" onPress={navigation.goBack} />
         </StatusView>
       </ScreenContainer>

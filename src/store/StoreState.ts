@@ -76,6 +76,8 @@ export interface RunSlice {
   startRetry: (record: ImportRecord) => boolean
   startUndo: (plan: UndoPlan, options: { includeEdited: boolean }) => boolean
   cancelRun: () => void
+  /** Resolves the writes that earlier runs left in flight. Does nothing during a run. */
+  recoverWrites: () => Promise<void>
 }
 
 export interface HistorySlice {

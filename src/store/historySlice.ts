@@ -34,6 +34,7 @@ export const createHistorySlice: SliceCreator<HistorySlice> = (store, { history 
 
   deleteRecord: async recordId => {
     try {
+      await store.getState().recoverWrites()
       await history.deleteRecord(recordId)
       store.setState(({ records }) => ({ records: records.filter(({ id }) => id !== recordId) }))
       return true

@@ -1,5 +1,6 @@
 import { undoImport } from '@/features/history/undoImport'
 import { executePlan } from '@/features/import/execution/executePlan'
+import { recoverRecords } from '@/features/import/execution/recoverRecords'
 import { retryImport } from '@/features/import/execution/retryImport'
 import { throttleListener } from '@/features/scheduling/throttleListener'
 import { replaceRecord } from './historySlice'
@@ -12,12 +13,21 @@ type RunTask = (options: RunOptions) => ReturnType<typeof executePlan>
 
 export const createRunSlice: SliceCreator<RunSlice> = (store, services) => {
   let abortController = new AbortController()
+  let recoveryQueue = Promise.resolve()
+
+  const enqueueRecovery = () => {
+    recoveryQueue = recoveryQueue.then(async () => {
+      if (await recoverRecords(services)) await store.getState().loadHistory()
+    })
+    return recoveryQueue
+  }
 
   const updateRun = (changes: Partial<WriteRun>) =>
     store.setState(({ run }) => ({ run: run && { ...run, ...changes } }))
 
   const executeTask = async (runTask: RunTask) => {
     try {
+      await recoveryQueue
       const result = await runTask({
         signal: abortController.signal,
         onProgress: throttleListener(progress => updateRun({ progress })),
@@ -56,8 +66,7 @@ export const createRunSlice: SliceCreator<RunSlice> = (store, services) => {
       const { session, plan, planStatus } = store.getState()
       if (session?.state !== 'preview' || !plan || planStatus !== 'ready') return false
 
-      return startRun('import', plan.calendar.title, async options => {
-        updateSession(store, session.id, { state: 'importing' })
+      const isStarted = startRun('import', plan.calendar.title, async options => {
         try {
           const result = await executePlan(plan, services, options)
           const state = result.record.status === 'cancelled' ? 'cancelled' : 'done'
@@ -68,10 +77,15 @@ export const createRunSlice: SliceCreator<RunSlice> = (store, services) => {
           throw error
         }
       })
+      if (isStarted) updateSession(store, session.id, { state: 'importing' })
+      return isStarted
     },
 
     startRetry: record =>
-      startRun('retry', record.calendarTitle, options => retryImport(record, services, options)),
+      startRun('retry', record.calendarTitle, async options => {
+        await enqueueRecovery()
+        return retryImport(record, services, options)
+      }),
 
     startUndo: (plan, { includeEdited }) =>
       startRun('undo', plan.record.calendarTitle, options =>
@@ -82,6 +96,10 @@ export const createRunSlice: SliceCreator<RunSlice> = (store, services) => {
       if (!selectIsWriting(store.getState())) return
       abortController.abort()
       updateRun({ status: 'cancelling' })
+    },
+
+    recoverWrites: async () => {
+      if (!selectIsWriting(store.getState())) await enqueueRecovery()
     },
   }
 }

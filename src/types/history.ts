@@ -50,6 +50,8 @@ export interface ImportRecord {
   stopReason: StopReason | null
   /** Null until an undo starts. */
   undoCounts: UndoCounts | null
+  /** A link has an `attempt`. */
+  hasUnresolvedWrite?: boolean
 }
 
 export interface EventIdentity {

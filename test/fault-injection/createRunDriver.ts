@@ -1,6 +1,7 @@
 import { buildUndoPlan } from '@/features/history/buildUndoPlan'
 import { undoImport } from '@/features/history/undoImport'
 import { executePlan } from '@/features/import/execution/executePlan'
+import { recoverRecords } from '@/features/import/execution/recoverRecords'
 import { retryImport } from '@/features/import/execution/retryImport'
 import { createCreateOperation, createPlan } from '@test/factories/history'
 import { createTestDevice } from '@test/fakes/calendar/createTestDevice'
@@ -28,6 +29,7 @@ export const createRunActions = services => {
     readRecords: async () => (await services.history.listRecords()).records,
     runPlan,
     runImport,
+    runRecovery: () => recoverRecords(services),
     runRetry: record => retryImport(record, services, createRunOptions()),
     runUndo: async (record, { includeEdited = false, ...options } = {}) =>
       undoImport(await buildUndoPlan(record, services), services, {

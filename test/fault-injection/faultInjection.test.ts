@@ -70,6 +70,18 @@ describe.each(CASES)('on %s, with a %s at each native call in turn', (platform, 
     await checkEveryCall(prepareImport, expectCompleteUndo)
   })
 
+  it.each([
+    ['import', prepareImport],
+    ['undo', prepareUndo],
+  ])('recovery resolves the write in flight of the %s', async (_name, prepareRun) => {
+    await checkEveryCall(prepareRun, async app => {
+      await app.runRecovery()
+
+      expect((await app.readRecords()).filter(record => record.hasUnresolvedWrite)).toEqual([])
+      await expectCompleteUndo(app)
+    })
+  })
+
   it('a second undo finishes the first', async () => {
     await checkEveryCall(prepareUndo, expectCompleteUndo)
   })

@@ -66,6 +66,26 @@ module.exports = {
     await phone.captureState('summary-loading', 'Checking your calendar')
   },
 
+  'summary-calendar-changed': async phone => {
+    await phone.shareSample('Trip')
+    await phone.pressButton(/^Next/)
+    await phone.waitForText('Family')
+    await phone.evaluateServices(({ calendar }) => {
+      const { id } = calendar.listStoredCalendars().find(({ title }) => title === 'Family')
+      calendar.user.deleteCalendar(id)
+    })
+    await phone.pressButton('Family')
+    await phone.captureState('summary-calendar-gone', 'That calendar is gone')
+    await phone.pressButton('Choose another calendar')
+    await phone.evaluateServices(({ calendar }) =>
+      calendar
+        .listStoredCalendars()
+        .forEach(({ id }) => calendar.user.setCalendarWritable(id, false)),
+    )
+    await phone.pressButton('Personal')
+    await phone.captureState('summary-calendar-read-only', 'now read-only')
+  },
+
   'import-and-update': async phone => {
     await phone.shareSample('Fixtures')
     await phone.openSummary()
@@ -114,7 +134,15 @@ module.exports = {
 
     await phone.evaluateServices(({ history }) => history.setWriteFailure(true))
     await phone.shareSample('Timetable')
-    await phone.importSelection()
+    await phone.openSummary()
+    await phone.pressButton('Confirm import')
+    await phone.captureState('progress-not-stored', 'could not save it to History')
+  },
+
+  'import-storage-full': async phone => {
+    await startPausedImport(phone, 40)
+    await phone.evaluateServices(({ history }) => history.setWriteFailure(true))
+    await phone.resumeCalls()
     await phone.captureState('result-storage-failed', 'could not save its progress')
   },
 

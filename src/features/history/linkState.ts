@@ -40,13 +40,11 @@ export const markSucceeded = (
   latestStart: (link.attempt?.after ?? link.attempt?.before)?.start,
 })
 
-/** For an attempt that is known to have had no effect. */
-export const markNotStarted = (link: ImportedEventLink): ImportedEventLink => ({
-  ...link,
-  state: isApplied(link) ? 'written' : 'pending',
-  error: null,
-  attempt: undefined,
-})
+/** For an attempt that is known to have had no effect. A failed link stays failed. */
+export const markNotStarted = (link: ImportedEventLink): ImportedEventLink => {
+  const unwrittenState = link.state === 'failed' ? 'failed' : 'pending'
+  return { ...link, state: isApplied(link) ? 'written' : unwrittenState, attempt: undefined }
+}
 
 /** For a write that a later import or the user has made unnecessary. */
 export const markSuperseded = (link: ImportedEventLink): ImportedEventLink => ({

@@ -1,4 +1,4 @@
-import type { RunOptions } from '@/features/import/execution/createRun'
+import { createRun, type RunOptions } from '@/features/import/execution/createRun'
 import { executeRun, type RunResult } from '@/features/import/execution/executeRun'
 import { recoverLinks, writeLinks } from '@/features/import/execution/processLinks'
 import { skipSupersededLinks } from '@/features/import/execution/skipSupersededLinks'
@@ -26,11 +26,12 @@ export const undoImport = async (
   const { record } = plan
   const content = { items: plan.items, links: plan.links }
   const editedIndexes = new Set(plan.editedItemIndexes)
+  const run = createRun({ direction: 'undo', record, content, services, options })
+  const { journal } = run
+  await journal.reopenRecord()
 
-  return executeRun({ direction: 'undo', record, content, services, options }, async run => {
-    const { journal } = run
+  return executeRun(run, async () => {
     const listOpenLinks = () => journal.links.filter(link => isApplied(link) && !link.attempt)
-    await journal.reopenRecord()
     await recoverLinks(run)
     const deleteLinks = listOpenLinks().filter(link => link.action === 'deleted')
     await skipSupersededLinks(run, deleteLinks)

@@ -35,6 +35,8 @@ export interface StoredSchedule {
   links: ImportedEventLink[]
   /** The deselections of each element of `records`, in the same order. */
   deselectedEvents: DeselectedEvent[][]
+  /** A header, index or link is unreadable, so `links` may lack imported events. */
+  isIncomplete: boolean
 }
 
 /** Durable import history. Each method rejects when storage fails. */
@@ -44,7 +46,10 @@ export interface HistoryStore {
   /** Returns the readable records, last created first, whatever the device clock showed. */
   listRecordsByCreation: () => Promise<ImportRecord[]>
   readRecordContent: (recordId: string) => Promise<RecordContent>
-  /** Returns the schedules that have a link with one of the given uids or fingerprints. */
+  /**
+   * Returns the schedules that have, or may have, a link with one of the given uids or
+   * fingerprints. A record with an unreadable header is an incomplete schedule without records.
+   */
   findSchedules: (query: ScheduleQuery) => Promise<StoredSchedule[]>
 
   createRecord: (record: ImportRecord, content: RecordContent) => Promise<void>

@@ -11,13 +11,9 @@ const STOP_MESSAGES: Record<StopReason, string> = {
 export const countWrittenEvents = ({ counts }: ImportRecord) =>
   counts.created + counts.updated + counts.removed
 
-/** Storage failed before the first write, so the plan that a retry needs may not be stored. */
-const isUnstored = (record: ImportRecord) =>
-  record.stopReason === 'storageFailed' && countWrittenEvents(record) === 0
-
 /** Whether "Try again" cannot finish the import, although opening its file again can. */
 export const needsFileAgain = (record: ImportRecord) =>
-  record.undoCounts === null && (record.stopReason === 'calendarMissing' || isUnstored(record))
+  record.undoCounts === null && record.stopReason === 'calendarMissing'
 
 /** Why the latest run stopped, and what to do. Null when it was not stopped. */
 export const describeStop = (record: ImportRecord): string | null => {

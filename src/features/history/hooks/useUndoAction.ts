@@ -7,10 +7,12 @@ import { useRunLauncher } from './useRunLauncher'
 export const useUndoAction = (record: ImportRecord) => {
   const services = useServices()
   const startUndo = useAppStore(state => state.startUndo)
+  const recoverWrites = useAppStore(state => state.recoverWrites)
   const { isPending, launchRun } = useRunLauncher()
 
   const requestUndo = () =>
     launchRun(async isFocused => {
+      await recoverWrites()
       const plan = await buildUndoPlan(record, services)
       if (!isFocused()) return false
 

@@ -12,6 +12,14 @@ const IMPORT_TEXT = {
   activity: 'Adding to',
   cancelHint: 'Events already added stay, and can be undone.',
   failureTitle: 'The import could not start',
+  failureMessage:
+    'Calsift could not save it to History, so your calendar has not changed. Free up some space on this phone, then try again. The events you picked are still selected.',
+}
+
+const RETRY_TEXT = {
+  ...IMPORT_TEXT,
+  failureMessage:
+    'Calsift could not read or update History, so your calendar has not changed. Check that this phone has free space, then try again.',
 }
 
 const UNDO_TEXT = {
@@ -19,9 +27,12 @@ const UNDO_TEXT = {
   activity: 'Restoring',
   cancelHint: 'If you cancel, you can finish the undo later.',
   failureTitle: 'The undo could not start',
+  failureMessage: RETRY_TEXT.failureMessage,
 }
 
-export const getRunText = (kind: WriteRun['kind']) => (kind === 'undo' ? UNDO_TEXT : IMPORT_TEXT)
+const TEXT_BY_KIND = { import: IMPORT_TEXT, retry: RETRY_TEXT, undo: UNDO_TEXT }
+
+export const getRunText = (kind: WriteRun['kind']) => TEXT_BY_KIND[kind]
 
 /** "about 10 seconds left", or null when there is no basis for an estimate. */
 export const describeRemainingTime = (

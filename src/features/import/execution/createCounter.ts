@@ -16,6 +16,7 @@ export interface RunCounts {
   plannedCount: number
   pendingCount: number
   undoableCount: number
+  hasUnresolvedWrite: boolean
 }
 
 /** Keeps a record's counts of file events current, in constant time per link change. */
@@ -24,12 +25,14 @@ export const createCounter = (content: RunContent) => {
   const importCounts = { created: 0, updated: 0, deleted: 0, skipped: 0, failed: 0, pending: 0 }
   const undoCounts = { removed: 0, restored: 0, missing: 0, kept: 0 }
   let undoableCount = 0
+  let unresolvedCount = 0
 
   const countItem = (tally: ItemTally, delta: 1 | -1) => {
     importCounts[getImportStatus(tally)] += delta
     const undoStatus = getUndoStatus(tally)
     if (undoStatus) undoCounts[undoStatus] += delta
     if (hasUndoableLink(tally)) undoableCount += delta
+    if (tally.unresolvedCount > 0) unresolvedCount += delta
   }
   for (const tally of tallies) countItem(tally, 1)
 
@@ -53,6 +56,7 @@ export const createCounter = (content: RunContent) => {
         plannedCount: tallies.length - skipped,
         pendingCount: pending,
         undoableCount,
+        hasUnresolvedWrite: unresolvedCount > 0,
       }
     },
   }

@@ -64,9 +64,7 @@ export const createJournal = (
     hadEventId: calendarEventId => allIds.has(calendarEventId),
 
     createRecord: deselectedEvents =>
-      history
-        .createRecord(buildRecord('interrupted'), { ...content, deselectedEvents })
-        .catch(throwStorageError),
+      history.createRecord(buildRecord('interrupted'), { ...content, deselectedEvents }),
 
     reopenRecord: () => saveProgress([]),
 

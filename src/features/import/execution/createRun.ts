@@ -16,7 +16,7 @@ export interface RunOptions {
   onProgress: (progress: WriteProgress) => void
 }
 
-export interface RunRequest {
+interface RunRequest {
   direction: RunDirection
   /** `record` and `content` are the state before the run. */
   record: ImportRecord

@@ -2,7 +2,7 @@ import { createTimeSlicer, mapInSlices } from '@/features/scheduling/timeSlicer'
 import type { DataServices } from '@/services/Services'
 import type { ImportedEventLink, ImportRecord, PlanOperation } from '@/types/history'
 import type { ImportPlan } from '@/types/plan'
-import type { RunOptions } from './createRun'
+import { createRun, type RunOptions } from './createRun'
 import { executeRun, type RunResult } from './executeRun'
 import { writeLinks } from './processLinks'
 import { skipExistingOccurrences } from './skipSupersededLinks'
@@ -48,6 +48,7 @@ const buildLink = (
   error: null,
 })
 
+/** Rejects, before any calendar write, when the record cannot be stored. */
 export const executePlan = async (
   plan: ImportPlan,
   services: DataServices,
@@ -60,9 +61,11 @@ export const executePlan = async (
     createTimeSlicer(),
   )
   const content = { items: plan.items, links }
+  const run = createRun({ direction: 'import', record, content, services, options })
+  if (run.slicer.isExpired()) await run.slicer.yieldControl()
+  await run.journal.createRecord(plan.deselectedEvents)
 
-  return executeRun({ direction: 'import', record, content, services, options }, async run => {
-    await run.journal.createRecord(plan.deselectedEvents)
+  return executeRun(run, async () => {
     await skipExistingOccurrences(run)
     const pendingLinks = run.journal.links.filter(link => link.state === 'pending')
     await writeLinks(run, pendingLinks)

@@ -1,6 +1,6 @@
 import { listOutcomes } from '@/features/history/listOutcomes'
 import type { EventOutcome, ImportRecord } from '@/types/history'
-import { createRun, type Run, type RunRequest } from './createRun'
+import type { Run } from './createRun'
 import { getStopReason } from './runErrors'
 
 export interface RunResult {
@@ -9,13 +9,9 @@ export interface RunResult {
 }
 
 /** Runs the steps of an import, retry or undo, and finishes the record however they end. */
-export const executeRun = async (
-  request: RunRequest,
-  runSteps: (run: Run) => Promise<void>,
-): Promise<RunResult> => {
-  const run = createRun(request)
+export const executeRun = async (run: Run, runSteps: () => Promise<void>): Promise<RunResult> => {
   if (run.slicer.isExpired()) await run.slicer.yieldControl()
-  const stopReason = await runSteps(run).then(() => null, getStopReason)
+  const stopReason = await runSteps().then(() => null, getStopReason)
   const record = await run.journal.finishRecord(stopReason)
-  return { record, outcomes: listOutcomes({ ...request.content, links: [...run.journal.links] }) }
+  return { record, outcomes: listOutcomes({ ...run.content, links: [...run.journal.links] }) }
 }

@@ -1,6 +1,6 @@
 import type { DataServices } from '@/services/Services'
 import type { ImportedEventLink, ImportRecord } from '@/types/history'
-import type { RunOptions } from './createRun'
+import { createRun, type RunOptions } from './createRun'
 import { executeRun, type RunResult } from './executeRun'
 import { recoverLinks, writeLinks } from './processLinks'
 import { skipSupersededLinks } from './skipSupersededLinks'
@@ -16,10 +16,11 @@ export const retryImport = async (
 ): Promise<RunResult> => {
   if (record.undoCounts) throw new Error(`The undo of record.id ${record.id} has started`)
   const content = await services.history.readRecordContent(record.id)
+  const run = createRun({ direction: 'import', record, content, services, options })
+  const { journal } = run
+  await journal.reopenRecord()
 
-  return executeRun({ direction: 'import', record, content, services, options }, async run => {
-    const { journal } = run
-    await journal.reopenRecord()
+  return executeRun(run, async () => {
     await recoverLinks(run)
     await skipSupersededLinks(run, journal.links.filter(isOpen))
     const { newestRecordId } = await run.loadOtherImports()

@@ -181,3 +181,20 @@ describe('deleteRecord', () => {
     expect((await store.readRecordContent('record-1')).links).toMatchObject([{ calendarEventId }])
   })
 })
+
+it('leaves no value of a create whose last write took effect and rejected', async () => {
+  const store = createFakeHistoryStore()
+  const { setMany } = store.storage.content
+  jest.spyOn(store.storage.content, 'setMany').mockImplementation(async entries => {
+    await setMany(entries)
+    if ('record/first/header' in entries) throw new Error('injected')
+  })
+
+  const creation = store.createRecord(
+    createRecord({ id: 'first' }),
+    createRecordContent({ links: [] }),
+  )
+
+  await expect(creation).rejects.toThrow('injected')
+  expect(listKeys(store)).toEqual([])
+})

@@ -1,14 +1,9 @@
 import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
 import type { ImportRecord } from '@/types/history'
-import type { HistoryStore, RecordContent } from '../HistoryStore'
+import type { HistoryStore, RecordContent, StoredSchedule } from '../HistoryStore'
 import { createDatabase, type KeyValueStorage } from './createDatabase'
-import {
-  buildLinkIndex,
-  buildStateEntries,
-  createLinks,
-  readLinkIndex,
-  readLinks,
-} from './linkStorage'
+import { buildHashList, buildLinkIndex, readLinkIndex } from './linkIndex'
+import { buildStateEntries, createLinks, readLinks } from './linkStorage'
 import { purgeRecord } from './purgeRecord'
 import { readDeselectedEvents, readSchedules } from './readSchedules'
 import { itemSchema, ordinalSchema, recordSchema } from './schemas'
@@ -19,6 +14,14 @@ interface HistoryStorage {
   catalog: KeyValueStorage
   content: KeyValueStorage
 }
+
+const buildUnreadableSchedule = (recordId: string): StoredSchedule => ({
+  id: recordId,
+  records: [],
+  links: [],
+  deselectedEvents: [],
+  isIncomplete: true,
+})
 
 /**
  * A record exists while its header does: a create writes the header last and a delete removes it
@@ -39,19 +42,16 @@ export const createHistoryStore = (storage: HistoryStorage): HistoryStore => {
 
     const entries: { ordinal: number; record: ImportRecord }[] = []
     const headerlessIds: string[] = []
+    const unreadableIds: string[] = []
     ids.forEach((id, index) => {
       const ordinal = ordinals[index]?.data
       const header = headers[index]
-      if (ordinal === undefined) return
-      if (header?.status === 'valid') entries.push({ ordinal, record: header.data })
-      if (header?.status === 'absent') headerlessIds.push(id)
+      if (ordinal === undefined || header?.status === 'unreadable') unreadableIds.push(id)
+      else if (header?.status === 'valid') entries.push({ ordinal, record: header.data })
+      else headerlessIds.push(id)
     })
     entries.sort((left, right) => right.ordinal - left.ordinal)
-    return {
-      records: entries.map(entry => entry.record),
-      headerlessIds,
-      unreadableCount: ids.length - entries.length - headerlessIds.length,
-    }
+    return { records: entries.map(entry => entry.record), headerlessIds, unreadableIds }
   }
 
   const readNextOrdinal = async () => {
@@ -63,10 +63,13 @@ export const createHistoryStore = (storage: HistoryStorage): HistoryStore => {
     const { items, links, deselectedEvents } = recordContent
     await catalog.writeValues([[record.id, await readNextOrdinal()]])
     await createLinks(content, record.id, links)
+    const index = buildLinkIndex(links)
+    const hashes = await buildHashList(index, createTimeSlicer())
     await content.writeValues([
       [getRecordKey(record.id, 'items'), items],
       [getRecordKey(record.id, 'deselected'), deselectedEvents],
-      [getRecordKey(record.id, 'index'), buildLinkIndex(links)],
+      [getRecordKey(record.id, 'index'), index],
+      [getRecordKey(record.id, 'hashes'), hashes],
       [getRecordKey(record.id, 'header'), record],
     ])
   }
@@ -81,14 +84,20 @@ export const createHistoryStore = (storage: HistoryStorage): HistoryStore => {
   const tryPurgeRecord = (recordId: string) =>
     purgeRecord(catalog, content, recordId).catch(() => {})
 
+  const deleteRecord = async (recordId: string) => {
+    writableIds.delete(recordId)
+    await content.removeKeys([getRecordKey(recordId, 'header')])
+    await tryPurgeRecord(recordId)
+  }
+
   return {
     listRecords: async () => {
-      const { records, headerlessIds, unreadableCount } = await readHeaders()
+      const { records, headerlessIds, unreadableIds } = await readHeaders()
       for (const id of headerlessIds) {
         if (!writableIds.has(id)) await tryPurgeRecord(id)
       }
       records.sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt))
-      return { records, unreadableCount }
+      return { records, unreadableCount: unreadableIds.length }
     },
 
     listRecordsByCreation: async () => (await readHeaders()).records,
@@ -106,9 +115,10 @@ export const createHistoryStore = (storage: HistoryStorage): HistoryStore => {
     },
 
     findSchedules: async query => {
-      const { records } = await readHeaders()
+      const { records, unreadableIds } = await readHeaders()
       const activeRecords = records.filter(record => record.status !== 'undone')
-      return readSchedules(content, activeRecords, query)
+      const schedules = await readSchedules(content, activeRecords, query)
+      return [...schedules, ...unreadableIds.map(buildUnreadableSchedule)]
     },
 
     createRecord: async (record, recordContent) => {
@@ -116,7 +126,8 @@ export const createHistoryStore = (storage: HistoryStorage): HistoryStore => {
       try {
         await writeRecord(record, recordContent)
       } catch (error) {
-        writableIds.delete(record.id)
+        // A storage call can take effect and still reject.
+        await deleteRecord(record.id).catch(() => {})
         throw error
       }
     },
@@ -129,10 +140,6 @@ export const createHistoryStore = (storage: HistoryStorage): HistoryStore => {
       ])
     },
 
-    deleteRecord: async recordId => {
-      writableIds.delete(recordId)
-      await content.removeKeys([getRecordKey(recordId, 'header')])
-      await tryPurgeRecord(recordId)
-    },
+    deleteRecord,
   }
 }

@@ -2,30 +2,11 @@ import { createTimeSlicer, type TimeSlicer } from '@/features/scheduling/timeSli
 import type { ImportedEventLink } from '@/types/history'
 import { type Database, type Entry, splitIntoBatches } from './createDatabase'
 import { decodeLink, decodeLinkPage, encodeLinkPage, encodeLinkState } from './linkEncoding'
-import {
-  eventStateSchema,
-  type LinkIndex,
-  linkIndexSchema,
-  linkPageSchema,
-  linkStateSchema,
-  ownerSchema,
-} from './schemas'
+import { eventStateSchema, linkPageSchema, linkStateSchema, ownerSchema } from './schemas'
 import { getEventStateKey, getOwnerKey, getRecordKey } from './storageKeys'
 
 /** Part of the storage format. */
 const LINKS_PER_PAGE = 100
-
-// A prefix collision only loads one schedule too many: matching compares whole fingerprints.
-export const getFingerprintPrefix = (fingerprint: string) => fingerprint.slice(0, 12)
-
-export const buildLinkIndex = (links: ImportedEventLink[]): LinkIndex => ({
-  eventKeys: links.map(link => link.eventKey),
-  uids: [...new Set(links.map(link => link.uid))],
-  fingerprintPrefixes: [...new Set(links.map(link => getFingerprintPrefix(link.fingerprint)))],
-})
-
-export const readLinkIndex = (database: Database, recordId: string) =>
-  database.readValue(getRecordKey(recordId, 'index'), linkIndexSchema)
 
 /** Whether the executor has just read or written the event under `calendarEventId`. */
 const hasVerifiedEventId = ({ state, error }: ImportedEventLink) =>

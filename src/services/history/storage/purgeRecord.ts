@@ -1,5 +1,5 @@
 import type { Database } from './createDatabase'
-import { readLinkIndex } from './linkStorage'
+import { readLinkIndex } from './linkIndex'
 import { EVENT_STATE_PREFIX, getEventStateKey, getRecordPrefix, OWNER_PREFIX } from './storageKeys'
 
 const findUnusedStateKeys = async (content: Database, keys: string[], recordIds: string[]) => {

@@ -132,3 +132,37 @@ it('reads no link that a newer one replaces', async () => {
 
   expect(await listReadLinkKeys(store, UID_QUERY)).toEqual(['record/v3/link/0'])
 })
+
+it('reads no index of an unrelated schedule', async () => {
+  const store = await createStoreWithVersions({ link: { uid: 'other@club.example' } })
+  const getMany = jest.spyOn(store.storage.content, 'getMany')
+
+  await store.findSchedules(UID_QUERY)
+
+  expect(getMany.mock.calls.flat(2)).not.toContain('record/v1/index')
+})
+
+describe('a corrupt value', () => {
+  it.each(['header', 'index', 'link/0', 'state/0'])('in %s is reported', async name => {
+    const store = await createStoreWithVersions({})
+    store.storage.content.values.set(`record/v1/${name}`, '{')
+
+    expect(await store.findSchedules(UID_QUERY)).toMatchObject([{ isIncomplete: true }])
+  })
+
+  it.each(['index', 'link/0'])('in %s of an unrelated schedule is not reported', async name => {
+    const store = await createStoreWithVersions({ link: { uid: 'other@club.example' } })
+    store.storage.content.values.set(`record/v1/${name}`, '{')
+
+    expect(await store.findSchedules(UID_QUERY)).toEqual([])
+  })
+
+  it('in hashes hides no link', async () => {
+    const store = await createStoreWithVersions({})
+    store.storage.content.values.set('record/v1/hashes', '{')
+
+    expect(await store.findSchedules(UID_QUERY)).toMatchObject([
+      { links: [{ uid }], isIncomplete: false },
+    ])
+  })
+})

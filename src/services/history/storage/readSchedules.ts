@@ -8,29 +8,25 @@ import type {
 } from '@/types/history'
 import type { ScheduleQuery, StoredSchedule } from '../HistoryStore'
 import type { Database } from './createDatabase'
-import { getFingerprintPrefix, readLinkIndex, readLinks } from './linkStorage'
+import { createRecordMatcher, readLinkIndex } from './linkIndex'
+import { readLinks } from './linkStorage'
 import { deselectedEventSchema } from './schemas'
 import { getRecordKey } from './storageKeys'
 
-interface IndexedRecord {
-  record: ImportRecord
-  eventKeys: string[]
-}
-
 /** Reads a link of an older record only when no newer record has written its event. */
-const readLatestLinks = async (
-  database: Database,
-  records: IndexedRecord[],
-  slicer: TimeSlicer,
-) => {
+const readLatestLinks = async (database: Database, records: ImportRecord[], slicer: TimeSlicer) => {
   const latestLinks = new Map<string, ImportedEventLink>()
   const laterAttempts = new Map<string, WriteAttempt>()
-  for (const { record, eventKeys } of records) {
+  let isIncomplete = false
+  for (const record of records) {
+    const linkIndex = await readLinkIndex(database, record.id)
     const indexes: number[] = []
-    eventKeys.forEach((eventKey, index) => {
+    linkIndex?.eventKeys.forEach((eventKey, index) => {
       if (!latestLinks.has(eventKey)) indexes.push(index)
     })
-    for (const link of await readLinks(database, record.id, indexes, slicer)) {
+    const recordLinks = await readLinks(database, record.id, indexes, slicer)
+    isIncomplete ||= !linkIndex || recordLinks.length < indexes.length
+    for (const link of recordLinks) {
       const attempt = link.attempt ?? laterAttempts.get(link.eventKey)
       if (isApplied(link) || isUnresolvedCreate(link)) {
         latestLinks.set(link.eventKey, attempt ? { ...link, attempt } : link)
@@ -39,46 +35,40 @@ const readLatestLinks = async (
       }
     }
   }
-  return [...latestLinks.values()].filter(
+  const links = [...latestLinks.values()].filter(
     link =>
       link.action !== 'deleted' && (link.calendarEventId !== null || isUnresolvedCreate(link)),
   )
+  return { links, isIncomplete }
 }
 
 export const readDeselectedEvents = (database: Database, recordId: string) =>
   database.readList(getRecordKey(recordId, 'deselected'), deselectedEventSchema)
 
-/** `activeRecords` are newest first. An unreadable index or link is left out. */
+/** `activeRecords` are newest first. */
 export const readSchedules = async (
   database: Database,
   activeRecords: ImportRecord[],
   query: ScheduleQuery,
 ): Promise<StoredSchedule[]> => {
+  if (activeRecords.length === 0) return []
   const slicer = createTimeSlicer()
-  const prefixes = new Set(Array.from(query.fingerprints, getFingerprintPrefix))
-  const indexedRecords: IndexedRecord[] = []
+  const mayMatchRecord = await createRecordMatcher(database, query, slicer)
   const scheduleIds = new Set<string>()
-  for (const record of activeRecords) {
-    const index = await readLinkIndex(database, record.id)
-    if (!index) continue
-    indexedRecords.push({ record, eventKeys: index.eventKeys })
-    const isMatch =
-      index.uids.some(uid => query.uids.has(uid)) ||
-      index.fingerprintPrefixes.some(prefix => prefixes.has(prefix))
-    if (isMatch) scheduleIds.add(record.scheduleId)
+  for (const { id, scheduleId } of activeRecords) {
+    if (!scheduleIds.has(scheduleId) && (await mayMatchRecord(id))) scheduleIds.add(scheduleId)
     if (slicer.isExpired()) await slicer.yieldControl()
   }
 
   const schedules: StoredSchedule[] = []
   for (const id of scheduleIds) {
-    const scheduleRecords = indexedRecords.filter(({ record }) => record.scheduleId === id)
-    const records = scheduleRecords.map(({ record }) => record)
-    const links = await readLatestLinks(database, scheduleRecords, slicer)
+    const records = activeRecords.filter(record => record.scheduleId === id)
+    const { links, isIncomplete } = await readLatestLinks(database, records, slicer)
     const deselectedEvents: DeselectedEvent[][] = []
     for (const record of records) {
       deselectedEvents.push((await readDeselectedEvents(database, record.id)) ?? [])
     }
-    schedules.push({ id, records, links, deselectedEvents })
+    schedules.push({ id, records, links, deselectedEvents, isIncomplete })
   }
   return schedules
 }

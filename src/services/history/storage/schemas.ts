@@ -6,9 +6,12 @@ const nullableString = v.nullable(v.string())
 const actionSchema = v.picklist(['created', 'updated', 'deleted'])
 const identityEntries = { uid: v.string(), recurrenceId: nullableString, fingerprint: v.string() }
 
-// `v.array(v.string())` allocates per element, and every match reads the index of every record.
+// `v.array` allocates per element, and these arrays have an element for each link.
 const longStringArray = v.custom<string[]>(
   input => Array.isArray(input) && input.every(element => typeof element === 'string'),
+)
+export const hashListSchema = v.custom<number[]>(
+  input => Array.isArray(input) && input.every(Number.isInteger),
 )
 
 const snapshotSchema = v.object({
@@ -60,6 +63,7 @@ export const recordSchema: v.GenericSchema<ImportRecord> = v.object({
   undoCounts: v.nullable(
     v.object(v.entriesFromList(['removed', 'restored', 'missing', 'kept'], v.number())),
   ),
+  hasUnresolvedWrite: v.optional(v.boolean()),
 })
 
 export const itemSchema: v.GenericSchema<PlanItem> = v.object({

@@ -10,5 +10,6 @@ export const getRecordPrefix = (recordId: string) => `record/${recordId}/`
 
 export const getRecordKey = (
   recordId: string,
-  name: 'header' | 'items' | 'deselected' | 'index' | `link/${number}` | `state/${number}`,
+  name:
+    'header' | 'items' | 'deselected' | 'index' | 'hashes' | `link/${number}` | `state/${number}`,
 ) => `${getRecordPrefix(recordId)}${name}`
