@@ -6,7 +6,7 @@ import { createCalendarText, createEventText } from '@test/factories/calendarTex
 /** Samples count days from next Monday, so that their events are always upcoming. */
 export const getSampleDate = dayIndex => addDays(nextMonday(new Date()), dayIndex)
 
-export const formatSampleDay = dayIndex => lightFormat(getSampleDate(dayIndex), 'yyyyMMdd')
+const formatSampleDay = dayIndex => lightFormat(getSampleDate(dayIndex), 'yyyyMMdd')
 
 export const formatSampleTime = (dayIndex, time) =>
   `${formatSampleDay(dayIndex)}T${time.replace(':', '')}00`

@@ -63,6 +63,7 @@ export interface FileEvent extends FileSchedule {
   recurrenceId: IsoDate | null
   title: string
   location: string | null
+  /** As written, so it can be HTML. In a `ParsedEvent` it is plain text. */
   description: string | null
   url: string | null
   organizer: string | null

@@ -5,7 +5,7 @@ import type { EventIdentity } from '@/types/history'
  * `unique`: has a random part, so no other event has it. `named`: words without a number, or with one
  * too large for a position in a file. `counter`: numbered, so other files are likely to reuse it.
  */
-export type UidClass = 'unique' | 'named' | 'counter'
+type UidClass = 'unique' | 'named' | 'counter'
 
 const MIN_NAMED_UID_LENGTH = 8
 const MIN_RANDOM_TOKEN_LENGTH = 8

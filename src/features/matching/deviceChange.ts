@@ -5,7 +5,7 @@ import type { EventSnapshot, SnapshotField } from '@/types/snapshot'
 import { getCopyKey, getVersions } from './linkedEvent'
 
 /** The copy of a file event to which a device event belongs. */
-export interface CopyIdentity {
+interface CopyIdentity {
   calendarId: string
   /** Null for the first import of the file event. */
   groupKey: string | null

@@ -23,10 +23,7 @@ export interface Pairing<Candidate> {
 export type Pair<Candidate> = [ParsedEvent, Candidate]
 
 /** Chooses disjoint pairs among the rows and candidates that have one key. */
-export type PairSelector<Candidate> = (
-  rows: ParsedEvent[],
-  candidates: Candidate[],
-) => Pair<Candidate>[]
+type PairSelector<Candidate> = (rows: ParsedEvent[], candidates: Candidate[]) => Pair<Candidate>[]
 
 export const createPairing = <Candidate>(
   rows: Iterable<ParsedEvent>,

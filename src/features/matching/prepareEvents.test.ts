@@ -20,6 +20,18 @@ describe('prepareEvents', () => {
     expect(row.fingerprint).toBe(hash.digest('hex'))
   })
 
+  it('reduces an HTML description to text', async () => {
+    const [row] = await prepareRows({ description: 'Bring <b>boots</b>' })
+
+    expect(row.description).toBe('Bring boots')
+  })
+
+  it('gives a description of only markup as null', async () => {
+    const [row] = await prepareRows({ description: '<p></p>' })
+
+    expect(row.description).toBeNull()
+  })
+
   it('keeps every field of the file event, including optional ones', async () => {
     const event = createFileEvent({ nominalDayCount: 1 })
 

@@ -26,7 +26,7 @@ interface RecognitionInput {
   seriesPairs: Pair<ImportedEvent>[]
 }
 
-export interface Recognition {
+interface Recognition {
   schedule: StoredSchedule
   movedPairs: Pair<ImportedEvent>[]
   deselectedRows: Set<ParsedEvent>

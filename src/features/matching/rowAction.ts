@@ -1,6 +1,6 @@
 import type { ParsedEvent } from '@/types/event'
 
-export type RowAction = 'create' | 'update' | 'remove' | 'skip' | 'none'
+type RowAction = 'create' | 'update' | 'remove' | 'skip' | 'none'
 
 /** A cancelled event that was never imported has nothing to add or remove. */
 export const canSelectEvent = (event: ParsedEvent): boolean =>

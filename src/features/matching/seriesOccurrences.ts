@@ -13,7 +13,7 @@ interface SeriesPart {
 }
 
 /** Names one occurrence of a series. */
-export interface OccurrenceReference {
+interface OccurrenceReference {
   start: IsoDate
   /** The series as the open file states it, if it does. Its time can differ from the imported one. */
   series: EventSchedule | undefined

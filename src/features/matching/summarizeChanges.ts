@@ -10,7 +10,7 @@ import { getRowVersions } from './diffEvent'
 import { getEventKind } from './eventKind'
 import { isOverriddenSeries } from './linkedEvent'
 
-export type ChangeSummary = Pick<
+type ChangeSummary = Pick<
   EventMatch,
   'before' | 'after' | 'current' | 'changedFields' | 'conflictingFields'
 >

@@ -1,6 +1,9 @@
+import { memoizeFunction } from '@/features/collections/memoizeFunction'
 import { formatList } from '@/features/formatting/countFormat'
 import type { FileEvent } from '@/types/event'
 import { findLinkCandidates, isLink, normalizeHost, type LinkCandidate } from './linkCandidates'
+
+type EventText = Pick<FileEvent, 'title' | 'location' | 'description' | 'url'>
 
 const MAX_TITLE_LENGTH = 200
 const MAX_LINK_COUNT = 3
@@ -12,7 +15,7 @@ const MAX_SCHEMELESS_CANDIDATE_COUNT = 50
 const PHRASES = 'click|prizes?|won|jackpot|verify\\s+(?:your\\s+)?account'
 const PHRASE_PATTERN = new RegExp(
   `\\b(?<![\\p{L}\\p{M}])(?:${PHRASES})(?![\\p{L}\\p{M}\\d]|['’]t)`,
-  'giu',
+  'gu',
 )
 const LETTERS_PATTERN = /[\p{L}\p{M}]+/gu
 // U+200D and U+FE0F are invisible parts of an emoji.
@@ -67,7 +70,8 @@ const hasTooManyLinks = (candidates: LinkCandidate[]) => {
   return false
 }
 
-const detectTitleWarnings = (title: string) => {
+// Titles repeat within a file.
+const detectTitleWarnings = memoizeFunction((title: string) => {
   const warnings: string[] = []
   const phrases = findPhrases(title)
 
@@ -80,12 +84,12 @@ const detectTitleWarnings = (title: string) => {
     warnings.push(`The title is longer than ${MAX_TITLE_LENGTH} characters.`)
   }
   return warnings
-}
+})
 
-const detectLinkWarnings = ({ title, location, description, url }: FileEvent) => {
+const detectLinkWarnings = ({ title, location, description, url }: EventText) => {
   const warnings: string[] = []
-  const candidates = [title, location, description, url].flatMap(text =>
-    findLinkCandidates(text ?? ''),
+  const candidates = findLinkCandidates([title, location, url].join('\n')).concat(
+    findLinkCandidates(description ?? ''),
   )
   const shortenerHost = candidates
     .map(candidate => normalizeHost(candidate.host))
@@ -97,7 +101,7 @@ const detectLinkWarnings = ({ title, location, description, url }: FileEvent) =>
 }
 
 /** Returns one sentence for each reason why the event may be unwanted. */
-export const detectWarnings = (event: FileEvent): string[] =>
+export const detectWarnings = (event: EventText): string[] =>
   detectTitleWarnings(event.title.slice(0, MAX_INSPECTED_TITLE_LENGTH)).concat(
     detectLinkWarnings(event),
   )

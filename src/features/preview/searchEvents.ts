@@ -2,7 +2,7 @@ import Fuse from 'fuse.js'
 import type { TimeSlicer } from '@/features/scheduling/timeSlicer'
 import type { ParsedEvent } from '@/types/event'
 
-export interface SearchIndex {
+interface SearchIndex {
   /** The id of the event behind each Fuse document. */
   eventIds: string[]
   fuse: Fuse<string>

@@ -7,7 +7,6 @@ import { getKeyword, getProperty, type Component } from '../syntax/component'
 import { copyTrimmed } from '../syntax/copyTrimmed'
 import { getRange } from '../syntax/parameters'
 import { getInstant, readDateValue, type DateValue } from '../values/dateValue'
-import { convertHtmlToText } from '../values/html'
 import { readText } from '../values/text'
 import type { ZoneResolver } from '../zones/zone'
 import { readAlarms } from './alarms'
@@ -39,11 +38,6 @@ const createEventContext = (calendar: CalendarContext, warnings: string[]): Even
     return zone
   }
   return { addWarning, resolveZone }
-}
-
-const readDescription = (component: Component): string | null => {
-  const text = readText(component, 'DESCRIPTION') ?? readText(component, 'X-ALT-DESC')
-  return text && (convertHtmlToText(text) || null)
 }
 
 const readSequence = (component: Component): number => {
@@ -110,7 +104,7 @@ export const readEvent = (
       rDates: schedule.rDates,
       nominalDayCount: schedule.nominalDayCount,
       location: readText(component, 'LOCATION'),
-      description: readDescription(component),
+      description: readText(component, 'DESCRIPTION') ?? readText(component, 'X-ALT-DESC'),
       url: readText(component, 'URL'),
       organizer: calendar.participants.readOrganizer(component),
       attendees: calendar.participants.readAttendees(component),

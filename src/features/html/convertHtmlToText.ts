@@ -1,8 +1,8 @@
 import { decodeHTMLStrict } from 'entities/decode'
 
 import { memoizeFunction } from '@/features/collections/memoizeFunction'
+import { copyTrimmed } from '@/features/ics/syntax/copyTrimmed'
 
-import { copyTrimmed } from '../syntax/copyTrimmed'
 import {
   containsHtml,
   findMarkup,
@@ -98,6 +98,7 @@ export const convertHtmlToText = (html: string): string => {
   // Google Calendar mixes tags with real line breaks; only in a whole document are they layout.
   const source = DOCUMENT_START.test(html) ? html.replace(/\s+/g, ' ') : html
   const writer = createTextWriter()
+  // htmlparser2 receives only the tags: without a JIT, its loop over all text takes three times as long.
   let textStart = 0
   for (let match = findMarkup(source, 0); match; match = findMarkup(source, textStart)) {
     if (match.index > textStart) {

@@ -1,4 +1,4 @@
-import { convertHtmlToText } from './html'
+import { convertHtmlToText } from './convertHtmlToText'
 
 it.each([
   'Join <https://example.com/a?b=1&copy=2>',
