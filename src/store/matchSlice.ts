@@ -40,6 +40,7 @@ export const createMatchSlice: SliceCreator<MatchSlice> = (store, services) => {
     updateSession(store, session.id, { isMatchStale: false })
     try {
       const slicer = createTimeSlicer(session.abortController.signal)
+      await store.getState().recoverWrites()
       const matchState = await matchSessionEvents(session.unmatchedEvents, services, slicer)
       // The user can change choices while matching runs.
       const latestSession = store.getState().session

@@ -60,6 +60,7 @@ export const createSessionSlice: SliceCreator<SessionSlice> = (store, services) 
 
       const unmatchedEvents = await prepareEvents(calendar.events, slicer)
       updateSession(store, id, { isMatchStale: !(await hasCalendarPermission(services)) })
+      await store.getState().recoverWrites()
       const matchState = await matchSessionEvents(unmatchedEvents, services, slicer)
       updateSession(store, id, {
         ...matchState,

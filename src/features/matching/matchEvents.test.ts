@@ -178,6 +178,14 @@ describe('matching against the device', () => {
     expect(driver.listStarts()).toEqual(getStarts(7))
   })
 
+  it.each(['header', 'index', 'link/0'])('reports a corrupt %s of a record', async name => {
+    const driver = createImportDriver()
+    const { record } = await driver.importFile([GAME])
+    driver.history.storage.content.values.set(`record/${record.id}/${name}`, '{')
+
+    expect((await driver.matchFile([{ ...GAME, ...getTime(7) }])).isHistoryUnreadable).toBe(true)
+  })
+
   it('reports unreadable history', async () => {
     const driver = createImportDriver()
     driver.history.setReadFailure(true)

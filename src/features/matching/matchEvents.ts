@@ -157,6 +157,6 @@ export const matchEvents = async (
   return {
     events: await protectEditedOccurrences(events, calendar, slicer),
     schedule: describeSchedule(recognition?.schedule),
-    isHistoryUnreadable: false,
+    isHistoryUnreadable: schedules.some(schedule => schedule.isIncomplete),
   }
 }
