@@ -18,8 +18,10 @@ const FIRST_REGULAR_INSTANT = Date.UTC(FIRST_REGULAR_YEAR, 0, 1)
 interface OffsetInterval {
   startOffset: number
   endOffset: number
-  /** First instant with `endOffset`. */
-  transition: number
+  /** The latest minute that is known to have `startOffset`. */
+  low: number
+  /** The earliest minute that is known to have `endOffset`. */
+  high: number
 }
 
 // `format` is the only date-fns-tz function that returns the offset at an instant: the others
@@ -27,15 +29,15 @@ interface OffsetInterval {
 export const queryOffset = (timeZone: string, instant: number): number =>
   parseUtcOffset(format(instant, 'xx', { timeZone })) ?? 0
 
-const findTransition = (timeZone: string, start: number, startOffset: number): number => {
-  let low = start
-  let high = start + INTERVAL_MS
-  while (high - low > MINUTE_MS) {
+/** Bisects the transition of `interval` only until `instant` is known to be on one side of it. */
+const findOffset = (timeZone: string, interval: OffsetInterval, instant: number): number => {
+  while (instant >= interval.low + MINUTE_MS && instant < interval.high) {
+    const { low, high } = interval
     const middle = low + Math.floor((high - low) / MINUTE_MS / 2) * MINUTE_MS
-    if (queryOffset(timeZone, middle) === startOffset) low = middle
-    else high = middle
+    if (queryOffset(timeZone, middle) === interval.startOffset) interval.low = middle
+    else interval.high = middle
   }
-  return high
+  return instant < interval.high ? interval.startOffset : interval.endOffset
 }
 
 /** Returns whether the platform's zone database knows `timeZone`. */
@@ -77,9 +79,7 @@ export const createIanaRules = (timeZone: string): TimeZoneRules => {
     const startOffset = intervals.get(index - 1)?.endOffset ?? queryOffset(timeZone, start)
     const endOffset =
       intervals.get(index + 1)?.startOffset ?? queryOffset(timeZone, start + INTERVAL_MS)
-    const transition =
-      startOffset === endOffset ? start : findTransition(timeZone, start, startOffset)
-    const interval = { startOffset, endOffset, transition }
+    const interval = { startOffset, endOffset, low: start, high: start + INTERVAL_MS }
     intervals.set(index, interval)
     return interval
   }
@@ -89,7 +89,9 @@ export const createIanaRules = (timeZone: string): TimeZoneRules => {
       const reducedInstant = reduceInstant(instant)
       const index = Math.floor(reducedInstant / INTERVAL_MS)
       const interval = intervals.get(index) ?? loadInterval(index)
-      return reducedInstant < interval.transition ? interval.startOffset : interval.endOffset
+      return interval.startOffset === interval.endOffset
+        ? interval.startOffset
+        : findOffset(timeZone, interval, reducedInstant)
     },
   }
 }

@@ -1,3 +1,4 @@
+import { memoizeFunction } from '@/features/collections/memoizeFunction'
 import { mapInSlices, type TimeSlicer } from '@/features/scheduling/timeSlicer'
 import type { DroppedEvent } from '@/types/event'
 
@@ -29,6 +30,7 @@ export const createEventCollector = (): EventCollector => {
   const zoneRegistry = createZoneRegistry()
   const participants = createParticipantReader()
   const countDates = createDateCounter()
+  const readMethod = memoizeFunction((calendar: Component) => getKeyword(calendar, 'METHOD'))
   const entries: Entry[] = []
 
   const readEntry = (component: Component, calendar: Component, isCancellation: boolean): Entry => {
@@ -51,7 +53,7 @@ export const createEventCollector = (): EventCollector => {
   }
 
   const finishEntry = ({ result, calendar, pendingComponent }: Entry) => {
-    const isCancellation = getKeyword(calendar, 'METHOD') === 'CANCEL'
+    const isCancellation = readMethod(calendar) === 'CANCEL'
     if (pendingComponent) return readEntry(pendingComponent, calendar, isCancellation).result
     return isCancellation && !isDropped(result)
       ? updateEvent(result, { status: 'cancelled' })

@@ -18,11 +18,18 @@ const removeTemplateIndentation = (text: string): string => {
   return firstEventLine?.[1] ? text.replace(/^[ \t]+(?=[A-Z][A-Z-]+[:;])/gm, '') : text
 }
 
+/** In a quoted-printable value, `=` before a line break and a space is a fold only within `=XX`. */
+const removeSoftBreaksBeforeSpace = (text: string): string =>
+  text.replace(/QUOTED-PRINTABLE.*(?:(?:\n |(?<==)\n).*)*/g, value =>
+    value.replace(/[=]\n (?![0-9A-F]{2})/g, ' '),
+  )
+
 // Without a JIT, built-in passes over a chunk are faster than a loop over its physical lines.
 const removeFolds = (chunk: string): string => {
   let text = chunk.replace(/\r\n/g, '\n').replaceAll('\r', '\n')
   if (text.includes('\n\n')) text = text.replace(/\n+/g, '\n')
   if (text.includes('\t')) text = text.replace(/\n\t/g, '\n ')
+  if (text.includes('QUOTED-PRINTABLE')) text = removeSoftBreaksBeforeSpace(text)
   return text.replace(/\n /g, '')
 }
 

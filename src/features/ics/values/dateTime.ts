@@ -1,5 +1,6 @@
 import { isExists } from 'date-fns/isExists'
 
+import { memoizeFunction } from '@/features/collections/memoizeFunction'
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/features/timeZone/isoDate'
 import { parseUtcOffset } from '@/features/timeZone/utcOffset'
 import type { IsoDate } from '@/types/event'
@@ -14,35 +15,30 @@ export interface DateTime {
 const STANDARD_FORM = /^\d{8}(?:T\d{6}Z?)?$/
 const ISO_FORM =
   /^(\d{4})-?(\d\d)-?(\d\d)(?:T?(\d\d):?(\d\d)(?::?(\d\d)(?:\.\d+)?)?(Z+|[+-][\d:]+)?|T?Z?)$/
-const SHORTEST_MONTH_LENGTH = 28
 
-/** `digits` is `YYYYMMDD` as a number. Returns NaN for a day that does not exist. */
-const convertDay = (digits: number): number => {
-  const day = digits % 100
-  const monthIndex = ((digits % 10_000) - day) / 100 - 1
-  const year = Math.floor(digits / 10_000)
-  const isInEveryYear =
-    monthIndex >= 0 && monthIndex < 12 && day >= 1 && day <= SHORTEST_MONTH_LENGTH
-  if (!isInEveryYear && !isExists(year, monthIndex, day)) return NaN
-  // `Date.UTC` reads the years 0 to 99 as 1900 to 1999.
-  return year < 100
-    ? new Date(0).setUTCFullYear(year, monthIndex, day)
-    : Date.UTC(year, monthIndex, day)
-}
+/** Converts `YYYYMMDD`. Returns NaN for a day that does not exist. */
+const convertDay = memoizeFunction((digits: string): number => {
+  const year = Number(digits.slice(0, 4))
+  const monthIndex = Number(digits.slice(4, 6)) - 1
+  const day = Number(digits.slice(6))
+  // `Date` reads the years 0 to 99 as 1900 to 1999. The calendar repeats every 400 years.
+  if (!isExists(year + 400, monthIndex, day)) return NaN
+  return new Date(0).setUTCFullYear(year, monthIndex, day)
+})
 
-/** `digits` is `HHmmss` as a number. Returns NaN for an invalid time; 24:00:00 is accepted. */
-const convertTime = (digits: number): number => {
-  const second = digits % 100
-  const minute = ((digits % 10_000) - second) / 100
-  const hour = Math.floor(digits / 10_000)
+/** Converts `HHmmss`. Returns NaN for an invalid time; 24:00:00 is accepted. */
+const convertTime = memoizeFunction((digits: string): number => {
+  const hour = Number(digits.slice(0, 2))
+  const minute = Number(digits.slice(2, 4))
+  const second = Number(digits.slice(4))
   // RFC 5545 §3.3.12: without leap second support, second 60 is read as 59.
   const time = hour * HOUR_MS + minute * MINUTE_MS + (second === 60 ? 59 : second) * SECOND_MS
   return minute < 60 && second <= 60 && time <= DAY_MS ? time : NaN
-}
+})
 
 const parseStandardForm = (text: string): DateTime | null => {
   const timeDigits = text.slice(9, 15)
-  const localTime = convertDay(Number(text.slice(0, 8))) + convertTime(Number(timeDigits))
+  const localTime = convertDay(text.slice(0, 8)) + convertTime(timeDigits)
   if (Number.isNaN(localTime)) return null
   return { localTime, isDate: timeDigits === '', isUtc: text.length > 15 }
 }

@@ -17,6 +17,8 @@ it.each([
   ['an unknown CHARSET', 'CHARSET=none;ENCODING=QUOTED-PRINTABLE:Gr=FCn', 'Gr\uFFFDn'],
   ['no parameter name', 'QUOTED-PRINTABLE:a=0D=0Ab', 'a\nb'],
   ['soft line breaks', 'ENCODING=QUOTED-PRINTABLE:Gr=C3=\r\n=BC=\r\nn', 'Grün'],
+  ['a soft line break before a space', 'ENCODING=QUOTED-PRINTABLE:Green=\r\n bin', 'Green bin'],
+  ['a fold inside an escape', 'ENCODING=QUOTED-PRINTABLE:Gr=\r\n C3=BCn', 'Grün'],
   ['a final soft line break', 'ENCODING=QUOTED-PRINTABLE:Green=\r\n', 'Green'],
 ])('decodes quoted-printable text with %s', async (_, line, expected) => {
   expect((await parseEvent(`SUMMARY;${line}`, 'DTSTART:20270306')).title).toBe(expected)

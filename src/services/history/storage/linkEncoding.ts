@@ -6,7 +6,7 @@ import type { LinkContent, LinkPage, LinkState } from './schemas'
 type SnapshotDelta = Partial<EventSnapshot>
 
 /** One element of a decoded page. */
-export interface PageEntry {
+interface PageEntry {
   recordId: string
   index: number
   content: LinkContent
