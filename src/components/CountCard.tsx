@@ -37,7 +37,7 @@ export const CountCard = ({ items }: CountCardProps) => {
   const visibleItems = listVisibleItems(items, availableWidth)
   const rowCount = Math.ceil((visibleItems.length * MIN_COLUMN_WIDTH) / availableWidth)
   const columnCount = Math.ceil(visibleItems.length / rowCount)
-  const isCrowded =
+  const needsSmallerFont =
     availableWidth / columnCount < WIDE_COUNT_WIDTH && items.some(({ count }) => count >= 1000)
 
   return (
@@ -52,7 +52,7 @@ export const CountCard = ({ items }: CountCardProps) => {
             index % columnCount > 0 && styles.divided,
           ]}>
           <AppText
-            variant={isCrowded ? 'heading' : 'title'}
+            variant={needsSmallerFont ? 'heading' : 'title'}
             color={count > 0 ? tone : 'neutral'}
             align="center">
             {formatNumber(count)}

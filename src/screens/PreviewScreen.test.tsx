@@ -1,11 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { createCalendarText, createEventText } from '@test/factories/calendarText'
 import { createHourEventText } from '@test/factories/preview'
 import { mockLocaleAndClock } from '@test/support/mockLocaleAndClock'
 import { previewEvents } from '@test/support/previewActions'
 import { getEventRow, listRowTitles } from '@test/support/screenQueries'
 import { renderApp } from '@test/support/renderApp'
-import { pressButton, pressControl, shareFile, toggleEvent } from '@test/support/userActions'
+import {
+  pressButton,
+  pressControl,
+  shareFile,
+  toggleEvent,
+  typeQuery,
+} from '@test/support/userActions'
 
 mockLocaleAndClock('en-GB', new Date(2027, 2, 1))
 
@@ -16,9 +22,6 @@ const EVENTS = [
 ]
 const PAST_EVENT = createHourEventText('Trial', '20270206T100000')
 const UNDATED_EVENT = createEventText('UID:undated@club.example', 'SUMMARY:Undated')
-
-const typeQuery = query =>
-  act(async () => fireEvent.changeText(screen.getByRole('searchbox'), query))
 
 describe('a three-event file', () => {
   it('has no filter chips', async () => {

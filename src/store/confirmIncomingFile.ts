@@ -20,7 +20,7 @@ export const confirmIncomingFile = async (
   store: StoreApi<StoreState>,
   system: SystemGateway,
 ): Promise<boolean> => {
-  const askToOpen = async (message: string) => {
+  const confirmOpenFile = async (message: string) => {
     const actionId = await system.showDialog({
       title: `Open ${file.name}?`,
       message,
@@ -35,11 +35,13 @@ export const confirmIncomingFile = async (
   const state = store.getState()
   if (selectIsWriting(state)) {
     await waitUntilWriteEnds(store)
-    return askToOpen('It arrived while your calendar was being changed. The result is in History.')
+    return confirmOpenFile(
+      'It arrived while your calendar was being changed. The result is in History.',
+    )
   }
   const { session } = state
   if (session?.state === 'preview' || (session?.state === 'parsing' && !session.errorCode)) {
-    return askToOpen(`${session.fileName} has not been imported yet and will be closed.`)
+    return confirmOpenFile(`${session.fileName} has not been imported yet and will be closed.`)
   }
   return true
 }

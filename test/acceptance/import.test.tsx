@@ -3,7 +3,7 @@ import { createCalendarText, createEventText } from '@test/factories/calendarTex
 import { createTitledCalendarText } from '@test/factories/sampleCalendars'
 import { pauseCreateEvent } from '@test/support/pauseCreateEvent'
 import { renderApp, restartApp } from '@test/support/renderApp'
-import { listStoredTitles, withinRow } from '@test/support/screenQueries'
+import { getRowQueries, listStoredTitles } from '@test/support/screenQueries'
 import {
   answerDialog,
   confirmImport,
@@ -77,7 +77,7 @@ it('check 8: the same UID with a new time shows the diff and moves the event', a
   await importFile(services, createMatchText('0900', '1000'))
 
   await openPreview(services, createMatchText('1030', '1130'))
-  expect(withinRow('Cup round').getByText('Changed')).toBeOnTheScreen()
+  expect(getRowQueries('Cup round').getByText('Changed')).toBeOnTheScreen()
   await pressButton(/^Cup round,/)
   expect(screen.getByText(/9:00.*10:00/)).toHaveStyle({ textDecorationLine: 'line-through' })
   expect(screen.getAllByText(/10:30.*11:30/)).not.toHaveLength(0)

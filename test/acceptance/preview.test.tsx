@@ -1,10 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { createCalendarText } from '@test/factories/calendarText'
 import { createTitledCalendarText, createTitledEventText } from '@test/factories/sampleCalendars'
 import { createFakeFileGateway } from '@test/fakes/file/createFakeFileGateway'
 import { renderApp } from '@test/support/renderApp'
-import { listRowTitles, withinRow } from '@test/support/screenQueries'
-import { openPreview, pressButton, pressControl, shareFile } from '@test/support/userActions'
+import { getRowQueries, listRowTitles } from '@test/support/screenQueries'
+import {
+  openPreview,
+  pressButton,
+  pressControl,
+  shareFile,
+  typeQuery,
+} from '@test/support/userActions'
 
 const UNSORTED_TEXT = createCalendarText(
   createTitledEventText('Awards night', { day: '20270320' }),
@@ -31,7 +37,7 @@ it('check 2: a location word narrows 50 events, and clearing it restores them', 
   await openPreview(await renderApp(), createCalendarText(...eventTexts))
   await pressButton('Select none')
 
-  fireEvent.changeText(screen.getByRole('searchbox'), 'riverside')
+  await typeQuery('riverside')
   await waitFor(() => expect(listRowTitles()).toEqual(['Match 10', 'Match 30', 'Match 50']))
 
   await pressButton('Clear search')
@@ -72,7 +78,7 @@ it('check 4: Event detail shows the weekly rule, both attendees and the alarm', 
 it('check 9: a title with a link has a Warning badge, and "Deselect flagged" unchecks it', async () => {
   const flaggedTitle = 'Offer at https://offers.example/today'
   await openPreview(await renderApp(), createTitledCalendarText(flaggedTitle, 'Training'))
-  expect(withinRow(flaggedTitle).getByText('Warning')).toBeOnTheScreen()
+  expect(getRowQueries(flaggedTitle).getByText('Warning')).toBeOnTheScreen()
 
   await pressButton('Deselect flagged')
 

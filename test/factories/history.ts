@@ -34,7 +34,7 @@ export const createOutcome = (overrides = {}) =>
   createPlanItem({ status: 'created', error: null, ...overrides })
 
 /** A create of `fileSnapshot`, unless overridden. */
-export const createOperation = ({ fileSnapshot = createSnapshot(), ...overrides } = {}) => ({
+const createOperation = ({ fileSnapshot = createSnapshot(), ...overrides } = {}) => ({
   uid: 'match-7@club.example',
   recurrenceId: null,
   fingerprint: `${fileSnapshot.title}|${fileSnapshot.start}|${fileSnapshot.end}`,

@@ -25,12 +25,15 @@ export const createImportDriver = (platform = 'memory') => {
   const matchFile = async events =>
     matchEvents(await prepareEvents(events, slicer), services, slicer)
 
-  /** `choose(row, index)` returns the user's changes to a row, if any. */
-  const planFile = async (events, { choose, calendar = FAMILY_CALENDAR, ...options } = {}) => {
+  /** `getRowChoice(row, index)` returns the user's changes to a row, if any. */
+  const planFile = async (
+    events,
+    { getRowChoice, calendar = FAMILY_CALENDAR, ...options } = {},
+  ) => {
     const match = await matchFile(events)
     const input = {
       fileName: 'calendar.ics',
-      events: match.events.map((row, index) => ({ ...row, ...choose?.(row, index) })),
+      events: match.events.map((row, index) => ({ ...row, ...getRowChoice?.(row, index) })),
       scheduleId: match.schedule?.id ?? null,
       calendar,
       options: { reminder: 'file', copyDuplicates: false, ...options },
@@ -79,4 +82,4 @@ export const createDriverWithImport = async (events, options) => {
 }
 
 /** Returns `planFile` options that change the rows at the indexes in `choices`. */
-export const chooseRows = choices => ({ choose: (_, index) => choices[index] })
+export const chooseRows = choices => ({ getRowChoice: (_, index) => choices[index] })

@@ -1,5 +1,5 @@
 import { NATIVE_PLATFORMS } from '@test/fakes/calendar/createTestDevice'
-import { withinRow } from '@test/support/screenQueries'
+import { getRowQueries } from '@test/support/screenQueries'
 import {
   confirmImport,
   importFile,
@@ -40,7 +40,7 @@ describe.each(NATIVE_PLATFORMS)('a timetable with regenerated UIDs on %s', platf
   it('says why the elective starts deselected', async () => {
     await openPreview(services, SECOND_VERSION)
 
-    expect(withinRow('Spanish').getByText('You left this out last time')).toBeOnTheScreen()
+    expect(getRowQueries('Spanish').getByText('You left this out last time')).toBeOnTheScreen()
   })
 
   it('applies the room change and the move without the elective, and undoes them', async () => {

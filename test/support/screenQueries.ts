@@ -19,6 +19,6 @@ export const getEventRow = title => {
   return row
 }
 
-export const withinRow = title => within(getEventRow(title))
+export const getRowQueries = title => within(getEventRow(title))
 
 export const listStoredTitles = ({ calendar }) => calendar.getContents().map(event => event.title)

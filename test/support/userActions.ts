@@ -14,6 +14,9 @@ export const pressButton = name => pressControl('button', name)
 
 export const toggleEvent = title => pressControl('checkbox', title)
 
+export const typeQuery = query =>
+  act(async () => fireEvent.changeText(screen.getByRole('searchbox'), query))
+
 export const shareFile = (services, content, fileName = 'calendar.ics') =>
   act(async () => services.files.shareFile(fileName, content))
 

@@ -85,13 +85,14 @@ export const buildMatchedRow = (
   match.isOlder = isOlder
   if (flags.isFromOtherSchedule) match.reviewReason = 'otherSchedule'
   else if (linkedEvents.some(isRenamedOrMoved)) match.reviewReason = 'renamedOrMoved'
-  const isSafe = !isOlder && !match.reviewReason && summary.conflictingFields.length === 0
+  const canApplyByDefault =
+    !isOlder && !match.reviewReason && summary.conflictingFields.length === 0
   const wasDeselected = flags.wasDeselected && !isRemoval
   return {
     ...(isRemoval ? completeCancellation(row, match) : row),
-    selected: isRemoval ? isSafe && row.status === 'cancelled' : !wasDeselected,
+    selected: isRemoval ? canApplyByDefault && row.status === 'cancelled' : !wasDeselected,
     dupState: 'changed',
-    dupAction: isSafe ? 'update' : 'skip',
+    dupAction: canApplyByDefault ? 'update' : 'skip',
     match,
     wasDeselected,
   }

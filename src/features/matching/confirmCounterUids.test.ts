@@ -105,11 +105,21 @@ describe.each(['', 'event-'])('schedules with the UIDs %s0, 1, 2', prefix => {
     expect(await listStatesAfter(importedEvents, events)).toEqual(events.map(() => NEW))
   })
 
-  it("leaves a sibling's events alone when one event is shared", async () => {
-    const younger = createFile(['Sports day', 5], ['Zoo', 9], ['Open evening', 16], ['Play', 23])
-    const older = createFile(['Sports day', 5], ['Museum', 9], ['Open evening', 18], ['Exam', 24])
+  it('matches only the one shared event of an unrelated file', async () => {
+    const importedFile = createFile(
+      ['Sports day', 5],
+      ['Zoo', 9],
+      ['Open evening', 16],
+      ['Play', 23],
+    )
+    const otherFile = createFile(
+      ['Sports day', 5],
+      ['Museum', 9],
+      ['Open evening', 18],
+      ['Exam', 24],
+    )
 
-    expect(await listStatesAfter(younger, older)).toEqual([DUPLICATE, NEW, NEW, NEW])
+    expect(await listStatesAfter(importedFile, otherFile)).toEqual([DUPLICATE, NEW, NEW, NEW])
   })
 
   it('keeps the past event of a rolling feed that renumbers the rest', async () => {

@@ -36,8 +36,8 @@ describe('remembered deselections', () => {
   })
 
   it('remembers when only one event of the schedule was imported', async () => {
-    const choose = (_, index) => ({ selected: index === 0 })
-    const driver = await createDriverWithImport(GAMES, { choose })
+    const getRowChoice = (_, index) => ({ selected: index === 0 })
+    const driver = await createDriverWithImport(GAMES, { getRowChoice })
 
     expect(await listDeselectedTitles(driver, regenerateUids(GAMES))).toHaveLength(3)
   })

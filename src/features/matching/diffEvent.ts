@@ -26,7 +26,7 @@ import {
 export interface DiffOptions {
   canStoreSeries: CalendarGateway['canStoreSeries']
   now: number
-  merge: typeof mergeSnapshots
+  mergeVersions: typeof mergeSnapshots
 }
 
 /** Returns the versions of `linked`, reduced to one occurrence when `event` overrides it. */
@@ -46,11 +46,11 @@ const buildUpdate = (
   event: ParsedEvent,
   linkedEvent: LinkedEvent,
   fileSnapshot: EventSnapshot,
-  { merge }: DiffOptions,
+  { mergeVersions }: DiffOptions,
 ): DeviceChange => ({
   ...buildEmptyUpdate(linkedEvent),
   fileSnapshot,
-  ...merge(getRowVersions(event, linkedEvent), fileSnapshot),
+  ...mergeVersions(getRowVersions(event, linkedEvent), fileSnapshot),
 })
 
 /** Updates the override's own events, and creates one beside each series that lacks it. */

@@ -75,7 +75,7 @@ describe.each(TEST_PLATFORMS)('versions of a series on %s', platform => {
       fc.asyncProperty(versionsArbitrary, choicesArbitrary, async (versions, choices) => {
         const driver = createImportDriver(platform)
         for (const version of versions) {
-          await driver.importFile(buildFile(version), { choose: () => choices.next().value })
+          await driver.importFile(buildFile(version), { getRowChoice: () => choices.next().value })
 
           const weekIndexes = driver.listStarts().map(getWeekIndex)
           expect(weekIndexes).toEqual([...new Set(weekIndexes)])
@@ -93,7 +93,7 @@ describe.each(TEST_PLATFORMS)('versions of a series on %s', platform => {
           const fileWeeks = listExpectedStarts(version).map(getWeekIndex)
           const shownWeeks = driver.listStarts().map(getWeekIndex)
 
-          await driver.importFile(buildFile(version), { choose: () => choices.next().value })
+          await driver.importFile(buildFile(version), { getRowChoice: () => choices.next().value })
 
           expect(driver.listStarts().map(getWeekIndex)).toEqual(
             expect.arrayContaining(shownWeeks.filter(week => fileWeeks.includes(week))),

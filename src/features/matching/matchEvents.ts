@@ -142,7 +142,7 @@ export const matchEvents = async (
 
   const deselectedRowIds = new Set([...(recognition?.deselectedRows ?? [])].map(row => row.id))
   const { canStoreSeries } = calendar
-  const options = { canStoreSeries, now: Date.now(), merge: mergeSnapshots }
+  const options = { canStoreSeries, now: Date.now(), mergeVersions: mergeSnapshots }
   const buildRow = (evidence: RowEvidence) => {
     const wasDeselected = deselectedRowIds.has(evidence.row.id)
     const isFromOtherSchedule = uncertainRowIds.has(evidence.row.id)

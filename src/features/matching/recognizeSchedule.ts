@@ -91,11 +91,11 @@ export const recognizeSchedule = async (
   const newCount = countEvents(moves.unpairedRows)
   const smallerCount = sharedCount + Math.min(newCount, countEvents(absentEvents))
   const isMostlyShared = identifiedCount * 2 >= smallerCount
-  const isBeyondCoincidence =
+  const hasSufficientEvidence =
     (sharedCount * 2 > smallerCount && (sharedCount > 1 || newCount === 0)) ||
     seriesPairs.length > 0 ||
     pairs.some(pair => hasConfirmedUid(pair, confirmedEvents))
-  if (!isMostlyShared || !isBeyondCoincidence) return null
+  if (!isMostlyShared || !hasSufficientEvidence) return null
 
   const [latestDeselections] = deselections
   if (latestDeselections) {

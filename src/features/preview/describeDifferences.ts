@@ -9,7 +9,7 @@ const DIFFERENCE_LABELS: [EventCategory, string][] = [
   ['missing', 'no longer in the file'],
 ]
 
-// An event that was left out last time is not news, nor is the cancellation of one never imported.
+// An event deselected last time is no difference, nor is the cancellation of one never imported.
 const isDifference = (event: ParsedEvent) =>
   event.match !== null || (event.status === 'confirmed' && !event.wasDeselected)
 

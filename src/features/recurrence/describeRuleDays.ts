@@ -34,8 +34,8 @@ const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth']
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd']
 
 const formatOrdinalNumber = (number: number) => {
-  const isTeen = Math.floor(number / 10) % 10 === 1
-  return `${number}${isTeen ? 'th' : (ORDINAL_SUFFIXES[number % 10] ?? 'th')}`
+  const isTensDigitOne = Math.floor(number / 10) % 10 === 1
+  return `${number}${isTensDigitOne ? 'th' : (ORDINAL_SUFFIXES[number % 10] ?? 'th')}`
 }
 
 const formatOrdinalWord = (number: number) =>

@@ -49,7 +49,7 @@ export const expandOccurrences = (
     if (!omittedStarts.has(occurrence.start)) occurrences.push(occurrence)
     omittedStarts.add(occurrence.start)
   }
-  const addIfInRange = ({ start, end }: Occurrence) => {
+  const addOccurrenceIfInRange = ({ start, end }: Occurrence) => {
     const instant = parseIsoDate(start)
     if (instant >= from && instant < to) addOccurrence({ start, end })
   }
@@ -62,9 +62,9 @@ export const expandOccurrences = (
       if (occurrences.length > limit) break
     }
   } else {
-    addIfInRange(schedule)
+    addOccurrenceIfInRange(schedule)
   }
-  schedule.rDates?.forEach(addIfInRange)
+  schedule.rDates?.forEach(addOccurrenceIfInRange)
 
   occurrences.sort((left, right) => (left.start < right.start ? -1 : 1))
   return { occurrences: occurrences.slice(0, limit), isTruncated: occurrences.length > limit }

@@ -55,9 +55,9 @@ const mergeExclusions = (
   const currentStarts = new Set(alignExclusions(current, merged))
   const keptStarts = [...currentStarts].filter(start => !baseStarts.has(start))
   const exDates = [...new Set([...alignExclusions(next, merged), ...keptStarts])].sort()
-  const differsFrom = (starts: Set<IsoDate>) =>
+  const differsFromStarts = (starts: Set<IsoDate>) =>
     exDates.length !== starts.size || exDates.some(start => !starts.has(start))
-  return { exDates, isChanged: differsFrom(currentStarts) && differsFrom(baseStarts) }
+  return { exDates, isChanged: differsFromStarts(currentStarts) && differsFromStarts(baseStarts) }
 }
 
 /** Applies to the device content the fields in which `next` differs from `reference`. */

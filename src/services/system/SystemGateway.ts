@@ -1,4 +1,4 @@
-export interface DialogAction {
+interface DialogAction {
   id: string
   label: string
   isDestructive?: boolean

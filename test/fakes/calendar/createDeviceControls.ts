@@ -15,8 +15,8 @@ const sortByKey = <Item>(items: Item[], getKey: (item: Item) => string): Item[] 
 
 /** Actions of the user in their calendar app. They need no permission and never fail or wait. */
 const createUserControls = (state: DeviceState, database: EventDatabase) => {
-  const applyChange = <Result>(makeChange: () => Result): Result => {
-    const result = makeChange()
+  const applyChange = <Result>(mutateState: () => Result): Result => {
+    const result = mutateState()
     state.notifyListeners()
     return result
   }

@@ -143,7 +143,7 @@ describe.each(SERIES_FORMS)('overrides of %s', (_, form) => {
 
   it('counts an occurrence that returns to a new series as part of it', async () => {
     const driver = await createDriverWithImport(FILE_WITH_MOVE, chooseRows([DESELECT]))
-    await driver.importFile([SERIES], { choose: () => ({ selected: true }) })
+    await driver.importFile([SERIES], { getRowChoice: () => ({ selected: true }) })
 
     expect(await driver.listRowStates([SERIES])).toEqual(['duplicate skip'])
   })

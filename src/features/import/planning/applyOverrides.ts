@@ -43,15 +43,15 @@ const listSeriesEntries = (
   ]
 }
 
-/** Returns whether `transform` changed an entry. */
+/** Returns whether `transformChange` changed an entry. */
 const transformEntries = (
   entries: SeriesEntry[],
   owner: RowPlan,
-  transform: (change: DeviceChange) => DeviceChange,
+  transformChange: (change: DeviceChange) => DeviceChange,
 ) => {
   let isChanged = false
   for (const entry of entries) {
-    const change = transform(entry.change)
+    const change = transformChange(entry.change)
     if (change === entry.change) continue
     entry.change = change
     entry.owner ??= owner

@@ -103,7 +103,7 @@ describe('buildImportPlan', () => {
 describe('duplicates in another calendar', () => {
   const COPY_TO_WORK = { calendar: WORK_CALENDAR, copyDuplicates: true }
 
-  const listStartsOfBoth = driver => [FAMILY_CALENDAR, WORK_CALENDAR].map(driver.listStarts)
+  const listStartsPerCalendar = driver => [FAMILY_CALENDAR, WORK_CALENDAR].map(driver.listStarts)
 
   it('offers to copy them', async () => {
     const driver = await createDriverWithImport(GAMES)
@@ -124,7 +124,7 @@ describe('duplicates in another calendar', () => {
 
     await driver.importFile([laterEvent], COPY_TO_WORK)
 
-    expect(listStartsOfBoth(driver)).toEqual([
+    expect(listStartsPerCalendar(driver)).toEqual([
       getStarts(...expectedDays),
       getStarts(...expectedDays),
     ])
@@ -135,7 +135,10 @@ describe('duplicates in another calendar', () => {
 
     await driver.importFile(combineSeries(createSeries(), createOverride(8)), COPY_TO_WORK)
 
-    expect(listStartsOfBoth(driver)).toEqual([getStarts(1, 9, 15, 22), getStarts(1, 9, 15, 22)])
+    expect(listStartsPerCalendar(driver)).toEqual([
+      getStarts(1, 9, 15, 22),
+      getStarts(1, 9, 15, 22),
+    ])
   })
 
   it('does not take an occurrence that the user moved there for a copy of its series', async () => {

@@ -34,11 +34,11 @@ const countPlans = (plans: RowPlan[]): ImportPlan['counts'] => {
 }
 
 /** Deselecting a duplicate or a removal leaves nothing out. A new row with a match starts deselected. */
-const isLeftOutByUser = ({ selected, status, dupState, match }: ParsedEvent) =>
+const isDeselectedByUser = ({ selected, status, dupState, match }: ParsedEvent) =>
   !selected && status === 'confirmed' && (dupState === 'changed' || match === null)
 
 const listDeselectedEvents = (events: ParsedEvent[]): DeselectedEvent[] =>
-  events.filter(isLeftOutByUser).map(({ uid, recurrenceId, fingerprint, title, start }) => ({
+  events.filter(isDeselectedByUser).map(({ uid, recurrenceId, fingerprint, title, start }) => ({
     uid,
     recurrenceId,
     fingerprint,

@@ -69,9 +69,9 @@ const planCreate = (event: ParsedEvent, context: PlanContext): RowEffect => {
 }
 
 const planUpdate = (event: ParsedEvent, { canStoreSeries, now }: PlanContext): RowEffect => {
-  const merge = event.dupState === 'duplicate' ? overwriteSnapshot : mergeSnapshots
+  const mergeVersions = event.dupState === 'duplicate' ? overwriteSnapshot : mergeSnapshots
   const linkedEvents = event.match?.linkedEvents ?? []
-  const allChanges = diffEvent(event, linkedEvents, { canStoreSeries, now, merge })
+  const allChanges = diffEvent(event, linkedEvents, { canStoreSeries, now, mergeVersions })
   const changes = allChanges.filter(
     change => change.changedFields.length > 0 || !change.linkedEvent,
   )

@@ -31,21 +31,22 @@ interface EventRowTextProps {
 }
 
 export const EventRowText = ({ event, text }: EventRowTextProps) => {
-  const isLeftOut = event.status === 'confirmed' && !event.selected
-  const isStruckOut = event.status === 'cancelled' || (event.status === 'missing' && event.selected)
+  const isDeselected = event.status === 'confirmed' && !event.selected
+  const hasStrikethrough =
+    event.status === 'cancelled' || (event.status === 'missing' && event.selected)
   const isMoved = text.previousTime !== null
 
   return (
     <>
       <AppText
         variant="bodyStrong"
-        color={isLeftOut || isStruckOut ? 'secondaryText' : 'text'}
+        color={isDeselected || hasStrikethrough ? 'secondaryText' : 'text'}
         numberOfLines={2}
-        style={isStruckOut && styles.struckOut}>
+        style={hasStrikethrough && styles.strikethrough}>
         {text.title}
       </AppText>
       {isMoved && (
-        <AppText variant="detail" color="secondaryText" style={styles.struckOut}>
+        <AppText variant="detail" color="secondaryText" style={styles.strikethrough}>
           {text.previousTime}
         </AppText>
       )}
@@ -70,5 +71,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   captionLine: { alignItems: 'baseline' },
   lineText: { flexShrink: 1 },
-  struckOut: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
 })

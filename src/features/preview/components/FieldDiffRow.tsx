@@ -27,7 +27,7 @@ export const FieldDiffRow = ({
               aria-label={`Was: ${change.before}`}
               variant="detail"
               color="secondaryText"
-              style={styles.struckOut}>
+              style={styles.strikethrough}>
               {change.before}
             </AppText>
             <AppText aria-label={`Now: ${change.after}`} variant="detailStrong" color="changed">
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 2 },
   label: { minWidth: 76 },
   values: { flexShrink: 1, gap: 2 },
-  struckOut: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
 })
