@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { createHourEventText } from '@test/factories/preview'
 import { mockLocaleAndClock } from '@test/support/mockLocaleAndClock'
 import { previewEvents } from '@test/support/previewActions'
-import { toggleEvent } from '@test/support/userActions'
+import { toggleEvent, typeQuery } from '@test/support/userActions'
 import * as describeRowModule from '@/features/preview/describeRow'
 import * as previewListModule from '@/features/preview/hooks/usePreviewList'
 
@@ -42,12 +42,18 @@ it('does not render the screen when a row is toggled', async () => {
   expect(screenRenderSpy).not.toHaveBeenCalled()
 })
 
+it('updates the counter when a row is toggled', async () => {
+  await toggleEvent('Lecture 2')
+
+  expect(screen.getByRole('button', { name: /^Next · 499 / })).toBeOnTheScreen()
+})
+
 // Fails without patches/@shopify+flash-list+2.3.3.patch.
 it('ignores a late layout event from a row that a search has removed', async () => {
   const { onLayout } = screen.UNSAFE_root.find(
     node => node.props.index === 3 && node.props.onLayout !== undefined,
   ).props
-  await act(async () => fireEvent.changeText(screen.getByRole('searchbox'), 'Lecture 499'))
+  await typeQuery('Lecture 499')
 
   expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 60 } } })).not.toThrow()
 })
