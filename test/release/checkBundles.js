@@ -10,11 +10,13 @@ const { ROOT_DIRECTORY, readJson, readText, resolvePath } = require('./projectFi
 
 const PLATFORMS = ['android', 'ios']
 const LISTED_PACKAGE_COUNT = 12
-const HERMESC_PATHS = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-}
+// hermes-compiler has no binary for other hosts, such as Linux on Arm.
+const HERMESC_PATH = {
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'linux-x64': 'linux64-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
+}[`${process.platform}-${process.arch}`]
 
 const runCommand = (executablePath, args) =>
   execFileSync(executablePath, args, {
@@ -37,7 +39,7 @@ const buildBundle = (platform, bundlePath) =>
   ])
 
 const compileBundle = bundlePath => {
-  const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`
+  const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATH}`
   runCommand(resolvePath(hermescPath), [
     '-O',
     '-w',
@@ -72,10 +74,11 @@ const measurePackages = (bundlePath, sourceMap) => {
 const formatKilobytes = byteCount => `${Math.round(byteCount / 1024)} KB`
 
 const printSizes = (platform, bundlePath, sourceMap) => {
-  const [sourceSize, bytecodeSize] = [bundlePath, `${bundlePath}.hbc`].map(filePath =>
-    formatKilobytes(fs.statSync(filePath).size),
-  )
-  console.log(`${platform}: ${sourceSize} of JavaScript, ${bytecodeSize} of Hermes bytecode`)
+  const formatFileSize = filePath => formatKilobytes(fs.statSync(filePath).size)
+  const bytecodeText = HERMESC_PATH
+    ? `${formatFileSize(`${bundlePath}.hbc`)} of Hermes bytecode`
+    : 'not compiled: no hermesc for this host'
+  console.log(`${platform}: ${formatFileSize(bundlePath)} of JavaScript, ${bytecodeText}`)
   const largestPackages = measurePackages(bundlePath, sourceMap).slice(0, LISTED_PACKAGE_COUNT)
   for (const [packageName, byteCount] of largestPackages) {
     console.log(`${formatKilobytes(byteCount).padStart(10)}  ${packageName}`)
@@ -85,7 +88,7 @@ const printSizes = (platform, bundlePath, sourceMap) => {
 const checkBundle = (platform, outputDirectory) => {
   const bundlePath = path.join(outputDirectory, `${platform}.bundle`)
   buildBundle(platform, bundlePath)
-  compileBundle(bundlePath)
+  if (HERMESC_PATH) compileBundle(bundlePath)
 
   const sourceMap = readJson(`${bundlePath}.map`)
   printSizes(platform, bundlePath, sourceMap)
