@@ -1,4 +1,4 @@
-import { groupByKey } from '@/features/collections/maps'
+import { sortByKey } from '@/features/collections/sortByKey'
 import type { PreviewEntry } from './previewEntry'
 
 export type SortOrder = 'date' | 'name'
@@ -6,13 +6,6 @@ export type SortOrder = 'date' | 'name'
 const titleCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' })
 
 const compareTitles = (left: string, right: string) => titleCollator.compare(left, right)
-
-/** A stable sort. A typed array sorts the keys natively, without a call for each comparison. */
-const sortByKey = (entries: readonly PreviewEntry[], getKey: (entry: PreviewEntry) => number) => {
-  const entriesByKey = groupByKey(entries, getKey)
-  const sortedKeys = Array.from(Float64Array.from(entriesByKey.keys()).sort())
-  return sortedKeys.flatMap(key => entriesByKey.get(key) ?? [])
-}
 
 /** An all-day event precedes a timed one that starts at midnight. */
 const getDateKey = ({ startInstant, event }: PreviewEntry) =>

@@ -1,5 +1,7 @@
 import type { BadgeProps } from '@/components/Badge'
 import type { ListSection } from '@/components/GroupedList'
+import { sortByKey } from '@/features/collections/sortByKey'
+import { getDeviceInstant } from '@/features/timeZone/localTime'
 import type { EventOutcome, OutcomeStatus } from '@/types/history'
 
 // In display order: what needs a decision comes first.
@@ -19,9 +21,11 @@ const MISSING_BADGE: BadgeProps = { label: 'Missing', icon: 'help-circle', tone:
 export const getOutcomeBadge = ({ status, error }: EventOutcome): BadgeProps =>
   status === 'undone' && error === 'missing' ? MISSING_BADGE : STATUS_BADGES[status]
 
-/** Returns one section per badge, in display order. Sections can be empty. */
-export const groupOutcomes = (outcomes: EventOutcome[]): ListSection<EventOutcome>[] =>
-  [MISSING_BADGE, ...Object.values(STATUS_BADGES)].map(badge => ({
+/** Returns one section per badge, each in date order. Sections can be empty. */
+export const groupOutcomes = (outcomes: EventOutcome[]): ListSection<EventOutcome>[] => {
+  const sortedOutcomes = sortByKey(outcomes, ({ start }) => getDeviceInstant(start))
+  return [MISSING_BADGE, ...Object.values(STATUS_BADGES)].map(badge => ({
     title: badge.label,
-    items: outcomes.filter(outcome => getOutcomeBadge(outcome) === badge),
+    items: sortedOutcomes.filter(outcome => getOutcomeBadge(outcome) === badge),
   }))
+}
