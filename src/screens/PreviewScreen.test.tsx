@@ -37,6 +37,12 @@ describe('a three-event file', () => {
   })
 })
 
+it('has the Past chip when every event is past', async () => {
+  await previewEvents([PAST_EVENT])
+
+  expect(await screen.findByRole('radio', { name: 'Past 1' })).toBeOnTheScreen()
+})
+
 describe('rows', () => {
   it('shows the time and location', async () => {
     await previewEvents(EVENTS)

@@ -39,6 +39,12 @@ export const countEntriesByFilter = (
   return { all: entries.length, ...counts }
 }
 
-/** Returns `all` and each filter that shows some of the rows, but not all of them. */
+/**
+ * Returns `all` and each filter that shows some of the rows, but not all of them. `past` stays when
+ * it shows every row, because no badge says that a file is out of date.
+ */
 export const listUsefulFilters = (counts: Record<PreviewFilter, number>): PreviewFilter[] =>
-  FILTERS.filter(filter => filter === 'all' || (counts[filter] > 0 && counts[filter] < counts.all))
+  FILTERS.filter(filter => {
+    if (filter === 'all') return true
+    return counts[filter] > 0 && (filter === 'past' || counts[filter] < counts.all)
+  })
