@@ -7,8 +7,8 @@ import { AppText } from './AppText'
 import { Card } from './Card'
 
 const MIN_COLUMN_WIDTH = 68
-/** Width of a four-digit count in the `title` style. */
-const WIDE_COUNT_WIDTH = 88
+/** Width of a four-digit count in the `title` style, with a margin on each side. */
+const WIDE_COUNT_WIDTH = 96
 
 export interface CountItem {
   label: string
