@@ -34,6 +34,8 @@ const startPreviewServer = async ({ port, isWatching }) => {
   const reporter = isWatching ? config.reporter : { update: () => {} }
   const metro = await createConnectMiddleware({ ...config, reporter }, { watch: isWatching })
   const server = http.createServer((request, response) => {
+    // Metro sends only Last-Modified, so a reload would reuse the bundle by heuristic caching.
+    response.setHeader('Cache-Control', 'no-cache')
     const filePath = STATIC_FILES.get(request.url.split('?')[0])
     if (filePath) sendFile(response, filePath)
     else metro.middleware(request, response, () => response.writeHead(404).end())

@@ -55,6 +55,14 @@ describe('the app in the browser preview', () => {
     assert.deepEqual(consoleErrors, [])
   })
 
+  it('has the browser revalidate the bundle on each reload', async () => {
+    const bundlePath = await frame.locator('script[src]').getAttribute('src')
+
+    const response = await page.request.get(`${server.url}${bundlePath}`)
+
+    assert.equal(response.headers()['cache-control'], 'no-cache')
+  })
+
   it('imports only the selected events', async () => {
     await shareSample('Trip')
     await frame.getByRole('checkbox', { name: 'Hotel in Alfama' }).click()
