@@ -1,4 +1,5 @@
 import * as runProgressModule from '@/features/import/components/RunProgress'
+import * as timeSlicerModule from '@/features/scheduling/timeSlicer'
 import * as updateSessionModule from '@/store/updateSession'
 import { createTitledEventText } from '@test/factories/sampleCalendars'
 import { mockLocaleAndClock } from '@test/support/mockLocaleAndClock'
@@ -8,7 +9,12 @@ import { confirmImport, openSummary } from '@test/support/userActions'
 // With a stopped clock, every update after the first falls within one throttle interval.
 mockLocaleAndClock('en-GB', new Date(2027, 2, 1))
 
-// The parser reports once per block of text, so the titles make the file span several blocks.
+// The parser reports its count when a time slice has expired.
+jest
+  .spyOn(timeSlicerModule, 'createTimeSlicer')
+  .mockReturnValue({ isExpired: () => true, yieldControl: async () => {} })
+
+// The parser reads a block of text at a time, so the titles make the file span several blocks.
 const EVENTS = Array.from({ length: 200 }, (_, index) =>
   createTitledEventText(`Lecture ${index} `.repeat(100)),
 )
