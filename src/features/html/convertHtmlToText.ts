@@ -1,7 +1,7 @@
 import { decodeHTMLStrict } from 'entities/decode'
 
 import { memoizeFunction } from '@/features/collections/memoizeFunction'
-import { copyTrimmed } from '@/features/ics/syntax/copyTrimmed'
+import { copyTrimmedText } from '@/features/ics/syntax/copyTrimmedText'
 
 import {
   containsHtml,
@@ -104,7 +104,7 @@ export const convertHtmlToText = (html: string): string => {
     if (match.index > textStart) {
       writer.writeText(decodeEntities(source.slice(textStart, match.index)))
     }
-    const tag = parseTag(copyTrimmed(match[0]))
+    const tag = parseTag(copyTrimmedText(match[0]))
     if (tag) writer.writeTag(tag)
     textStart = match.index + match[0].length
   }

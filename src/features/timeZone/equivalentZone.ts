@@ -56,7 +56,7 @@ export const createEquivalentZoneFinder = (
       ].every(instant => queryOffset(name, instant) === rules.getOffset(instant)),
     )
 
-  const findForYears = (yearIndexes: number[], offset: number): string | null => {
+  const findZoneForYears = (yearIndexes: number[], offset: number): string | null => {
     const isFixed = yearIndexes.every(yearIndex => rules.listTransitions(yearIndex).length === 0)
     const candidates = [
       preferredName,
@@ -77,7 +77,7 @@ export const createEquivalentZoneFinder = (
     if (lastIndex - firstIndex > MAX_YEAR_COUNT) return null
 
     const name = getOrCreate(namesByYearRange, `${firstIndex} ${lastIndex}`, () =>
-      findForYears(listYearIndexes(), rules.getOffset(from)),
+      findZoneForYears(listYearIndexes(), rules.getOffset(from)),
     )
     if (name) return name
 

@@ -27,7 +27,7 @@ const getNameKey = (name: string): string =>
     .toLowerCase()
     .replace(/\b(?:standard|daylight|summer|time|us (?:&|and) canada)\b|[^a-z0-9+-]/g, '')
 
-const listPlaceKeys = (displayName: string): string[] =>
+const listLocationKeys = (displayName: string): string[] =>
   displayName
     .replace(OFFSET_PREFIX, '')
     .split(/[,;:/]/)
@@ -52,7 +52,7 @@ const indexWindowsZones = (): WindowsZoneIndex => {
     const windowsKey = getNameKey(windowsName)
     const name = namesByKey.get(windowsKey) ?? ianaNames.find(iana => defaultNames.has(iana))
     if (!name) continue
-    for (const key of [windowsKey, ...listPlaceKeys(displayName)]) {
+    for (const key of [windowsKey, ...listLocationKeys(displayName)]) {
       if (!namesByKey.has(key)) namesByKey.set(key, name)
     }
     standardOffsetsByName.set(name, parseOffsetPrefix(displayName) ?? 0)
@@ -73,7 +73,7 @@ export const listZonesNearOffset = (offset: number): string[] =>
 export const findWindowsZone = (tzid: string): string | null => {
   const statedOffset = parseOffsetPrefix(tzid)
   const plausibleNames = statedOffset === null ? null : listZonesNearOffset(statedOffset)
-  for (const key of listPlaceKeys(tzid)) {
+  for (const key of listLocationKeys(tzid)) {
     const name = getIndex().namesByKey.get(key)
     if (name && (!plausibleNames || plausibleNames.includes(name))) return findSupportedName(name)
   }

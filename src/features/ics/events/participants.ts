@@ -2,7 +2,7 @@ import type { Attendee } from '@/types/event'
 
 import { getProperties, getProperty, type Component } from '../syntax/component'
 import type { ContentLine } from '../syntax/contentLine'
-import { copyTrimmed } from '../syntax/copyTrimmed'
+import { copyTrimmedText } from '../syntax/copyTrimmedText'
 import { getCommonName, getEmail, getParticipationStatus } from '../syntax/parameters'
 import { unescapeText } from '../values/text'
 
@@ -17,7 +17,7 @@ const readEmail = (line: ContentLine): string =>
 
 const parseParticipant = (line: ContentLine): Attendee | null => {
   const name = unescapeText(getCommonName(line) ?? '').trim()
-  const email = copyTrimmed(readEmail(line))
+  const email = copyTrimmedText(readEmail(line))
   // RFC 5545 §3.2.12 sets the default status.
   return name || email
     ? { name, email, status: getParticipationStatus(line) ?? 'NEEDS-ACTION' }

@@ -4,7 +4,7 @@ import type { DroppedEvent, IsoDate } from '@/types/event'
 
 import { DROP_REASONS, WARNINGS } from '../messages'
 import { getKeyword, getProperty, type Component } from '../syntax/component'
-import { copyTrimmed } from '../syntax/copyTrimmed'
+import { copyTrimmedText } from '../syntax/copyTrimmedText'
 import { getRange } from '../syntax/parameters'
 import { getInstant, readDateValue, type DateValue } from '../values/dateValue'
 import { readText } from '../values/text'
@@ -118,6 +118,6 @@ export const readEvent = (
     recurrenceId,
     isThisAndFuture,
     isUndated,
-    timestamp: copyTrimmed(timestampLine?.value ?? ''),
+    timestamp: copyTrimmedText(timestampLine?.value ?? ''),
   }
 }

@@ -12,7 +12,7 @@ import type { FileSchedule, Occurrence } from '@/types/event'
 import { WARNINGS } from '../messages'
 import { MAX_EXPANDED_COUNT } from '../series/sliceSchedule'
 import { getProperties, type Component } from '../syntax/component'
-import { copyTrimmed } from '../syntax/copyTrimmed'
+import { copyTrimmedText } from '../syntax/copyTrimmedText'
 import { parseDateTime } from '../values/dateTime'
 import { unescapeText } from '../values/text'
 import type { Zone } from '../zones/zone'
@@ -51,7 +51,7 @@ const normalizeRule = (value: string, times: EventTimes): string | null => {
   // Some producers escape the separators of a rule as if it were text.
   const text = unescapeText(value)
   const untilText = UNTIL_PART.exec(text)?.[1]
-  const fileParts = parseRuleWithoutUntil(copyTrimmed(text.replace(UNTIL_PART, '')))
+  const fileParts = parseRuleWithoutUntil(copyTrimmedText(text.replace(UNTIL_PART, '')))
   if (!fileParts) return null
   const parts = keepSkippedStartTime(addImpliedMonth(fileParts, times), times)
   if (untilText === undefined) return formatRecurrenceRule(parts)

@@ -21,7 +21,7 @@ const selectInGroups = (
     group.length > 1 ? select(group) : group,
   )
 
-const selectDistinct = (drafts: EventDraft[]): EventDraft[] =>
+const selectDistinctDrafts = (drafts: EventDraft[]): EventDraft[] =>
   selectInGroups(
     drafts,
     ({ event }) => JSON.stringify(event),
@@ -32,9 +32,9 @@ const selectHighestSequence = (drafts: EventDraft[]): EventDraft[] =>
   selectMaxima(drafts, ({ event }) => event.sequence)
 
 /** RFC 5546 §2.1.5: the highest SEQUENCE wins, then the latest DTSTAMP. */
-const selectLatest = (drafts: EventDraft[]): EventDraft[] => {
+const selectLatestDrafts = (drafts: EventDraft[]): EventDraft[] => {
   const latestDrafts = selectMaxima(selectHighestSequence(drafts), ({ timestamp }) => timestamp)
-  return selectDistinct(selectMaxima(latestDrafts, isCancelled))
+  return selectDistinctDrafts(selectMaxima(latestDrafts, isCancelled))
 }
 
 /** One revision cannot have two starts, so the producer gives one UID to unrelated events. */
@@ -45,9 +45,9 @@ const hasSharedUid = (masters: EventDraft[]): boolean =>
 
 /** A cancellation often has no title or start, so the event that it cancels is shown instead. */
 const applyBareCancellations = (masters: EventDraft[]): EventDraft[] => {
-  const isBare = (draft: EventDraft) =>
+  const isBareCancellation = (draft: EventDraft) =>
     isCancelled(draft) && (draft.isUndated || !draft.event.title)
-  const cancellations = masters.filter(isBare)
+  const cancellations = masters.filter(isBareCancellation)
   if (cancellations.length === masters.length) return masters
 
   const sequencesByStart = new Map(
@@ -55,7 +55,7 @@ const applyBareCancellations = (masters: EventDraft[]): EventDraft[] => {
       .sort((left, right) => left.event.sequence - right.event.sequence)
       .map(({ event, isUndated }) => [isUndated ? null : event.start, event.sequence]),
   )
-  const events = masters.filter(draft => !isBare(draft))
+  const events = masters.filter(draft => !isBareCancellation(draft))
   const starts = new Set(events.map(({ event }) => event.start))
   const unmatched = cancellations.filter(
     ({ event, isUndated }) => !isUndated && !starts.has(event.start),
@@ -74,12 +74,12 @@ export const selectCurrentMasters = (masters: EventDraft[]): EventDraft[] => {
   if (masters.length < 2) return masters
   const drafts = applyBareCancellations(masters)
   const candidates = hasSharedUid(drafts) ? drafts : selectHighestSequence(drafts)
-  return selectInGroups(candidates, getTitleAndStart, selectLatest)
+  return selectInGroups(candidates, getTitleAndStart, selectLatestDrafts)
 }
 
 /** Selects the current override of each occurrence of one series. */
 export const selectCurrentOverrides = (overrides: EventDraft[]): EventDraft[] =>
-  selectInGroups(overrides, ({ event }) => event.recurrenceId, selectLatest)
+  selectInGroups(overrides, ({ event }) => event.recurrenceId, selectLatestDrafts)
 
 /**
  * Cancels each override whose occurrence a later revision of its master deleted. EXDATE alone does
@@ -113,4 +113,4 @@ export const selectLastOverrides = (overrides: EventDraft[]): EventDraft[] =>
 
 /** Events without a UID have no revisions; only identical repeats collapse. */
 export const removeIdenticalRepeats = (drafts: EventDraft[]): EventDraft[] =>
-  selectInGroups(drafts, getTitleAndStart, selectDistinct)
+  selectInGroups(drafts, getTitleAndStart, selectDistinctDrafts)

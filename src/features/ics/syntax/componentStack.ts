@@ -37,7 +37,7 @@ export const createComponentStack = (): ComponentStack => {
   const closedComponents: CalendarComponent[] = []
   let current = root
 
-  const closeCurrent = () => {
+  const closeCurrentComponent = () => {
     const component = current
     current = parents.pop() ?? root
     if (CALENDAR_CHILD_NAMES.has(component.name)) {
@@ -56,7 +56,7 @@ export const createComponentStack = (): ComponentStack => {
   }
 
   const closeComponentsWithoutEnd = (nextName: string) => {
-    while (!canContain(nextName)) closeCurrent()
+    while (!canContain(nextName)) closeCurrentComponent()
   }
 
   const beginComponent = (name: string) => {
@@ -67,13 +67,13 @@ export const createComponentStack = (): ComponentStack => {
 
   const endComponent = (name: string) => {
     if (isOpen(name)) {
-      while (current.name !== name) closeCurrent()
-      closeCurrent()
+      while (current.name !== name) closeCurrentComponent()
+      closeCurrentComponent()
     } else if (isJoinedToNextCalendar(name)) {
       beginComponent('VCALENDAR')
     } else if (!isStandardName(name)) {
       // The name is misspelled.
-      closeCurrent()
+      closeCurrentComponent()
     }
   }
 

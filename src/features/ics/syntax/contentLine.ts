@@ -1,6 +1,6 @@
 import { memoizeFunction } from '@/features/collections/memoizeFunction'
 
-import { copyTrimmed } from './copyTrimmed'
+import { copyTrimmedText } from './copyTrimmedText'
 import { findPropertyName, type PropertyName } from './propertyNames'
 
 /** One `name;parameter=value:value` line (RFC 5545 §3.1). */
@@ -45,7 +45,7 @@ const parseHeader = (text: string): Header | null => {
   const parameterEnd = hasQuote ? MAX_QUOTED_PARAMETER_LENGTH : text.length
   return {
     name: findPropertyName(upperCaseName),
-    parameterText: copyTrimmed(text.slice(nameEnd, parameterEnd)),
+    parameterText: copyTrimmedText(text.slice(nameEnd, parameterEnd)),
     hasOpenQuote: hasQuote && text.replace(/[=]"[^"]*"/g, '').includes('="'),
     isProseWord: PROSE_WORD.test(text),
   }
@@ -57,6 +57,9 @@ export const createContentLineParser = (): ((text: string) => ContentLine | null
   const readHeader = memoizeFunction(parseHeader)
 
   return text => {
+    // Outlook adds up to a dozen of these to each event, and Calsift reads none.
+    if (text[0] === 'X' && text.startsWith('X-MICROSOFT-')) return IGNORED_LINE
+
     let colonIndex = text.indexOf(':')
     if (colonIndex < 0) return null
     let header = readHeader(text.slice(0, colonIndex))

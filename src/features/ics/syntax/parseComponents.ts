@@ -6,7 +6,7 @@ import { assertEventLimit } from '../limits'
 import { getChildren, type Component } from './component'
 import { createComponentStack, isStandardName } from './componentStack'
 import { createContentLineParser, type ContentLine } from './contentLine'
-import { copyTrimmed } from './copyTrimmed'
+import { copyTrimmedText } from './copyTrimmedText'
 import { unfoldLines } from './unfoldLines'
 
 /** Some producers write the line breaks of a description without escaping them. */
@@ -18,7 +18,7 @@ const repairUnescapedLineBreak = (previousLine: ContentLine | null, malformedTex
 
 /** Returns null for the value of a stray line of text, such as `End: 22:00` or `Begin: noon`. */
 const parseComponentName = (value: string): string | null => {
-  const name = copyTrimmed(value).toUpperCase()
+  const name = copyTrimmedText(value).toUpperCase()
   return isStandardName(name) || /^[A-Z]\S*\s*$/i.test(value) ? name : null
 }
 

@@ -2,7 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js'
 import { fromHex } from '@exodus/bytes/hex.js'
 
 import { getProperty, type Component } from '../syntax/component'
-import { copyTrimmed } from '../syntax/copyTrimmed'
+import { copyTrimmedText } from '../syntax/copyTrimmedText'
 import { getCharset, isQuotedPrintable } from '../syntax/parameters'
 import type { PropertyName } from '../syntax/propertyNames'
 
@@ -44,5 +44,5 @@ export const readText = (component: Component, name: PropertyName): string | nul
   const value = isQuotedPrintable(line)
     ? decodeQuotedPrintable(line.value, getCharset(line))
     : line.value
-  return copyTrimmed(unescapeText(value)) || null
+  return copyTrimmedText(unescapeText(value)) || null
 }
