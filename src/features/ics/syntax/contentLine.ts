@@ -57,9 +57,6 @@ export const createContentLineParser = (): ((text: string) => ContentLine | null
   const readHeader = memoizeFunction(parseHeader)
 
   return text => {
-    // Outlook adds up to a dozen of these to each event, and Calsift reads none.
-    if (text[0] === 'X' && text.startsWith('X-MICROSOFT-')) return IGNORED_LINE
-
     let colonIndex = text.indexOf(':')
     if (colonIndex < 0) return null
     let header = readHeader(text.slice(0, colonIndex))
