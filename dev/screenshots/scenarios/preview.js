@@ -104,6 +104,11 @@ module.exports = {
       const { requestIdleCallback } = window
       window.requestIdleCallback = (callback, options) =>
         document.querySelector('[aria-label^=Next]') ? 0 : requestIdleCallback(callback, options)
+
+      // Each reading advances the clock, so that no machine finishes 5,000 events in one slice.
+      const { now } = Date
+      let callCount = 0
+      Date.now = () => now() + Math.floor(++callCount / 100)
     })
     await phone.shareSample('5,000 events')
     await phone.enterText('Search', 'budget')
