@@ -1,12 +1,13 @@
+import { isSeries } from '@/features/recurrence/isSeries'
 import type { FileEvent } from '@/types/event'
 import type { PlanOperation } from '@/types/history'
 
 /** An override replaces one occurrence of a series (RFC 5545 §3.8.4.4). */
 export type EventKind = 'single' | 'series' | 'override'
 
-export const getEventKind = ({ rrule, rDates, recurrenceId }: FileEvent): EventKind => {
-  if (rrule !== null || rDates.length > 0) return 'series'
-  return recurrenceId === null ? 'single' : 'override'
+export const getEventKind = (event: FileEvent): EventKind => {
+  if (isSeries(event)) return 'series'
+  return event.recurrenceId === null ? 'single' : 'override'
 }
 
 /** Returns the kind of the file event from which `link` was written. */

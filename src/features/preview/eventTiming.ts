@@ -6,9 +6,6 @@ import { convertToLocalTime, getLocalMidnight } from '@/features/timeZone/localT
 import { getZoneRules } from '@/features/timeZone/zoneRules'
 import type { FileEvent, Occurrence, ParsedEvent } from '@/types/event'
 
-export const isSeries = (event: FileEvent): boolean =>
-  event.rrule !== null || event.rDates.length > 0
-
 export const getDuration = ({ start, end }: Occurrence): number =>
   parseIsoDate(end ?? start) - parseIsoDate(start)
 

@@ -1,3 +1,4 @@
+import { isSeries } from '@/features/recurrence/isSeries'
 import type { FileEvent } from '@/types/event'
 
 import type { DateValue } from '../values/dateValue'
@@ -30,5 +31,4 @@ export const updateEvent = (draft: EventDraft, changes: Partial<FileEvent>): Eve
 export const appendWarning = (draft: EventDraft, warning: string): EventDraft =>
   updateEvent(draft, { warnings: [...draft.event.warnings, warning] })
 
-export const isRecurring = ({ event }: EventDraft): boolean =>
-  event.rrule !== null || event.rDates.length > 0
+export const isRecurring = ({ event }: EventDraft): boolean => isSeries(event)

@@ -1,7 +1,7 @@
 import { getOrCreate } from '@/features/collections/maps'
-import { getEventKind } from '@/features/matching/eventKind'
 import { getTitleAndTimeKey, normalizeTitle } from '@/features/matching/fingerprint'
 import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
+import { isSeries } from '@/features/recurrence/isSeries'
 import { mapInSlices, type TimeSlicer } from '@/features/scheduling/timeSlicer'
 import { DAY_MS, formatIsoInstant, parseIsoDate } from '@/features/timeZone/isoDate'
 import type { CalendarGateway } from '@/services/calendar/CalendarGateway'
@@ -23,8 +23,6 @@ interface TargetCalendar {
 }
 
 type OccurrenceIndex = Map<string, DeviceOccurrence[]>
-
-const isSeries = (event: ParsedEvent) => getEventKind(event) === 'series'
 
 /** The margin of a day covers all-day events, which start at midnight in the device zone. */
 const getQueryRange = (event: ParsedEvent) => {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Icon, type IconName } from '@/components/Icon'
+import { isSeries } from '@/features/recurrence/isSeries'
 import { SPACE } from '@/theme/metrics'
 import type { ParsedEvent } from '@/types/event'
 import type { RowDescription } from '../describeRow'
-import { isSeries } from '../eventTiming'
 
 interface CaptionLineProps {
   icon: IconName

@@ -1,9 +1,9 @@
 import { formatTimeSpan } from '@/features/formatting/dateFormat'
 import { formatTitle } from '@/features/formatting/eventFormat'
+import { isSeries } from '@/features/recurrence/isSeries'
 import { getDeviceDay } from '@/features/timeZone/localTime'
 import { useAppStore } from '@/store/StoreProvider'
 import type { ParsedEvent } from '@/types/event'
-import { isSeries } from '../eventTiming'
 import { formatDayAndTimeSpan } from '../fieldDiffs'
 import { ExpandableGroup } from './ExpandableGroup'
 
