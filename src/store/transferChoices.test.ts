@@ -46,6 +46,16 @@ it('resets a chosen update when matching finds a reviewReason', () => {
   expect(row.dupAction).toBe('skip')
 })
 
+it('resets a chosen update that would discard newly found guests', () => {
+  const row = transferRowChoice({
+    defaults: { dupState: 'changed', match: { conflictingFields: [] } },
+    choice: { dupAction: 'update' },
+    rematched: { match: { conflictingFields: [], discardsGuests: true } },
+  })
+
+  expect(row.dupAction).toBe('skip')
+})
+
 it('keeps an update that was chosen with its reviewReason shown', () => {
   const match = { conflictingFields: [], reviewReason: 'otherSchedule' }
   const row = transferRowChoice({

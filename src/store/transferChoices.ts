@@ -7,6 +7,7 @@ type SessionRows = Pick<ImportSession, 'events' | 'defaultEvents' | 'eventIndexB
 const hasUnseenConflict = ({ match: reviewedMatch }: ParsedEvent, { match }: ParsedEvent) => {
   if (!match) return false
   if (match.reviewReason && match.reviewReason !== reviewedMatch?.reviewReason) return true
+  if (match.discardsGuests && !reviewedMatch?.discardsGuests) return true
   return match.conflictingFields.some(field => !reviewedMatch?.conflictingFields.includes(field))
 }
 

@@ -19,6 +19,8 @@ export interface DeviceEvent {
   snapshot: EventSnapshot
   /** Set by a lookup when the event's calendar does not allow modifications. */
   isReadOnly?: true
+  /** Set by a lookup when the event has an attendee other than its owner. Calsift writes none. */
+  hasGuests?: true
 }
 
 /** One visible instance of a device event. All instances of a series share `eventId`. */

@@ -85,6 +85,8 @@ export interface PlanOperation extends EventIdentity {
   hasChosenReminder: boolean
   /** The user chose this write although it conflicts with their edits of single occurrences. */
   canDiscardOccurrenceEdits?: boolean
+  /** The user chose this write although it loses guests that they added. */
+  canDiscardGuests?: boolean
   sequence: number
   calendarId: string
   /** Null for a create that has not succeeded. */

@@ -27,6 +27,8 @@ export interface EventMatch {
   changedFields: SnapshotField[]
   /** Fields that the user edited and that applying this row would overwrite or delete. */
   conflictingFields: SnapshotField[]
+  /** Applying this row would lose guests that the user added. */
+  discardsGuests?: true
   /** The file's SEQUENCE is lower than the imported one. */
   isOlder: boolean
   /**

@@ -67,6 +67,19 @@ module.exports = {
     await captureEventDetail(phone, 'detail-renamed', /^Rovers v Hillcrest/)
   },
 
+  'preview-guests': async phone => {
+    await phone.importSample('Fixtures')
+    await phone.evaluateServices(({ calendar }) => {
+      for (const { id } of calendar.listStoredEvents()) {
+        calendar.user.addGuest(id, 'sam@example.com')
+      }
+    })
+    await phone.shareSample('Fixtures, revised')
+    await phone.chooseOption(/^Cancelled/)
+    await phone.captureState('preview-guests', 'You added guests in your calendar')
+    await captureEventDetail(phone, 'detail-guests', /You added guests/)
+  },
+
   'preview-month': async phone => {
     await phone.evaluateServices(({ calendar }) => calendar.setPermission('granted'))
     await phone.shareSample('Fixtures, revised')

@@ -21,7 +21,7 @@ export const buildUndoPlan = async (
   const editedIndexes = new Set<number>()
   for (const [index, link] of appliedLinks.entries()) {
     const event = events[index]
-    if (event && (await isEditedSinceWrite(link, event, occurrences))) {
+    if (event && (await isEditedSinceWrite(link, event, occurrences, calendar))) {
       editedIndexes.add(link.itemIndex)
     }
     if (slicer.isExpired()) await slicer.yieldControl()

@@ -50,7 +50,9 @@ const isFromFullFile = ({ kind, linkedEvents }: ImportedEvent) =>
   kind === 'series' || linkedEvents.some(({ link }) => link.parentSeries)
 
 const isUnedited = ({ linkedEvents }: ImportedEvent) =>
-  linkedEvents.every(linked => findEditedFields(getVersions(linked)).length === 0)
+  linkedEvents.every(
+    linked => !linked.deviceEvent?.hasGuests && findEditedFields(getVersions(linked)).length === 0,
+  )
 
 /** Returns the series row, followed by rows for the imported overrides that the file has dropped. */
 const getSeriesEvidence = (

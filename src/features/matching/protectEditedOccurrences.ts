@@ -7,9 +7,11 @@ import type { ParsedEvent } from '@/types/event'
 import type { EventMatch } from '@/types/match'
 
 import { isOverriddenSeries } from './linkedEvent'
+import { losesGuests } from './losesGuests'
 
-/** Returns the native series that applying the row would delete or reschedule. */
+/** Returns the native series that applying the row would delete or reschedule without a conflict. */
 const listAffectedSeries = (row: ParsedEvent, match: EventMatch): DeviceEvent[] => {
+  if (match.conflictingFields.includes('exDates')) return []
   const isRescheduled = match.changedFields.some(field => field === 'time' || field === 'rrule')
   if (row.status === 'confirmed' && !isRescheduled) return []
   return match.linkedEvents
@@ -17,16 +19,16 @@ const listAffectedSeries = (row: ParsedEvent, match: EventMatch): DeviceEvent[] 
     .flatMap(({ deviceEvent }) => (deviceEvent?.snapshot.rrule ? deviceEvent : []))
 }
 
-const addConflict = (row: ParsedEvent, match: EventMatch): ParsedEvent => ({
+const withdrawDefault = (row: ParsedEvent, match: EventMatch): ParsedEvent => ({
   ...row,
   selected: row.selected && row.status === 'confirmed',
   dupAction: 'skip',
-  match: { ...match, conflictingFields: [...match.conflictingFields, 'exDates'] },
+  match,
 })
 
 /**
- * Marks as conflicting the rows that would destroy the user's edit of a single occurrence. iOS does
- * not report such an edit with the series, so only the listed occurrences show it.
+ * Skips by default the rows that would destroy an edit that no snapshot shows: added guests, or an
+ * edit of a single occurrence, which iOS reports only in the listed occurrences.
  */
 export const protectEditedOccurrences = async (
   rows: ParsedEvent[],
@@ -37,13 +39,20 @@ export const protectEditedOccurrences = async (
   const protectedRows = [...rows]
   for (const [index, row] of rows.entries()) {
     const { match, dupState } = row
-    if (!match || dupState !== 'changed' || match.conflictingFields.includes('exDates')) continue
+    if (!match || (dupState !== 'changed' && match.conflictingFields.length === 0)) continue
 
+    let protectedMatch = match
+    if (losesGuests(row, match, calendar)) protectedMatch = { ...match, discardsGuests: true }
     for (const series of listAffectedSeries(row, match)) {
       // As after any failed lookup, the row keeps the result that history alone gives.
       const edits = await findOccurrenceEdits(series, occurrenceIndex).catch(() => null)
-      if (edits?.hasChangedOccurrence) protectedRows[index] = addConflict(row, match)
+      if (!edits?.hasChangedOccurrence) continue
+      protectedMatch = {
+        ...protectedMatch,
+        conflictingFields: [...match.conflictingFields, 'exDates'],
+      }
     }
+    if (protectedMatch !== match) protectedRows[index] = withdrawDefault(row, protectedMatch)
     if (slicer.isExpired()) await slicer.yieldControl()
   }
   return protectedRows

@@ -51,6 +51,7 @@ const describeReason = (event: ParsedEvent) => {
   if (match.isOlder) return 'Older than the version you imported'
   if (match.reviewReason === 'otherSchedule') return 'Matches an event from another import'
   if (match.conflictingFields.length > 0) return 'You edited this in your calendar'
+  if (match.discardsGuests) return 'You added guests in your calendar'
   return match.reviewReason === 'renamedOrMoved' ? 'Renamed or moved in your calendar' : null
 }
 

@@ -21,3 +21,9 @@ it('says that the match comes from another import', () => {
     expect.stringContaining('An event from another import'),
   ])
 })
+
+it('says that undo does not restore discarded guests', () => {
+  expect(listCautions({ discardsGuests: true })).toEqual([
+    'You added guests in your calendar. Updating drops them, and undo cannot bring them back.',
+  ])
+})

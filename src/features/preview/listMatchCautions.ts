@@ -28,5 +28,11 @@ export const listMatchCautions = (match: EventMatch, isRemoval: boolean): string
       `You changed the ${formatList(fieldNames)} in your calendar. ${effect} your edit.`,
     )
   }
+  if (match.discardsGuests) {
+    const action = isRemoval ? 'Removing the event' : 'Updating'
+    cautions.push(
+      `You added guests in your calendar. ${action} drops them, and undo cannot bring them back.`,
+    )
+  }
   return cautions
 }

@@ -7,6 +7,7 @@ export interface StoredEvent extends DeviceEvent {
   isBusy: boolean
   /** For an occurrence that the user edited, the id of its series. */
   seriesId: string | null
+  guestEmails?: string[]
 }
 
 /** One platform's event storage as its calendar app sees it, without a permission check. */
@@ -15,6 +16,7 @@ export interface EventDatabase {
   getEvent: (id: string) => StoredEvent
   addEvent: (calendarId: string, snapshot: EventSnapshot, isBusy: boolean) => string
   editEvent: (id: string, changes: Partial<EventSnapshot>) => void
+  addGuest: (id: string, email: string) => void
   /** Also deletes the edited occurrences of a series. */
   deleteEvent: (id: string) => void
   deleteOccurrence: (id: string, start: IsoDate) => void

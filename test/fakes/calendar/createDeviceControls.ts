@@ -29,6 +29,8 @@ const createUserControls = (state: DeviceState, database: EventDatabase) => {
     editEvent: (id: string, changes: Partial<EventSnapshot>) =>
       applyChange(() => database.editEvent(id, changes)),
 
+    addGuest: (id: string, email: string) => applyChange(() => database.addGuest(id, email)),
+
     deleteEvent: (id: string) => applyChange(() => database.deleteEvent(id)),
 
     /** `findEvent` does not report this change. */

@@ -17,6 +17,7 @@ const convertToStoredEvent = (event: MemoryEvent): StoredEvent => ({
   snapshot: addExDates(event, [...event.deletedStarts, ...event.detachedIdByStart.keys()]),
   isBusy: event.isBusy,
   seriesId: event.seriesId,
+  guestEmails: event.guestEmails,
 })
 
 /** Stores snapshots unchanged. */
@@ -40,6 +41,10 @@ export const createMemoryDatabase = () => {
       const event = events.get(id)
       event.snapshot = { ...event.snapshot, ...changes }
     },
+    addGuest: (id, email) => {
+      const event = events.get(id)
+      event.guestEmails = [...(event.guestEmails ?? []), email]
+    },
     deleteEvent: id => {
       events.get(id).detachedIdByStart.forEach(detachedId => events.delete(detachedId))
       events.delete(id)
@@ -60,7 +65,7 @@ export const createMemoryDatabase = () => {
     const event = events.get(id)
     if (!event) return null
     const snapshot = addExDates(event, [...event.detachedIdByStart.keys()])
-    return { id, calendarId: event.calendarId, snapshot }
+    return { id, calendarId: event.calendarId, snapshot, hasGuests: event.guestEmails && true }
   }
 
   return { ...database, readEvent }

@@ -1,5 +1,5 @@
 import { hasContent, rateIdMatch, searchEvent } from '@/features/history/eventIdentity'
-import { markNotStarted, markSucceeded } from '@/features/history/linkState'
+import { isApplied, markNotStarted, markSucceeded } from '@/features/history/linkState'
 import { createOccurrenceIndex } from '@/features/history/occurrenceIndex'
 import { copyFields, findChangedFields } from '@/features/snapshot/snapshotFields'
 import type { DeviceEvent } from '@/types/device'
@@ -84,9 +84,12 @@ const recoverCreate = async (
   if (!created) return null
 
   const original = before && (await findOriginalEvent(run, link, before))
-  if (before && ((original && !hasContent(original, before)) || (await hasLaterWrite(run, link)))) {
+  const canDiscardGuests = !isApplied(link) && link.canDiscardGuests
+  const isOriginalEdited =
+    original && (!hasContent(original, before) || (original.hasGuests && !canDiscardGuests))
+  if (before && (isOriginalEdited || (await hasLaterWrite(run, link)))) {
     // The original has changed since, so the replacement is outdated.
-    if (!hasContent(created, after)) {
+    if (!hasContent(created, after) || created.hasGuests) {
       throw new LinkError('edited', `Both event id ${created.id} and its original were edited`)
     }
     await calendar.deleteEvent(created)

@@ -1,3 +1,4 @@
+import { discardsGuests } from '@/features/history/discardsGuests'
 import { findOccurrenceEdits } from '@/features/history/findOccurrenceEdits'
 import { isEditedSinceWrite } from '@/features/history/isEditedSinceWrite'
 import { getNextChange, isApplied } from '@/features/history/linkState'
@@ -67,8 +68,9 @@ export const resolveChange = async (
 
   const target = after && mergeEdits(before, after, current.snapshot)
   const isEdited = isApplied(link)
-    ? await isEditedSinceWrite(link, current, run.occurrences)
-    : overwritesEdit(before, current.snapshot, target)
+    ? await isEditedSinceWrite(link, current, run.occurrences, run.calendar)
+    : overwritesEdit(before, current.snapshot, target) ||
+      (!link.canDiscardGuests && discardsGuests(current, target, run.calendar))
   if (isEdited && !canOverwriteEdits) throw createEditedError(current)
 
   if (target && run.calendar.canUpdateInPlace(current.snapshot, target)) return { current, target }

@@ -17,8 +17,8 @@ export interface PlannedChange {
   change: DeviceChange
   /** The row under which Result lists the write. */
   owner: RowPlan
-  /** The items of the other rows that need the write. */
-  sharedItemIndexes?: number[]
+  /** The other rows that need the write. */
+  sharedOwners?: RowPlan[]
   /** The row that the written link describes. Null when the link keeps its present identity. */
   source: ParsedEvent | null
 }
@@ -27,7 +27,7 @@ export interface PlannedChange {
 interface SeriesEntry {
   change: DeviceChange
   owner: RowPlan | null
-  sharedItemIndexes?: number[]
+  sharedOwners?: RowPlan[]
 }
 
 const listSeriesEntries = (
@@ -55,9 +55,7 @@ const transformEntries = (
     if (change === entry.change) continue
     entry.change = change
     entry.owner ??= owner
-    if (entry.owner !== owner) {
-      entry.sharedItemIndexes = [...(entry.sharedItemIndexes ?? []), owner.itemIndex]
-    }
+    if (entry.owner !== owner) entry.sharedOwners = [...(entry.sharedOwners ?? []), owner]
     isChanged = true
   }
   return isChanged
@@ -104,10 +102,10 @@ const planSeries = async (
     if (slicer.isExpired()) await slicer.yieldControl()
   }
 
-  return entries.flatMap(({ change, owner, sharedItemIndexes }) => {
+  return entries.flatMap(({ change, owner, sharedOwners }) => {
     if (!owner || !(change.linkedEvent ?? change.writtenSnapshot)) return []
     const keepsIdentity = owner !== seriesPlan && change.linkedEvent !== null
-    return { change, owner, sharedItemIndexes, source: keepsIdentity ? null : (seriesRow ?? null) }
+    return { change, owner, sharedOwners, source: keepsIdentity ? null : (seriesRow ?? null) }
   })
 }
 

@@ -4,6 +4,7 @@ import type { ParsedEvent } from '@/types/event'
 import type { PlanOperation } from '@/types/history'
 
 import type { PlannedChange } from './applyOverrides'
+import type { RowPlan } from './rowPlan'
 
 type LinkIdentity = Pick<
   PlanOperation,
@@ -35,9 +36,12 @@ const buildIdentity = (event: ParsedEvent, seriesRow: ParsedEvent | undefined): 
   }
 }
 
+/** A row that discards guests is applied only by the user's choice. */
+const allowsGuestLoss = ({ event }: RowPlan) => event.match?.discardsGuests
+
 /** `seriesRow` is the series of the owning row, when that is an override and the file has both. */
 export const buildOperation = (
-  { change, owner, sharedItemIndexes, source }: PlannedChange,
+  { change, owner, sharedOwners, source }: PlannedChange,
   seriesRow: ParsedEvent | undefined,
 ): PlanOperation => {
   const { linkedEvent, fileSnapshot, writtenSnapshot } = change
@@ -53,7 +57,7 @@ export const buildOperation = (
   return {
     action: linkedEvent ? linkedAction : 'created',
     itemIndex: owner.itemIndex,
-    sharedItemIndexes,
+    sharedItemIndexes: sharedOwners?.map(plan => plan.itemIndex),
     uid: identity.uid,
     recurrenceId: identity.recurrenceId,
     fingerprint: identity.fingerprint,
@@ -63,6 +67,7 @@ export const buildOperation = (
     groupKey: change.groupKey,
     hasChosenReminder: change.hasChosenReminder,
     canDiscardOccurrenceEdits: owner.event.match?.conflictingFields.includes('exDates'),
+    canDiscardGuests: sharedOwners?.some(allowsGuestLoss) || allowsGuestLoss(owner),
     calendarId: change.calendarId,
     calendarEventId: linkedEvent && getDeviceEventId(linkedEvent),
     fileSnapshot,

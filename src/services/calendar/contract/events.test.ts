@@ -26,6 +26,14 @@ describe.each(TEST_PLATFORMS)('createEvent on %s', platform => {
 })
 
 describe.each(TEST_PLATFORMS)('findEvent on %s', platform => {
+  it('reports a guest that the user added', async () => {
+    const { gateway, event, user } = await createDeviceWithEvent(platform, {})
+
+    user.addGuest(event.id, 'sam@family.example')
+
+    expect(await gateway.findEvent(event)).toEqual({ ...event, hasGuests: true })
+  })
+
   it.each([
     ['every detail', DETAILS],
     ['no title and no end', { title: '', end: null }],

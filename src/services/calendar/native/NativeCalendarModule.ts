@@ -56,6 +56,14 @@ export interface NativeEventDetails {
   recurrenceRule?: Partial<IosRecurrenceRule>
 }
 
+export interface NativeAttendee {
+  email: string | null
+  /** Android: the value of `ATTENDEE_RELATIONSHIP`. */
+  relationship?: string | null
+  /** iOS: the participant is the current user or the event's organizer. */
+  isOwner?: boolean
+}
+
 /** An event from `findEventById`, or one of its instances from `fetchAllEvents`. */
 export interface NativeEvent {
   id: string
@@ -69,6 +77,7 @@ export interface NativeEvent {
   location: string | null
   availability: string
   alarms: { date?: NativeDate }[]
+  attendees: NativeAttendee[]
   /** The frequency of a series; otherwise empty or absent. */
   recurrence?: string
 

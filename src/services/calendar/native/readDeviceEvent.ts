@@ -5,6 +5,7 @@ import { getZoneRules } from '@/features/timeZone/zoneRules'
 import type { DeviceEvent } from '@/types/device'
 import type { EventSnapshot } from '@/types/snapshot'
 
+import { hasGuests } from './hasGuests'
 import type { NativeEvent } from './NativeCalendarModule'
 import { normalizeStoredText } from './nativeValues'
 import type { PlatformMapping } from './PlatformMapping'
@@ -56,5 +57,6 @@ export const readDeviceEvent = (
     calendarId: event.calendar?.id ?? known.calendarId,
     snapshot: copyFields(known.snapshot, current, findChangedFields(known.snapshot, current)),
     isReadOnly: event.calendar?.allowsModifications === false ? true : undefined,
+    hasGuests: hasGuests(event) ? true : undefined,
   }
 }

@@ -107,6 +107,7 @@ const linkContentSchema = v.object({
   ),
   hasChosenReminder: v.boolean(),
   canDiscardOccurrenceEdits: v.optional(v.boolean()),
+  canDiscardGuests: v.optional(v.boolean()),
   sequence: v.number(),
   /** Relative to the preceding link, so an expanded series stores its notes once per page. */
   fileDelta: deltaSchema,

@@ -87,6 +87,7 @@ export const createAndroidModule = (state: DeviceState, provider: CalendarProvid
     alarms: row.reminderMinutes.map(minutes => ({
       date: serializeDate(start + minutes * MINUTE_MS),
     })),
+    attendees: row.guestEmails?.map(email => ({ email, relationship: '1' })) ?? [],
     ...(row.rrule && { recurrence: row.rrule.split(/[=;]/)[1].toLowerCase() }),
     ...(row.originalId && { originalId: row.originalId }),
   })

@@ -61,6 +61,7 @@ export const createCalendarProvider = () => {
     snapshot: convertRowToSnapshot(row, listExceptionRows(row.id)),
     isBusy: row.isBusy,
     seriesId: row.originalId,
+    guestEmails: row.guestEmails,
   })
 
   const database: EventDatabase = {
@@ -74,6 +75,10 @@ export const createCalendarProvider = () => {
         ...row,
         ...convertSnapshotToColumns({ ...convertRowToSnapshot(row, []), ...changes }),
       })
+    },
+    addGuest: (id, email) => {
+      const row = rows.get(id)
+      storeRow({ ...row, guestEmails: [...(row.guestEmails ?? []), email] })
     },
     deleteEvent: deleteRow,
     deleteOccurrence: (id, start) => {

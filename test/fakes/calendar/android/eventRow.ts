@@ -4,7 +4,7 @@ import type { EventSnapshot } from '@/types/snapshot'
 
 import { serializeBasicDate } from '../nativeFormats'
 
-/** A row of `CalendarContract.Events`, with the minutes of its reminders. */
+/** A row of `CalendarContract.Events`, with its reminders and attendees. */
 export interface EventRow {
   id: string
   calendarId: string
@@ -24,6 +24,7 @@ export interface EventRow {
   originalId: string | null
   originalInstanceTime: number | null
   reminderMinutes: number[]
+  guestEmails?: string[]
 }
 
 export const DEFAULT_COLUMNS = {

@@ -24,6 +24,7 @@ const convertToStoredEvent = (event: EventKitEvent): StoredEvent => ({
   snapshot: convertEventToSnapshot(event),
   isBusy: event.isBusy,
   seriesId: event.seriesId,
+  guestEmails: event.guestEmails,
 })
 
 /** An EKEventStore. */
@@ -72,6 +73,10 @@ export const createEventStore = () => {
         ...event,
         ...convertSnapshotToProperties({ ...convertEventToSnapshot(event), ...changes }),
       })
+    },
+    addGuest: (id, email) => {
+      const event = events.get(id)
+      saveEvent({ ...event, guestEmails: [...(event.guestEmails ?? []), email] })
     },
     deleteEvent: removeEvent,
     deleteOccurrence: (id, start) => removeOccurrence(id, getDeviceInstant(start)),

@@ -93,6 +93,7 @@ export const createIosModule = (state: DeviceState, store: EventStore): NativeCa
     alarms: event.alarmOffsets.map(offset =>
       offset === 0 ? {} : { date: serializeDate(startDate + offset * MINUTE_MS) },
     ),
+    attendees: event.guestEmails?.map(email => ({ email, isOwner: false })) ?? [],
     recurrence: event.rule?.frequency ?? '',
     recurrenceRule: event.rule ? serializeRule(event.rule) : EMPTY_RULE,
     isDetached: event.seriesId !== null,

@@ -32,6 +32,7 @@ export interface EventKitEvent extends EventDates {
   /** Set for a detached occurrence. */
   seriesId: string | null
   isBusy: boolean
+  guestEmails?: string[]
 }
 
 export const createEmptyEvent = (calendarId: string) =>
