@@ -82,6 +82,11 @@ const mergeUidGroup = async (group: EventDraft[], slicer: TimeSlicer): Promise<M
     }
   }
 
+  const [soleMaster] = revisions
+  if (soleMaster && revisions.length === 1) {
+    return { drafts: await applyOverrides(soleMaster, overrides, slicer), droppedEvents: [] }
+  }
+
   const masters = selectCurrentMasters(revisions)
   const overridesByMaster = await groupByMaster(
     masters,

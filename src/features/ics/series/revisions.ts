@@ -16,10 +16,12 @@ const selectInGroups = (
   drafts: EventDraft[],
   getKey: (draft: EventDraft) => string | null,
   select: (group: EventDraft[]) => EventDraft[],
-): EventDraft[] =>
-  [...groupByKey(drafts, getKey).values()].flatMap(group =>
-    group.length > 1 ? select(group) : group,
-  )
+): EventDraft[] => {
+  if (drafts.length < 2) return drafts
+  const groups = groupByKey(drafts, getKey)
+  if (groups.size === drafts.length) return drafts
+  return [...groups.values()].flatMap(group => (group.length > 1 ? select(group) : group))
+}
 
 const selectDistinctDrafts = (drafts: EventDraft[]): EventDraft[] =>
   selectInGroups(

@@ -25,12 +25,9 @@ const removeSoftBreaksBeforeSpace = (text: string): string =>
   )
 
 // Without a JIT, built-in passes over a chunk are faster than a loop over its physical lines.
-const removeFolds = (chunk: string): string => {
-  let text = chunk.replace(/\r\n/g, '\n').replaceAll('\r', '\n')
-  if (text.includes('\n\n')) text = text.replace(/\n+/g, '\n')
-  if (text.includes('\t')) text = text.replace(/\n\t/g, '\n ')
-  if (text.includes('QUOTED-PRINTABLE')) text = removeSoftBreaksBeforeSpace(text)
-  return text.replace(/\n /g, '')
+const removeFolds = (text: string, lineBreak: string): string => {
+  const unfoldedText = text.split(`${lineBreak} `).join('')
+  return unfoldedText.includes('\t') ? unfoldedText.split(`${lineBreak}\t`).join('') : unfoldedText
 }
 
 const startsProperty = (line: string): boolean =>
@@ -41,7 +38,7 @@ const joinSoftLineBreaks = (lines: string[]): string[] => {
   const joinedLines: string[] = []
   let prefix = ''
   for (const line of lines) {
-    // A value can end with a soft line break and a blank line, which `removeFolds` has removed.
+    // A value can end with a soft line break and a blank line, which has been removed.
     if (prefix !== '' && startsProperty(line)) {
       joinedLines.push(prefix)
       prefix = ''
@@ -56,15 +53,34 @@ const joinSoftLineBreaks = (lines: string[]): string[] => {
   return joinedLines
 }
 
+const splitLines = (text: string, lineBreak: string): string[] => {
+  const unfoldedText = removeFolds(text, lineBreak)
+  const lines = unfoldedText.split(lineBreak)
+  return unfoldedText.includes(`=${lineBreak}`) ? joinSoftLineBreaks(lines) : lines
+}
+
+const hasLineBreak = (text: string): boolean => text.includes('\n') || text.includes('\r')
+
+/** Most chunks have one kind of line break and no blank line, and need no normalization. */
+const unfoldChunk = (chunk: string): string[] => {
+  const lineBreak = chunk.includes('\r') ? '\r\n' : '\n'
+  const hasQuotedPrintable = chunk.includes('QUOTED-PRINTABLE')
+  if (!hasQuotedPrintable && !chunk.includes(lineBreak + lineBreak)) {
+    const lines = splitLines(chunk, lineBreak)
+    if (!hasLineBreak(lines.join(''))) return lines
+  }
+
+  const text = chunk.replace(/\r/g, '\n').replace(/\n\n+/g, '\n').replace(/\n\t/g, '\n ')
+  return splitLines(hasQuotedPrintable ? removeSoftBreaksBeforeSpace(text) : text, '\n')
+}
+
 /** Yields the unfolded lines (RFC 5545 §3.1) of `text`, one chunk at a time. */
 export function* unfoldLines(foldedText: string): Generator<string[]> {
   const text = removeTemplateIndentation(foldedText)
   let chunkStart = 0
   while (chunkStart < text.length) {
     const chunkEnd = findChunkEnd(text, chunkStart)
-    const chunk = removeFolds(text.slice(chunkStart, chunkEnd))
-    const lines = chunk.split('\n')
-    yield chunk.includes('=\n') ? joinSoftLineBreaks(lines) : lines
+    yield unfoldChunk(text.slice(chunkStart, chunkEnd))
     chunkStart = chunkEnd
   }
 }

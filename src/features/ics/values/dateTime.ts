@@ -12,12 +12,14 @@ export interface DateTime {
   isUtc: boolean
 }
 
-const STANDARD_FORM = /^\d{8}(?:T\d{6}Z?)?$/
+const DAY_FORM = /^\d{8}$/
+const TIME_FORM = /^(?:T\d{6}Z?)?$/
 const ISO_FORM =
   /^(\d{4})-?(\d\d)-?(\d\d)(?:T?(\d\d):?(\d\d)(?::?(\d\d)(?:\.\d+)?)?(Z+|[+-][\d:]+)?|T?Z?)$/
 
-/** Converts `YYYYMMDD`. Returns NaN for a day that does not exist. */
+/** Converts `YYYYMMDD`. Returns NaN for other text and for a day that does not exist. */
 const convertDay = memoizeFunction((digits: string): number => {
+  if (!DAY_FORM.test(digits)) return NaN
   const year = Number(digits.slice(0, 4))
   const monthIndex = Number(digits.slice(4, 6)) - 1
   const day = Number(digits.slice(6))
@@ -26,21 +28,22 @@ const convertDay = memoizeFunction((digits: string): number => {
   return new Date(0).setUTCFullYear(year, monthIndex, day)
 })
 
-/** Converts `HHmmss`. Returns NaN for an invalid time; 24:00:00 is accepted. */
-const convertTime = memoizeFunction((digits: string): number => {
-  const hour = Number(digits.slice(0, 2))
-  const minute = Number(digits.slice(2, 4))
-  const second = Number(digits.slice(4))
+/** Converts `THHmmss`, `THHmmssZ` or no text. Returns NaN otherwise; 24:00:00 is accepted. */
+const convertTime = memoizeFunction((text: string): number => {
+  if (!TIME_FORM.test(text)) return NaN
+  const hour = Number(text.slice(1, 3))
+  const minute = Number(text.slice(3, 5))
+  const second = Number(text.slice(5, 7))
   // RFC 5545 §3.3.12: without leap second support, second 60 is read as 59.
   const time = hour * HOUR_MS + minute * MINUTE_MS + (second === 60 ? 59 : second) * SECOND_MS
   return minute < 60 && second <= 60 && time <= DAY_MS ? time : NaN
 })
 
 const parseStandardForm = (text: string): DateTime | null => {
-  const timeDigits = text.slice(9, 15)
-  const localTime = convertDay(text.slice(0, 8)) + convertTime(timeDigits)
+  const timeText = text.slice(8)
+  const localTime = convertDay(text.slice(0, 8)) + convertTime(timeText)
   if (Number.isNaN(localTime)) return null
-  return { localTime, isDate: timeDigits === '', isUtc: text.length > 15 }
+  return { localTime, isDate: timeText === '', isUtc: text.length > 15 }
 }
 
 /** Producers borrow from ISO 8601: separators, fractions, omitted seconds and numeric offsets. */
@@ -61,7 +64,7 @@ const parseIsoForm = (text: string): DateTime | null => {
 
 /** Returns null for a malformed value and for a day that does not exist. */
 export const parseDateTime = (text: string): DateTime | null =>
-  STANDARD_FORM.test(text) ? parseStandardForm(text) : parseIsoForm(text)
+  parseStandardForm(text) ?? parseIsoForm(text)
 
 /** Returns `20270630` or `20270630T090000Z`. */
 export const formatDateTimeValue = (value: IsoDate): string =>

@@ -31,7 +31,7 @@ export const repairDateParameters = (line: ContentLine): ContentLine => {
 
 /** Some producers append a midnight time to a value that they declare as a date. */
 const isDateWithMidnight = (line: ContentLine): boolean =>
-  line.value.includes('T000000') && getValueType(line) === 'DATE'
+  line.parameterText !== '' && line.value.includes('T000000') && getValueType(line) === 'DATE'
 
 /** Returns null when the value of `line` is malformed. */
 export const parseDateValue = (line: ContentLine, resolveZone: ZoneResolver): DateValue | null => {
@@ -49,7 +49,10 @@ export const parseDateValue = (line: ContentLine, resolveZone: ZoneResolver): Da
 export const readDateValue = (
   line: ContentLine | undefined,
   resolveZone: ZoneResolver,
-): DateValue | null => (line ? parseDateValue(repairDateParameters(line), resolveZone) : null)
+): DateValue | null =>
+  line
+    ? (parseDateValue(line, resolveZone) ?? parseDateValue(repairDateParameters(line), resolveZone))
+    : null
 
 /** A value without a zone is read in `defaultRules`. */
 export const getInstant = (value: DateValue, defaultRules: TimeZoneRules): number =>

@@ -117,10 +117,11 @@ export const readTimeZoneDefinition = (definition: Component): CustomZoneRules |
   return {
     getOffset: instant => {
       const { startOffset, transitions } = getYearOffsets(getYearIndex(clampInstant(instant)))
-      return transitions.reduce(
-        (offset, transition) => (transition.instant <= instant ? transition.offset : offset),
-        startOffset,
-      )
+      let offset = startOffset
+      for (const transition of transitions) {
+        if (transition.instant <= instant) offset = transition.offset
+      }
+      return offset
     },
     listTransitions: yearIndex =>
       getYearOffsets(yearIndex).transitions.map(({ instant }) => instant),
