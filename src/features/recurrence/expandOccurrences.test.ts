@@ -115,6 +115,74 @@ describe('expandOccurrences with RDATE', () => {
   })
 })
 
+describe('expandOccurrences with COUNT across a DST gap', () => {
+  // Berlin skips from 2:00 to 3:00 at 01:00 UTC on 28 March 2027.
+  const listTimes = (rule, startTime, options = {}) =>
+    listStarts(
+      { rrule: `FREQ=${rule}`, timeZone: 'Europe/Berlin', start: `2027-03-${startTime}:00Z` },
+      options,
+    )
+      .map(start => start.slice(8, 16))
+      .join(' ')
+
+  it.each([
+    ['HOURLY;COUNT=4', '28T00:00', '28T00:00 28T01:00 28T02:00 28T03:00'],
+    ['MINUTELY;INTERVAL=30;COUNT=4', '28T00:30', '28T00:30 28T01:00 28T01:30 28T02:00'],
+    ['DAILY;BYHOUR=2,3;COUNT=3', '27T02:00', '27T02:00 28T01:00 29T00:00'],
+  ])('counts two instances of %s at the same instant once', (rule, startTime, expected) => {
+    expect(listTimes(rule, startTime)).toBe(expected)
+  })
+
+  it.each([
+    ['HOURLY;INTERVAL=2;COUNT=3', '27T23:00', '27T23:00 28T01:00 28T02:00'],
+    ['HOURLY;COUNT=2', '28T00:00', '28T00:00 28T01:00'],
+    ['HOURLY;COUNT=2', '28T01:00', '28T01:00 28T02:00'],
+    ['DAILY;COUNT=3', '27T01:30', '27T01:30 28T01:30 29T00:30'],
+  ])('counts every instance of %s from %s, which has no duplicate', (rule, startTime, expected) => {
+    expect(listTimes(rule, startTime)).toBe(expected)
+  })
+
+  it('ends at the same instance when the range starts after the gap', () => {
+    const from = Date.parse('2027-03-31T03:00:00Z')
+
+    expect(listTimes('HOURLY;COUNT=101', '27T00:00', { from })).toBe('31T03:00 31T04:00')
+  })
+
+  it('finds a duplicate on the next day when the gap ends at midnight', () => {
+    const transition = Date.parse('2027-03-06T23:00:00Z')
+    const customTimeZone = { getOffset: instant => (instant < transition ? 0 : 3_600_000) }
+    const event = { rrule: 'FREQ=HOURLY;COUNT=3', start: '2027-03-06T22:00:00Z', customTimeZone }
+
+    expect(listStarts(event).at(-1)).toBe('2027-03-07T00:00:00Z')
+  })
+})
+
+describe('repeated searches of a series with COUNT', () => {
+  const listStartsInYear = (rrule, year) =>
+    listStarts({ rrule }, { from: Date.UTC(year, 0), to: Date.UTC(year + 1, 0) })
+
+  it('give the same occurrences in any order', () => {
+    const years = [2031, 2028, 2029, 2033, 2027, 2031]
+    const rule = 'FREQ=YEARLY;INTERVAL=2;COUNT=3'
+
+    expect(years.map(year => listStartsInYear(rule, year).length)).toEqual([1, 0, 1, 0, 1, 1])
+  })
+
+  it('find an instance after 100 years without one', () => {
+    const years = [2080, 2127, 2227]
+    const rule = 'FREQ=YEARLY;INTERVAL=100;COUNT=2'
+
+    expect(years.map(year => listStartsInYear(rule, year).length)).toEqual([0, 1, 0])
+  })
+
+  it('find no instance after a longer time without one', () => {
+    const years = [2120, 2177, 2327]
+    const rule = 'FREQ=YEARLY;INTERVAL=150;COUNT=2'
+
+    expect(years.flatMap(year => listStartsInYear(rule, year))).toEqual([])
+  })
+})
+
 describe('expandOccurrences in a time zone', () => {
   const getNextOccurrence = overrides =>
     expandEvent({ rrule: 'FREQ=DAILY', timeZone: NEW_YORK, end: null, ...overrides }).occurrences[1]

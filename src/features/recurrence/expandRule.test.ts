@@ -77,6 +77,25 @@ describe('expandRule', () => {
   })
 
   it.each([
+    ['DAILY;INTERVAL=30000', '2027-03-06 2109-04-25 2191-06-14'],
+    ['WEEKLY;INTERVAL=2000;BYDAY=MO,SA;BYSETPOS=-1', '2027-03-06 2065-07-04 2103-11-03'],
+    ['MONTHLY;INTERVAL=500', '2027-03-06 2068-11-06 2110-07-06'],
+    ['MINUTELY;INTERVAL=1441;BYHOUR=9;BYMINUTE=0', '2027-03-06 2031-02-14 2035-01-25'],
+    ['YEARLY;INTERVAL=9999999999', '2027-03-06'],
+  ])('finds the rare instances of FREQ=%s', (rule, expected) => {
+    expect(listDays(`FREQ=${rule}`, '2027-03-06')).toBe(expected)
+  })
+
+  it.each([
+    [39_000, ''],
+    [41_000, '2200-01-01'],
+  ])('treats a daily COUNT of over 40,000 as endless: %i', (count, expected) => {
+    const range = { from: parseLocalTime('2200-01-01T00:00'), limit: 1 }
+
+    expect(listDays(`FREQ=DAILY;COUNT=${count}`, '2027-03-06', range)).toBe(expected)
+  })
+
+  it.each([
     'FREQ=SECONDLY;BYMONTH=2;BYMONTHDAY=30',
     'FREQ=SECONDLY;INTERVAL=2;BYSECOND=1',
     'FREQ=SECONDLY;BYSETPOS=2',

@@ -13,14 +13,35 @@ interface DayFilter extends Pick<RuleParts, 'byMonth' | 'byWeekNo' | 'byYearDay'
   weekStart: number
 }
 
+/** The days of one year that a rule selects. */
+export interface YearDays {
+  /** The local times `[start, end)` of the year. */
+  start: number
+  end: number
+  /** Years with equal keys have equal `dayIndexes`. */
+  key: number
+  /** Sorted and zero-based. */
+  dayIndexes: number[]
+}
+
 const ALL_MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
 const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
 // rrule checks UNTIL only on the dates that it produces, and otherwise iterates to the year 9999.
 // With this interval, its second period is past that year.
 const SINGLE_YEAR_INTERVAL = 10_000
+const MAX_ORDINAL_IN_MONTH = 5
 const MAX_CACHED_FILTER_COUNT = 1000
 
 const dayIndexCache = new Map<string, Map<number, number[]>>()
+
+export const getYear = (localTime: number) => new Date(localTime).getUTCFullYear()
+
+/** `monthIndex` is zero-based and may exceed 11. Returns `Infinity` past the range of `Date`. */
+export const getMonthStart = (year: number, monthIndex: number): number => {
+  // `Date.UTC` reads the years 0 to 99 as 1900 to 1999.
+  const start = new Date(0).setUTCFullYear(year, monthIndex)
+  return Number.isNaN(start) ? Infinity : start
+}
 
 /** Returns the index in `WEEKDAYS` of the local date `date`. */
 export const getWeekdayIndex = (date: Date) => (date.getUTCDay() + 6) % 7
@@ -80,21 +101,29 @@ const computeDayIndexes = (filter: DayFilter, year: number): number[] => {
       true,
     ).all()
 
+  // rrule searches every month for every ordinal, also for those that no month has.
+  const possibleWeekdays = filter.ordinalWeekdays.filter(
+    ({ ordinal }) =>
+      filter.byMonth.length === 0 || Math.abs(Number(ordinal)) <= MAX_ORDINAL_IN_MONTH,
+  )
   // rrule intersects plain and ordinal weekdays (`MO,1FR`), where RFC 5545 takes their union.
   const weekdayGroups = [
     filter.weekdays,
-    filter.ordinalWeekdays.map(({ weekday, ordinal }) => RRule[weekday].nth(Number(ordinal))),
+    possibleWeekdays.map(({ weekday, ordinal }) => RRule[weekday].nth(Number(ordinal))),
   ].filter(group => group.length > 0)
-  const dates = weekdayGroups.length > 0 ? weekdayGroups.flatMap(listDates) : listDates(null)
+  const hasWeekdays = filter.weekdays.length + filter.ordinalWeekdays.length > 0
+  const dates = hasWeekdays ? weekdayGroups.flatMap(listDates) : listDates(null)
   const dayIndexes = new Set(dates.map(date => (date.getTime() - yearStart) / DAY_MS))
   return [...dayIndexes].sort((left, right) => left - right)
 }
 
 const isLeapYear = (year: number) => year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0)
 
-// Years with equal keys have the same weekdays and week numbers on every date.
-const getYearKey = (year: number, firstWeekday: number) =>
-  firstWeekday + (isLeapYear(year) ? 7 : 0) + (isLeapYear(year - 1) ? 14 : 0)
+// Years with equal keys have the same days. Only week numbers depend on the previous year.
+const getYearKey = (filter: DayFilter, year: number, firstWeekday: number) =>
+  firstWeekday +
+  (isLeapYear(year) ? 7 : 0) +
+  (filter.byWeekNo.length > 0 && isLeapYear(year - 1) ? 14 : 0)
 
 const getFilterCache = (filter: DayFilter) => {
   if (dayIndexCache.size >= MAX_CACHED_FILTER_COUNT) dayIndexCache.clear()
@@ -102,18 +131,22 @@ const getFilterCache = (filter: DayFilter) => {
 }
 
 /**
- * Returns a function that lists the local midnights in a year that satisfy BYMONTH, BYWEEKNO,
+ * Returns a function that lists the days of a year that satisfy BYMONTH, BYWEEKNO,
  * BYYEARDAY, BYMONTHDAY and BYDAY. Series with equal values of these parts share cached results.
  */
 export const createDayLister = (parts: RuleParts, localStart: number) => {
   const filter = buildDayFilter(parts, localStart)
   const filterCache = getFilterCache(filter)
 
-  return (year: number): number[] => {
+  return (year: number): YearDays => {
     const firstDate = new Date(0)
-    const yearStart = firstDate.setUTCFullYear(year)
-    const yearKey = getYearKey(year, firstDate.getUTCDay())
-    const dayIndexes = getOrCreate(filterCache, yearKey, () => computeDayIndexes(filter, year))
-    return dayIndexes.map(dayIndex => yearStart + dayIndex * DAY_MS)
+    const start = firstDate.setUTCFullYear(year)
+    const end = start + (isLeapYear(year) ? 366 : 365) * DAY_MS
+    const key = getYearKey(filter, year, firstDate.getUTCDay())
+    const dayIndexes = getOrCreate(filterCache, key, () => computeDayIndexes(filter, year))
+    return { start, end, key, dayIndexes }
   }
 }
+
+export const listMidnights = ({ start, dayIndexes }: YearDays): number[] =>
+  dayIndexes.map(dayIndex => start + dayIndex * DAY_MS)

@@ -11,6 +11,15 @@ const TIME_FIELDS = [
 
 type TimeField = (typeof TIME_FIELDS)[number]
 
+/** The hours, minutes or seconds that INTERVAL selects, which start at `firstStart + n * stepMs`. */
+export interface SubDailyPeriods {
+  periodMs: number
+  firstStart: number
+  stepMs: number
+  /** Whether the period at a time of day satisfies the time parts. Null when every period does. */
+  isAllowed: ((time: number) => boolean) | null
+}
+
 const SUB_DAILY_PERIOD_MS: Partial<Record<Frequency, number>> = {
   HOURLY: HOUR_MS,
   MINUTELY: MINUTE_MS,
@@ -26,7 +35,8 @@ export const repeatsWithinDay = (parts: RuleParts) =>
   isSubDaily(parts) ||
   [parts.byHour, parts.byMinute, parts.bySecond].some(values => values.length > 1)
 
-const computeModulo = (value: number, divisor: number) => ((value % divisor) + divisor) % divisor
+export const computeModulo = (value: number, divisor: number) =>
+  ((value % divisor) + divisor) % divisor
 
 const getFieldValue = (time: number, { unitMs, valueCount }: TimeField) =>
   computeModulo(Math.floor(time / unitMs), valueCount)
@@ -39,6 +49,12 @@ export const resolveSetPositions = (positions: number[], setSize: number): numbe
     .sort((left, right) => left - right)
 }
 
+/** Returns the elements of the sorted `values` of one period that BYSETPOS keeps. */
+export const selectSetPositions = ({ bySetPos }: RuleParts, values: number[]): number[] =>
+  bySetPos.length === 0
+    ? values
+    : resolveSetPositions(bySetPos, values.length).flatMap(index => values[index] ?? [])
+
 // RFC 5545 §3.3.10: a part with a unit shorter than the period expands that period.
 const listPeriodOffsets = (parts: RuleParts, localStart: number, periodMs: number) => {
   let offsets = [0]
@@ -49,29 +65,54 @@ const listPeriodOffsets = (parts: RuleParts, localStart: number, periodMs: numbe
       parts[field.key].length > 0
         ? parts[field.key].filter(value => value < field.valueCount)
         : [getFieldValue(localStart, field)]
-    offsets = offsets.flatMap(offset => values.map(value => offset + value * field.unitMs))
+    const expandedOffsets: number[] = []
+    for (const offset of offsets) {
+      for (const value of values) expandedOffsets.push(offset + value * field.unitMs)
+    }
+    offsets = expandedOffsets
   }
   return offsets
 }
 
-const createSubDailyTimeLister = (parts: RuleParts, localStart: number, periodMs: number) => {
-  const stepMs = periodMs * parts.interval
-  const firstPeriodStart = localStart - computeModulo(localStart, periodMs)
-  const limitingFields = TIME_FIELDS.filter(
-    field => field.unitMs >= periodMs && parts[field.key].length > 0,
+// RFC 5545 §3.3.10: a part with a unit of at least the period limits the periods.
+const createPeriodFilter = (parts: RuleParts, periodMs: number): SubDailyPeriods['isAllowed'] => {
+  const [hours, minutes, seconds] = TIME_FIELDS.map(({ key, unitMs }) =>
+    unitMs >= periodMs && parts[key].length > 0 ? new Set(parts[key]) : null,
   )
-  const allOffsets = listPeriodOffsets(parts, localStart, periodMs)
-  const setIndexes = new Set(resolveSetPositions(parts.bySetPos, allOffsets.length))
-  const offsets = allOffsets.filter(
-    (_, index) => parts.bySetPos.length === 0 || setIndexes.has(index),
-  )
+  if (!hours && !minutes && !seconds) return null
+  return time =>
+    (!seconds || seconds.has((time % MINUTE_MS) / SECOND_MS)) &&
+    (!minutes || minutes.has(Math.floor((time % HOUR_MS) / MINUTE_MS))) &&
+    (!hours || hours.has(Math.floor(time / HOUR_MS)))
+}
+
+/** Returns null when the rule is not sub-daily. */
+export const getSubDailyPeriods = (
+  parts: RuleParts,
+  localStart: number,
+): SubDailyPeriods | null => {
+  const periodMs = SUB_DAILY_PERIOD_MS[parts.frequency]
+  if (!periodMs) return null
+  return {
+    periodMs,
+    firstStart: localStart - computeModulo(localStart, periodMs),
+    stepMs: periodMs * parts.interval,
+    isAllowed: createPeriodFilter(parts, periodMs),
+  }
+}
+
+const createSubDailyTimeLister = (
+  parts: RuleParts,
+  localStart: number,
+  { periodMs, firstStart, stepMs, isAllowed }: SubDailyPeriods,
+) => {
+  const offsets = selectSetPositions(parts, listPeriodOffsets(parts, localStart, periodMs))
 
   const computeTimes = (phase: number) => {
     const times: number[] = []
     for (let time = phase; time < DAY_MS; time += stepMs) {
-      if (limitingFields.every(field => parts[field.key].includes(getFieldValue(time, field)))) {
-        for (const offset of offsets) times.push(time + offset)
-      }
+      if (isAllowed && !isAllowed(time)) continue
+      for (const offset of offsets) times.push(time + offset)
     }
     return times
   }
@@ -80,7 +121,7 @@ const createSubDailyTimeLister = (parts: RuleParts, localStart: number, periodMs
   // tested at most once, however many days are listed.
   const timesByPhase = new Map<number, number[]>()
   return (day: number) =>
-    getOrCreate(timesByPhase, computeModulo(firstPeriodStart - day, stepMs), computeTimes)
+    getOrCreate(timesByPhase, computeModulo(firstStart - day, stepMs), computeTimes)
 }
 
 /**
@@ -91,8 +132,8 @@ export const createTimeLister = (
   parts: RuleParts,
   localStart: number,
 ): ((day: number) => number[]) => {
-  const periodMs = SUB_DAILY_PERIOD_MS[parts.frequency]
-  if (periodMs) return createSubDailyTimeLister(parts, localStart, periodMs)
+  const periods = getSubDailyPeriods(parts, localStart)
+  if (periods) return createSubDailyTimeLister(parts, localStart, periods)
 
   const times = hasTimeParts(parts)
     ? listPeriodOffsets(parts, localStart, DAY_MS)

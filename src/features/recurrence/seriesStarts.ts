@@ -1,9 +1,10 @@
+import { memoizeFunction } from '@/features/collections/memoizeFunction'
 import { DAY_MS, isIsoDay, parseIsoDate, SECOND_MS } from '@/features/timeZone/isoDate'
 import { convertToInstant, convertToLocalTime } from '@/features/timeZone/localTime'
 import { getScheduleRules } from '@/features/timeZone/zoneRules'
 import type { EventSchedule, TimeZoneRules } from '@/types/event'
 
-import { expandRule, iterateRule } from './expandRule'
+import { compileRule, expandRule, iterateRule, type CompiledRule } from './expandRule'
 import { NUMBER_LIST_PARTS, parseRecurrenceRule, WEEKDAYS, type RuleParts } from './recurrenceRule'
 import { getWeekdayIndex } from './ruleDays'
 import { isSubDaily } from './ruleTimes'
@@ -34,10 +35,10 @@ const parseUntilInstant = (until: string, zoneRules: TimeZoneRules): number => {
 }
 
 // RFC 5545 §3.3.10: the time parts are ignored when DTSTART is a date.
-const restrictToMidnight = (parts: RuleParts): RuleParts => {
+const restrictToMidnight = memoizeFunction((parts: RuleParts): RuleParts => {
   const values = isSubDaily(parts) ? [0] : []
   return { ...parts, byHour: values, byMinute: values, bySecond: values }
-}
+})
 
 /** Returns null when `schedule` has no valid rule. */
 export const parseSeries = (schedule: EventSchedule): Series | null => {
@@ -70,6 +71,27 @@ export const isStartSynchronized = ({ parts, localStart }: Series): boolean =>
   hasOnlyMatchingWeekdays(parts, localStart) ||
   expandRule(parts, localStart, { to: localStart + 1, limit: 1 }).length > 0
 
+const compileSeries = (series: Series): CompiledRule => {
+  const { parts, localStart, zoneRules } = series
+  // RFC 5545 §3.3.10: DTSTART always counts as the first occurrence.
+  const count = parts.count === null || isStartSynchronized(series) ? parts.count : parts.count - 1
+  return compileRule({ ...parts, count }, localStart, zoneRules)
+}
+
+let lastCompilation: { series: Series; rule: CompiledRule } | null = null
+
+/** A series is searched once for each of its excluded dates and overrides, so the last is cached. */
+const getCompiledRule = (series: Series): CompiledRule => {
+  if (
+    lastCompilation?.series.parts !== series.parts ||
+    lastCompilation.series.localStart !== series.localStart ||
+    lastCompilation.series.zoneRules !== series.zoneRules
+  ) {
+    lastCompilation = { series, rule: compileSeries(series) }
+  }
+  return lastCompilation.rule
+}
+
 /** Returns the offsets on both sides of any transition near `instant`. */
 export const listNearbyOffsets = (instant: number, zoneRules: TimeZoneRules): number[] =>
   Number.isFinite(instant)
@@ -81,19 +103,17 @@ export const listNearbyOffsets = (instant: number, zoneRules: TimeZoneRules): nu
  * gap move forward (RFC 5545 §3.3.5), so those of a sub-daily rule can repeat or be out of order.
  */
 export function* iterateSeriesStarts(series: Series, range: InstantRange): Generator<number> {
-  const { parts, zoneRules, start, localStart } = series
+  const { zoneRules, start, localStart } = series
   const from = Math.max(range.from, start)
   const to = Math.min(range.to, series.until + 1)
   if (from >= to) return
   if (from === start) yield start
 
-  // RFC 5545 §3.3.10: DTSTART always counts as the first occurrence.
-  const count = parts.count === null || isStartSynchronized(series) ? parts.count : parts.count - 1
   const localRange = {
     from: Math.max(from + Math.min(...listNearbyOffsets(from, zoneRules)), localStart + 1),
     to: to + Math.max(...listNearbyOffsets(to, zoneRules)),
   }
-  for (const localTime of iterateRule({ ...parts, count }, localStart, localRange)) {
+  for (const localTime of iterateRule(getCompiledRule(series), localRange)) {
     const instant = convertToInstant(localTime, zoneRules)
     if (instant >= from && instant < to) yield instant
   }

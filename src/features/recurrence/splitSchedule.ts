@@ -57,6 +57,7 @@ const findInstances = (series: Series, values: IsoDate[]): Set<IsoDate> | null =
     from: candidates.reduce((left, right) => Math.min(left, right)),
     to: candidates.reduce((left, right) => Math.max(left, right)) + 1,
     limit: MAX_SEARCHED_INSTANCE_COUNT,
+    zoneRules,
   })
   if (localTimes.length === MAX_SEARCHED_INSTANCE_COUNT) return null
   return new Set(localTimes.flatMap(localTime => valueByLocalTime.get(localTime) ?? []))
