@@ -6,12 +6,13 @@
 import { DAY_MS } from '@/features/timeZone/isoDate'
 import { getLocalMidnight } from '@/features/timeZone/localTime'
 
-import { findLowerBound } from './binarySearch'
 import type { RuleParts } from './recurrenceRule'
 import { createDayLister, getYear } from './ruleDays'
 import { createSelectedDayFinder } from './rulePeriods'
+import { normalizeSkip } from './ruleSkip'
 import { createTimeLister, isSubDaily, selectSetPositions } from './ruleTimes'
 import { createYearLister, type RuleYear } from './ruleYears'
+import { findLowerBound } from './sortedNumbers'
 
 /** The instances `day + time`, for each of the sorted `times`. */
 export interface DayInstances {
@@ -34,7 +35,9 @@ export const MAX_EMPTY_MS = 101 * 365 * DAY_MS
 
 const createPattern = (parts: RuleParts, localStart: number): RulePattern => {
   const listTimes = createTimeLister(parts, localStart)
-  const findSelectedDay = createSelectedDayFinder(parts, localStart)
+  // With SKIP, the days of a year already have INTERVAL applied.
+  const findSelectedDay =
+    parts.skip === null ? createSelectedDayFinder(parts, localStart) : (day: number) => day
   if (isSubDaily(parts)) {
     return { listDays: createDayLister(parts, localStart), listTimes, findSelectedDay }
   }
@@ -73,6 +76,6 @@ function* iterateDays(pattern: RulePattern, from: number, to: number): Generator
 }
 
 export const createDayIterator = (parts: RuleParts, localStart: number): DayIterator => {
-  const pattern = createPattern(parts, localStart)
+  const pattern = createPattern(normalizeSkip(parts, localStart), localStart)
   return (from, to) => iterateDays(pattern, from, to)
 }

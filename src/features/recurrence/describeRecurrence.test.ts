@@ -31,6 +31,10 @@ describe('describeRecurrence', () => {
       'MONTHLY;BYMONTHDAY=28,30;BYSETPOS=-1',
       'Monthly on the 28th and 30th, only the last of these each month',
     ],
+    [
+      'MONTHLY;COUNT=6;BYMONTHDAY=31;RSCALE=GREGORIAN;SKIP=BACKWARD',
+      'Monthly on the 31st, or the nearest earlier day when a month is too short, 6 times',
+    ],
     ['YEARLY;BYDAY=4TH;BYMONTH=11', 'Yearly on the fourth Thursday of November'],
     ['YEARLY;BYMONTH=3;BYMONTHDAY=6', 'Yearly on the 6th of March'],
     ['YEARLY;BYMONTHDAY=6', 'Yearly on the 6th of every month'],

@@ -5,7 +5,7 @@ import { convertToLocalTime, getLocalMidnight } from '@/features/timeZone/localT
 import type { EventSchedule } from '@/types/event'
 
 import { describePositions, describeRuleDays, selectsWeekdayPositions } from './describeRuleDays'
-import { parseRecurrenceRule, type Frequency, type RuleParts } from './recurrenceRule'
+import { parseRecurrenceRule, type Frequency, type RuleParts, type Skip } from './recurrenceRule'
 import { createTimeLister, hasTimeParts, isSubDaily } from './ruleTimes'
 import { parseSeries, type Series } from './seriesStarts'
 
@@ -17,6 +17,10 @@ const FREQUENCY_NAMES: Record<Frequency, { adverb: string; unit: string }> = {
   WEEKLY: { adverb: 'Weekly', unit: 'week' },
   MONTHLY: { adverb: 'Monthly', unit: 'month' },
   YEARLY: { adverb: 'Yearly', unit: 'year' },
+}
+const SKIP_PHRASES: Record<Skip, string> = {
+  BACKWARD: 'or the nearest earlier day when a month is too short',
+  FORWARD: 'or the nearest later day when a month is too short',
 }
 const MAX_LISTED_TIME_COUNT = 4
 
@@ -93,6 +97,7 @@ export const describeRecurrence = (schedule: EventSchedule): string | null => {
   const times = schedule.allDay ? [] : describeTimes(series)
   return [
     [describeInterval(parts), ...describeRuleDays(parts), ...times].join(' '),
+    ...(parts.skip === null ? [] : [SKIP_PHRASES[parts.skip]]),
     ...describeSetPositions(parts),
     ...describeEnd(series),
     ...(extraCount > 0 ? [`plus ${formatCount(extraCount, 'extra date')}`] : []),

@@ -2,7 +2,6 @@ import { DAY_MS } from '@/features/timeZone/isoDate'
 import { getLocalMidnight } from '@/features/timeZone/localTime'
 import type { TimeZoneRules } from '@/types/event'
 
-import { findLowerBound } from './binarySearch'
 import { createDayIterator, type DayInstances, type DayIterator } from './dayInstances'
 import { removeGapDuplicates } from './gapDuplicates'
 import {
@@ -13,6 +12,7 @@ import {
 } from './instanceCounter'
 import type { RuleParts } from './recurrenceRule'
 import { repeatsWithinDay } from './ruleTimes'
+import { findLowerBound } from './sortedNumbers'
 
 /** Local times in `[from, to)`. `to` may be `Infinity`. */
 interface LocalRange {
@@ -25,9 +25,15 @@ export interface CompiledRule {
   localStart: number
   iterateDays: DayIterator
   counter: InstanceCounter
-  /** Null when no two instances can denote the same instant. */
+  /** The zone whose DST gaps affect COUNT, if any. */
   gapZoneRules: TimeZoneRules | null
 }
+
+/** A larger COUNT is a placeholder for "no end", not worth a search of the zone's DST gaps. */
+const MAX_GAP_CHECKED_COUNT = 1_000_000
+
+const needsGapCheck = (parts: RuleParts) =>
+  parts.count !== null && parts.count <= MAX_GAP_CHECKED_COUNT && repeatsWithinDay(parts)
 
 /** With `zoneRules`, two instances that denote the same instant count once towards COUNT. */
 export const compileRule = (
@@ -38,7 +44,7 @@ export const compileRule = (
   localStart,
   iterateDays: createDayIterator(parts, localStart),
   counter: createInstanceCounter(parts.count, localStart),
-  gapZoneRules: zoneRules && parts.count !== null && repeatsWithinDay(parts) ? zoneRules : null,
+  gapZoneRules: zoneRules && needsGapCheck(parts) ? zoneRules : null,
 })
 
 const listCountedTimes = (rule: CompiledRule, dayInstances: DayInstances): number[] => {

@@ -1,8 +1,8 @@
 import { DAY_MS, SECOND_MS } from '@/features/timeZone/isoDate'
 import type { TimeZoneRules } from '@/types/event'
 
-import { findFirstIndex, findLowerBound } from './binarySearch'
 import type { DayInstances } from './dayInstances'
+import { findFirstIndex, findLowerBound } from './sortedNumbers'
 
 /** Returns the local times `[from, to)` that a transition near the local midnight `day` skips. */
 const findNearbyGap = (day: number, zoneRules: TimeZoneRules) => {

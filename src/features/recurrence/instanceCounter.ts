@@ -1,8 +1,8 @@
 import { DAY_MS } from '@/features/timeZone/isoDate'
 import { getLocalMidnight } from '@/features/timeZone/localTime'
 
-import { findLowerBound } from './binarySearch'
 import { MAX_EMPTY_MS } from './dayInstances'
+import { findLowerBound } from './sortedNumbers'
 
 /** The progress of COUNT. The searches of a series share it, so that each day is counted once. */
 export interface InstanceCounter {

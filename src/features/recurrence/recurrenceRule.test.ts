@@ -6,7 +6,8 @@ describe('parseRecurrenceRule', () => {
   it('reads every rule part', () => {
     const parts = parseRecurrenceRule(
       'FREQ=YEARLY;INTERVAL=2;COUNT=5;UNTIL=20270630T090000Z;BYDAY=MO,-1FR;BYMONTHDAY=-1,15;' +
-        'BYMONTH=3;BYYEARDAY=100;BYWEEKNO=20;BYSETPOS=1;BYHOUR=0;BYMINUTE=30;BYSECOND=5;WKST=SU',
+        'BYMONTH=3;BYYEARDAY=100;BYWEEKNO=20;BYSETPOS=1;BYHOUR=0;BYMINUTE=30;BYSECOND=5;WKST=SU;' +
+        'RSCALE=GREGORIAN;SKIP=FORWARD',
     )
 
     expect(parts).toEqual({
@@ -27,6 +28,7 @@ describe('parseRecurrenceRule', () => {
       byMinute: [30],
       bySecond: [5],
       weekStart: 'SU',
+      skip: 'FORWARD',
     })
   })
 
@@ -63,6 +65,7 @@ describe('parseRecurrenceRule', () => {
     'FREQ=MONTHLY;BYDAY=MO;BYSETPOS=400',
     'FREQ=YEARLY;BYMONTH=13',
     'FREQ=YEARLY;RSCALE=HEBREW',
+    'FREQ=YEARLY;RSCALE=GREGORIAN;SKIP=SIDEWAYS',
   ])('rejects "%s"', text => {
     expect(parseRecurrenceRule(text)).toBeNull()
   })

@@ -1,5 +1,7 @@
 import { memoizeFunction } from '@/features/collections/memoizeFunction'
 
+import { sortDistinctNumbers } from './sortedNumbers'
+
 const FREQUENCIES = [
   'SECONDLY',
   'MINUTELY',
@@ -11,6 +13,7 @@ const FREQUENCIES = [
 ] as const
 export const WEEKDAYS = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'] as const
 
+export type Skip = 'BACKWARD' | 'FORWARD'
 export type Frequency = (typeof FREQUENCIES)[number]
 export type Weekday = (typeof WEEKDAYS)[number]
 
@@ -38,6 +41,8 @@ export interface RuleParts {
   byMinute: number[]
   bySecond: number[]
   weekStart: Weekday | null
+  /** Where a day that its month lacks moves to (RFC 7529). Null omits that day. */
+  skip: Skip | null
 }
 
 export const NUMBER_LIST_PARTS = [
@@ -67,7 +72,7 @@ const parseNumberList = (name: string, value: string): Partial<RuleParts> | null
   if (!part || !items.every(item => INTEGER_PATTERN.test(item))) return null
 
   const { key, min, max } = part
-  const numbers = [...new Set(items.map(Number))].sort((left, right) => left - right)
+  const numbers = sortDistinctNumbers(items.map(Number))
   const isInRange = (number: number) =>
     number >= min && number <= max && (number !== 0 || min === 0)
   return numbers.every(isInRange) ? { [key]: numbers } : null
@@ -116,11 +121,12 @@ const parsePart = (name: string, value: string): Partial<RuleParts> | null => {
       return parseWeekdayList(value)
     case 'WKST':
       return { weekStart: findWeekday(value) ?? null }
-    // RFC 7529: only the values that equal the behaviour of RFC 5545 are supported.
+    // RFC 7529: no other calendar system is supported.
     case 'RSCALE':
       return value === 'GREGORIAN' ? {} : null
     case 'SKIP':
-      return value === 'OMIT' ? {} : null
+      if (value === 'OMIT') return { skip: null }
+      return value === 'BACKWARD' || value === 'FORWARD' ? { skip: value } : null
     default:
       return parseNumberList(name, value)
   }
@@ -166,6 +172,7 @@ export const parseRecurrenceRule = memoizeFunction((text: string): Readonly<Rule
     byMinute: [],
     bySecond: [],
     weekStart: null,
+    skip: null,
     ...parts,
   }
 })
@@ -189,5 +196,6 @@ export const formatRecurrenceRule = (parts: RuleParts): string => {
   if ((parts.weekStart ?? 'MO') !== 'MO' && isWeekStartSignificant(parts)) {
     segments.push(`WKST=${parts.weekStart}`)
   }
+  if (parts.skip !== null) segments.push('RSCALE=GREGORIAN', `SKIP=${parts.skip}`)
   return segments.join(';')
 }

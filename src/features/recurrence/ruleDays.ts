@@ -4,6 +4,7 @@ import { getOrCreate } from '@/features/collections/maps'
 import { DAY_MS } from '@/features/timeZone/isoDate'
 
 import { WEEKDAYS, type RuleParts } from './recurrenceRule'
+import { sortDistinctNumbers } from './sortedNumbers'
 
 /** The rule parts that select days, in the form of a YEARLY rule. */
 interface DayFilter extends Pick<RuleParts, 'byMonth' | 'byWeekNo' | 'byYearDay' | 'byMonthDay'> {
@@ -24,7 +25,7 @@ export interface YearDays {
   dayIndexes: number[]
 }
 
-const ALL_MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
+export const ALL_MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
 const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
 // rrule checks UNTIL only on the dates that it produces, and otherwise iterates to the year 9999.
 // With this interval, its second period is past that year.
@@ -62,7 +63,7 @@ const getImpliedFilter = (parts: RuleParts, start: Date): Partial<DayFilter> => 
   return { weekdays: ALL_WEEKDAYS }
 }
 
-const buildDayFilter = (parts: RuleParts, localStart: number): DayFilter => {
+export const buildDayFilter = (parts: RuleParts, localStart: number): DayFilter => {
   const { frequency, byDay, byMonth } = parts
   return {
     // In a YEARLY rule, BYMONTH makes weekday ordinals relative to the month.
@@ -113,8 +114,7 @@ const computeDayIndexes = (filter: DayFilter, year: number): number[] => {
   ].filter(group => group.length > 0)
   const hasWeekdays = filter.weekdays.length + filter.ordinalWeekdays.length > 0
   const dates = hasWeekdays ? weekdayGroups.flatMap(listDates) : listDates(null)
-  const dayIndexes = new Set(dates.map(date => (date.getTime() - yearStart) / DAY_MS))
-  return [...dayIndexes].sort((left, right) => left - right)
+  return sortDistinctNumbers(dates.map(date => (date.getTime() - yearStart) / DAY_MS))
 }
 
 const isLeapYear = (year: number) => year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0)

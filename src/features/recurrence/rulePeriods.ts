@@ -3,10 +3,17 @@
 import { DAY_MS } from '@/features/timeZone/isoDate'
 import { getLocalMidnight } from '@/features/timeZone/localTime'
 
-import { findLowerBound } from './binarySearch'
 import type { RuleParts } from './recurrenceRule'
 import { getMonthStart, getWeekStartIndex, getYear } from './ruleDays'
 import { computeModulo, getSubDailyPeriods, type SubDailyPeriods } from './ruleTimes'
+import { findLowerBound } from './sortedNumbers'
+
+export interface PeriodLister {
+  /** Returns the sorted local midnights that the rule selects in each period of `year`. */
+  listPeriods: (year: number) => Iterable<number[]>
+  /** Years with equal keys have their periods on the same days of the year. */
+  getYearKey: (year: number) => number | string
+}
 
 /** Index in `WEEKDAYS` of 1 January 1970, a Thursday. */
 const EPOCH_WEEKDAY_INDEX = 3

@@ -2,6 +2,7 @@ import { getOrCreate } from '@/features/collections/maps'
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/features/timeZone/isoDate'
 
 import type { Frequency, RuleParts } from './recurrenceRule'
+import { sortDistinctNumbers } from './sortedNumbers'
 
 const TIME_FIELDS = [
   { key: 'byHour', unitMs: HOUR_MS, valueCount: 24 },
@@ -44,9 +45,7 @@ const getFieldValue = (time: number, { unitMs, valueCount }: TimeField) =>
 /** Converts BYSETPOS values to distinct sorted indexes into a set of `setSize` instances. */
 export const resolveSetPositions = (positions: number[], setSize: number): number[] => {
   const indexes = positions.map(position => (position > 0 ? position - 1 : setSize + position))
-  return [...new Set(indexes)]
-    .filter(index => index >= 0 && index < setSize)
-    .sort((left, right) => left - right)
+  return sortDistinctNumbers(indexes.filter(index => index >= 0 && index < setSize))
 }
 
 /** Returns the elements of the sorted `values` of one period that BYSETPOS keeps. */

@@ -2,9 +2,11 @@ import { parseIsoDate } from '@/features/timeZone/isoDate'
 import { convertToInstant, convertToLocalTime } from '@/features/timeZone/localTime'
 import type { EventSchedule, IsoDate, Occurrence } from '@/types/event'
 
+import { convertToPlainRule } from './convertToPlainRule'
 import { createOccurrenceBuilder, MAX_SEARCHED_INSTANCE_COUNT } from './expandOccurrences'
 import { expandRule } from './expandRule'
 import { formatRecurrenceRule, type RuleParts } from './recurrenceRule'
+import { normalizeSkip } from './ruleSkip'
 import {
   isStartSynchronized,
   iterateSeriesStarts,
@@ -34,6 +36,18 @@ const synchronizeStart = (series: Series): Series | null => {
   const start = convertToInstant(localStart, series.zoneRules)
   const isInGap = convertToLocalTime(start, series.zoneRules) !== localStart
   return isInGap ? null : { ...series, parts, start, localStart }
+}
+
+/** Like `synchronizeStart`, and also null when only SKIP expresses the rule: no calendar stores it. */
+const convertToPlainSeries = (series: Series): Series | null => {
+  if (series.parts.skip === null) return synchronizeStart(series)
+
+  const skipSeries = synchronizeStart({
+    ...series,
+    parts: normalizeSkip(series.parts, series.localStart),
+  })
+  const parts = skipSeries && convertToPlainRule(skipSeries.parts)
+  return parts && { ...skipSeries, parts }
 }
 
 /** Returns the elements of `values` at which the series starts; null when the search is too long. */
@@ -87,7 +101,7 @@ const removeRedundantEnd = (series: Series): RuleParts => {
  */
 export const splitSchedule = (schedule: EventSchedule): ScheduleParts | null => {
   const fileSeries = parseSeries(schedule)
-  const series = fileSeries && synchronizeStart(fileSeries)
+  const series = fileSeries && convertToPlainSeries(fileSeries)
   if (!series) return null
 
   const { start, end, exDates: fileExDates, rDates = [] } = schedule
@@ -99,7 +113,7 @@ export const splitSchedule = (schedule: EventSchedule): ScheduleParts | null => 
   if (!excludedInstances || !repeatedInstances) return null
   if (!hasMoreInstancesThan(series, excludedInstances.size)) return null
 
-  const isStartMoved = series !== fileSeries
+  const isStartMoved = series.localStart !== fileSeries.localStart
   const omittedStarts = new Set([...fileExDates, ...repeatedInstances])
   return {
     series: {

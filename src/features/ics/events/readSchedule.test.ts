@@ -76,6 +76,7 @@ it.each([
 
 it.each([
   [['RRULE:FREQ=FORTNIGHTLY'], WARNINGS.invalidRule],
+  [['RRULE:RSCALE=CHINESE;FREQ=YEARLY'], WARNINGS.invalidRule],
   [['RRULE:FREQ=DAILY;UNTIL=June'], WARNINGS.invalidRule],
   [['RRULE:FREQ=DAILY', 'EXDATE:Easter'], WARNINGS.invalidExclusion],
   [['RDATE:Easter'], WARNINGS.invalidExtraDate],
@@ -96,6 +97,26 @@ it('reads a series with a very old start', async () => {
   const event = await parseEvent('DTSTART:16040229', 'RRULE:FREQ=YEARLY;COUNT=2')
 
   expect(listOccurrenceStarts(event)).toEqual(['1604-02-29', '1608-02-29'])
+})
+
+describe('SKIP', () => {
+  const readRule = async (day, rule) =>
+    (await parseEvent(`DTSTART:${day}`, `RRULE:RSCALE=GREGORIAN;SKIP=FORWARD;${rule}`)).rrule
+
+  it.each([
+    ['20270128', 'FREQ=MONTHLY'],
+    ['20270131', 'FREQ=YEARLY'],
+    ['20270131', 'FREQ=DAILY;BYMONTHDAY=31'],
+    ['20281231', 'FREQ=YEARLY;BYYEARDAY=366'],
+  ])('is removed when it moves no day: from %s, %s', async (day, rule) => {
+    expect(await readRule(day, rule)).toBe(rule)
+  })
+
+  it('states the day and month of DTSTART', async () => {
+    expect(await readRule('20280229', 'FREQ=YEARLY')).toBe(
+      'FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=29;RSCALE=GREGORIAN;SKIP=FORWARD',
+    )
+  })
 })
 
 describe('several RRULEs', () => {
@@ -119,6 +140,17 @@ describe('several RRULEs', () => {
     const event = await parseEvent(START, 'RRULE:FREQ=DAILY;COUNT=2', 'RRULE:FREQ=YEARLY')
 
     expect(event).toMatchObject({ rrule: 'FREQ=YEARLY', warnings: [] })
+  })
+
+  it('leaves out those that follow 1,000 characters of rules', async () => {
+    const yearDays = Array.from({ length: 300 }, (_, index) => index + 1)
+    const event = await parseEvent(
+      ALL_DAY_START,
+      `RRULE:FREQ=YEARLY;BYYEARDAY=${yearDays}`,
+      'RRULE:FREQ=DAILY;COUNT=2',
+    )
+
+    expect(event).toMatchObject({ rDates: [], warnings: [WARNINGS.invalidRule] })
   })
 
   it('warns when a second endless one is cut off', async () => {

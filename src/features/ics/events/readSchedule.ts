@@ -5,6 +5,7 @@ import {
   parseRecurrenceRule,
   type RuleParts,
 } from '@/features/recurrence/recurrenceRule'
+import { normalizeSkip } from '@/features/recurrence/ruleSkip'
 import { isSubDaily } from '@/features/recurrence/ruleTimes'
 import { convertToLocalTime } from '@/features/timeZone/localTime'
 import type { FileSchedule, Occurrence } from '@/types/event'
@@ -22,8 +23,9 @@ import { formatInStartForm, type EventTimes } from './eventTimes'
 import { applyExclusionRules } from './exclusionRules'
 import { alignUntil, formatUntil } from './seriesDates'
 
-/** Each rule after the first is expanded while parsing, so their number is bounded. */
+/** Each rule after the first is expanded while parsing, so their number and size are bounded. */
 const MAX_RULE_COUNT = 10
+const MAX_TOTAL_RULE_LENGTH = 1000
 const UNTIL_PART = /UNTIL=([^;]+)/i
 
 /** A DTSTART in a DST gap moves forward, but the later occurrences keep the time as written. */
@@ -53,7 +55,8 @@ const normalizeRule = (value: string, times: EventTimes): string | null => {
   const untilText = UNTIL_PART.exec(text)?.[1]
   const fileParts = parseRuleWithoutUntil(copyTrimmedText(text.replace(UNTIL_PART, '')))
   if (!fileParts) return null
-  const parts = keepSkippedStartTime(addImpliedMonth(fileParts, times), times)
+  const dateParts = normalizeSkip(addImpliedMonth(fileParts, times), times.localStart)
+  const parts = keepSkippedStartTime(dateParts, times)
   if (untilText === undefined) return formatRecurrenceRule(parts)
 
   const until = parseDateTime(untilText)
@@ -61,6 +64,9 @@ const normalizeRule = (value: string, times: EventTimes): string | null => {
     until && formatRecurrenceRule({ ...parts, until: formatUntil(alignUntil(until, times), times) })
   )
 }
+
+const canAddRule = (rules: string[]) =>
+  rules.length < MAX_RULE_COUNT && rules.join('').length < MAX_TOTAL_RULE_LENGTH
 
 /** Returns the distinct canonical rules of RRULE or EXRULE, those without an end first. */
 const readRules = (
@@ -71,7 +77,7 @@ const readRules = (
 ): string[] => {
   const rules: string[] = []
   for (const line of getProperties(component, name)) {
-    const rule = rules.length < MAX_RULE_COUNT ? normalizeRule(line.value, times) : null
+    const rule = canAddRule(rules) ? normalizeRule(line.value, times) : null
     if (!rule) {
       context.addWarning(name === 'RRULE' ? WARNINGS.invalidRule : WARNINGS.invalidExclusion)
     } else if (!rules.includes(rule)) rules.push(rule)

@@ -15,3 +15,6 @@ export const findLowerBound = (sortedValues: number[], value: number): number =>
   value <= (sortedValues[0] ?? Infinity)
     ? 0
     : findFirstIndex(sortedValues.length, index => (sortedValues[index] ?? Infinity) >= value)
+
+export const sortDistinctNumbers = (numbers: number[]): number[] =>
+  [...new Set(numbers)].sort((left, right) => left - right)
