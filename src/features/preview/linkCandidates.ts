@@ -24,6 +24,8 @@ const DOTTED_WORD_PATTERNS = [
   // A product name: "Socket.IO", "ASP.NET".
   /^[A-Z][a-z]+\.(?:AI|IO|NET)$/,
   /^(?:ado|asp|ml|vb)\.net$/i,
+  // A number: "Room 4.12", "at 9.30".
+  /\.\d+$/,
   // A file name: "README.md", "slides.zip".
   /\.(?:java|md|mov|py|sh|zip)$/i,
 ]
@@ -44,7 +46,8 @@ export const findLinkCandidates = (text: string): LinkCandidate[] => {
   const candidates: LinkCandidate[] = []
 
   for (let index = text.indexOf('.'); index !== -1; index = text.indexOf('.', index + 1)) {
-    if (text[index + 1] === ' ') continue
+    const nextCharacter = text[index + 1]
+    if (nextCharacter === ' ' || nextCharacter === '\n') continue
     CANDIDATE_PATTERN.lastIndex = index
     const match = CANDIDATE_PATTERN.exec(text)
     if (!match) continue

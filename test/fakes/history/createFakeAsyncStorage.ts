@@ -18,7 +18,10 @@ export const createFakeAsyncStorage = (failures = { reads: false, writes: false 
     },
     getMany: async (keys: string[]) => {
       checkAccess('reads', keys.length)
-      return Object.fromEntries(keys.map(key => [key, values.get(key) ?? null]))
+      // As the library builds its result.
+      const entries = {}
+      for (const key of keys) entries[key] = values.get(key) ?? null
+      return entries
     },
     setMany: async (entries: Record<string, string>) => {
       const keys = Object.keys(entries)

@@ -33,8 +33,14 @@ export interface Database {
   removeKeys: (keys: string[]) => Promise<void>
 }
 
-const versionSchema = v.literal(FORMAT_VERSION)
-const splitValueSchema = v.object({ version: versionSchema, partKeys: v.array(v.string()) })
+/** The stored form of a value. A long one has `partKeys` instead of `data`. */
+interface Envelope {
+  version?: unknown
+  data?: unknown
+  partKeys?: unknown
+}
+
+const partKeysSchema = v.array(v.string())
 
 export const splitIntoBatches = <Element>(
   elements: Element[],
@@ -73,9 +79,11 @@ const serializeEntries = (entries: Entry[]) => {
   return texts
 }
 
-const parseJson = (text: string): unknown => {
+/** Returns null for malformed JSON and for another format version. */
+const parseEnvelope = (text: string): Envelope | null => {
   try {
-    return JSON.parse(text)
+    const envelope: Envelope | null = JSON.parse(text)
+    return envelope?.version === FORMAT_VERSION ? envelope : null
   } catch {
     return null
   }
@@ -85,11 +93,10 @@ export const createDatabase = (storage: KeyValueStorage): Database => {
   const readParts = async (partKeys: string[]) => {
     const texts = await storage.getMany(partKeys)
     const parts = partKeys.map(partKey => texts[partKey])
-    return parts.every(Boolean) ? parseJson(parts.join('')) : null
+    return parts.every(Boolean) ? parseEnvelope(parts.join('')) : null
   }
 
   const readValues = async <Data>(keys: string[], schema: v.GenericSchema<Data>) => {
-    const valueSchema = v.object({ version: versionSchema, data: schema })
     const slicer = createTimeSlicer()
     const results: ReadResult<Data>[] = []
     for (const batch of splitIntoBatches(keys)) {
@@ -100,13 +107,13 @@ export const createDatabase = (storage: KeyValueStorage): Database => {
           results.push({ status: 'absent' })
           continue
         }
-        const value = parseJson(text)
-        let result = v.safeParse(valueSchema, value)
-        if (!result.success && v.is(splitValueSchema, value)) {
-          result = v.safeParse(valueSchema, await readParts(value.partKeys))
-        }
+        const head = parseEnvelope(text)
+        const partKeys = head?.partKeys
+        const envelope =
+          partKeys && v.is(partKeysSchema, partKeys) ? await readParts(partKeys) : head
+        const result = v.safeParse(schema, envelope?.data)
         results.push(
-          result.success ? { status: 'valid', data: result.output.data } : { status: 'unreadable' },
+          result.success ? { status: 'valid', data: result.output } : { status: 'unreadable' },
         )
         if (slicer.isExpired()) await slicer.yieldControl()
       }
