@@ -18,13 +18,13 @@ interface ParseOptions {
 const readCalendarName = (calendar: Component): string | null =>
   readText(calendar, 'NAME') ?? readText(calendar, 'X-WR-CALNAME')
 
-/** A quoted-printable value is decoded after the file, so it is checked separately. */
+/** A quoted-printable value is decoded after the file, so the events are checked as well. */
 const hasUndecodableText = (text: string, events: FileEvent[]): boolean =>
   text.includes('\uFFFD') ||
-  (text.includes('QUOTED-PRINTABLE') &&
-    events.some(({ title, location, description }) =>
-      [title, location, description].join().includes('\uFFFD'),
-    ))
+  events.some(
+    ({ title, location, description }) =>
+      title.includes('\uFFFD') || location?.includes('\uFFFD') || description?.includes('\uFFFD'),
+  )
 
 /** Parses iCalendar text (RFC 5545). Rejects with `FileError` or `AbortError`. */
 export const parseCalendar = async (

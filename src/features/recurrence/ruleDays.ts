@@ -28,8 +28,8 @@ export interface YearDays {
 export const ALL_MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
 const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
 // rrule checks UNTIL only on the dates that it produces, and otherwise iterates to the year 9999.
-// With this interval, its second period is past that year.
-const SINGLE_YEAR_INTERVAL = 10_000
+// With this interval, in years or months, its second period is past that year.
+const SINGLE_PERIOD_INTERVAL = 100_000
 const MAX_ORDINAL_IN_MONTH = 5
 const MAX_CACHED_FILTER_COUNT = 1000
 
@@ -85,13 +85,17 @@ const omitIfEmpty = <Value>(values: Value[]) => (values.length > 0 ? values : nu
 /** Returns the sorted zero-based indexes of the days of `year` that pass `filter`. */
 const computeDayIndexes = (filter: DayFilter, year: number): number[] => {
   // The calendar repeats every 400 years, and rrule reads the years 0 to 99 as 1900 to 1999.
-  const yearStart = Date.UTC(2000 + (year % 400), 0, 1)
+  const equivalentYear = 2000 + (year % 400)
+  const yearStart = Date.UTC(equivalentYear, 0)
+  // rrule tests every day of the period, and the rules of time zones and birthdays name one month.
+  const [firstMonth = 1] = filter.byMonth
+  const isSingleMonth = filter.byMonth.length === 1 && filter.byWeekNo.length === 0
   const listDates = (byweekday: Options['byweekday']) =>
     new RRule(
       {
-        freq: RRule.YEARLY,
-        interval: SINGLE_YEAR_INTERVAL,
-        dtstart: new Date(yearStart),
+        freq: isSingleMonth ? RRule.MONTHLY : RRule.YEARLY,
+        interval: SINGLE_PERIOD_INTERVAL,
+        dtstart: new Date(Date.UTC(equivalentYear, firstMonth - 1)),
         wkst: filter.weekStart,
         bymonth: omitIfEmpty(filter.byMonth),
         byweekno: omitIfEmpty(filter.byWeekNo),

@@ -23,7 +23,8 @@ export const getYearIndex = (instant: number): number => Math.floor(instant / YE
 
 /** Zone databases list transitions up to 2037 and repeat the last rule after it. */
 const LAST_YEAR_INDEX = getYearIndex(Date.UTC(2037, 6))
-const MAX_YEAR_COUNT = 100
+/** No longer range is compared. */
+export const MAX_YEAR_COUNT = 100
 /** Mid-January and mid-July, as fractions of a year: one of them is in any daylight period. */
 const SEASON_FRACTIONS = [0.04, 0.54]
 

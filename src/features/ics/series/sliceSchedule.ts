@@ -24,10 +24,12 @@ const findLastStart = (series: Series, to: number): number => {
   return [...iterateSeriesStarts(series, { from: -Infinity, to })].pop() ?? -Infinity
 }
 
-/** Returns an instant after which the rule of `schedule` has no instance, or `Infinity`. */
-export const findRuleEnd = (schedule: EventSchedule): number => {
+/** Returns an instant after which the rule has no instance; `Infinity` if it has one from `to` on. */
+export const findRuleEnd = (schedule: EventSchedule, to: number): number => {
   const series = parseSeries(schedule)
-  return series ? findLastStart(series, Infinity) : -Infinity
+  if (!series) return -Infinity
+  const isEnded = iterateSeriesStarts(series, { from: to, to: Infinity }).next().done
+  return isEnded ? findLastStart(series, to) : Infinity
 }
 
 /** Formats `parts` to end at the instant `until` instead of its COUNT or UNTIL. */

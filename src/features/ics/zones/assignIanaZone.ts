@@ -1,4 +1,8 @@
-import type { EquivalentZoneFinder } from '@/features/timeZone/equivalentZone'
+import {
+  MAX_YEAR_COUNT,
+  YEAR_MS,
+  type EquivalentZoneFinder,
+} from '@/features/timeZone/equivalentZone'
 import { parseIsoDate } from '@/features/timeZone/isoDate'
 import { convertToLocalTime } from '@/features/timeZone/localTime'
 import type { FileEvent, TimeZoneRules } from '@/types/event'
@@ -20,7 +24,10 @@ const findZoneForEvent = (event: FileEvent, findZone: EquivalentZoneFinder): str
   const start = parseIsoDate(event.start)
   if (event.rrule === null) return findZone(start, start)
   // Most zones are equivalent for all time, which spares the expansion of the rule.
-  return findZone(start, Infinity) ?? findZone(start, Math.max(start, findRuleEnd(event)))
+  return (
+    findZone(start, Infinity) ??
+    findZone(start, Math.max(start, findRuleEnd(event, start + MAX_YEAR_COUNT * YEAR_MS)))
+  )
 }
 
 /** Device calendars store only IANA zones, so a custom zone is replaced where one is equivalent. */
