@@ -95,6 +95,8 @@ export interface ParsedEvent extends FileEvent {
   match: EventMatch | null
   /** The user left this event out of the previous import of its schedule. */
   wasDeselected: boolean
+  /** An earlier write to the event is unresolved, so the plan skips the row. */
+  isBlocked?: true
   seriesContext?: SeriesContext
   overrideContext?: OverrideContext
 }

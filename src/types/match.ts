@@ -44,7 +44,7 @@ export interface SeriesContext {
   overriddenStarts: IsoDate[]
   /** Occurrences that have an imported override which stays, or that the user deleted. */
   detachedStarts: IsoDate[]
-  /** Imported overrides that the file has dropped. Updating the series deletes them. */
+  /** Imported overrides that the file has dropped. Adding or updating the series deletes them. */
   revertedOverrides: LinkedEvent[]
 }
 

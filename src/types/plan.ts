@@ -39,6 +39,8 @@ export type PlanNotice = { eventId: string; title: string } & (
       omitsLaterDates: boolean
     }
   | { type: 'noOccurrences' }
+  | { type: 'blocked' }
+  | { type: 'overridesReverted' }
   | { type: 'privacyNotKept' }
   | { type: 'alreadyInCalendar' }
   | { type: 'otherCalendar'; calendarId: string }

@@ -1,3 +1,10 @@
+const TRAINING_LINES = 'UID:9f3c7a1be04d5c21\nSUMMARY:Training\nDURATION:PT1H'
+const SERIES_TEXT = `BEGIN:VEVENT\n${TRAINING_LINES}\nDTSTART:20270306T090000Z\nRRULE:FREQ=WEEKLY;COUNT=4\nEND:VEVENT\n`
+const OVERRIDE_TEXT = `BEGIN:VEVENT\n${TRAINING_LINES}\nDTSTART:20270314T090000Z\nRECURRENCE-ID:20270313T090000Z\nEND:VEVENT\n`
+
+const shareEvents = (phone, text) =>
+  phone.shareFile('training.ics', `BEGIN:VCALENDAR\n${text}END:VCALENDAR\n`)
+
 /** Starts importing 800 events into Work, and pauses after `writtenCount` of them. */
 const startPausedImport = async (phone, writtenCount) => {
   await phone.pauseAfterCalls('calendar.createEvent', writtenCount)
@@ -21,6 +28,31 @@ module.exports = {
     await phone.rejectCalls('calendar.getPermissionStatus')
     await phone.pressButton(/^Next/)
     await phone.captureState('calendars-failed', 'could not be read')
+  },
+
+  'summary-reverted': async phone => {
+    await shareEvents(phone, SERIES_TEXT + OVERRIDE_TEXT)
+    await phone.importSelection()
+    await phone.pressButton('Done')
+    await phone.evaluateServices(({ calendar }) =>
+      calendar.user.deleteEvent(calendar.listStoredEvents().find(event => event.snapshot.rrule).id),
+    )
+    await shareEvents(phone, SERIES_TEXT)
+    await phone.openSummary()
+    await phone.captureState('summary-reverted', 'go back to how this file has them')
+  },
+
+  'summary-blocked': async phone => {
+    await phone.evaluateServices(({ calendar, history }) => {
+      calendar.createEvent = async () => history.setWriteFailure(true)
+    })
+    await shareEvents(phone, SERIES_TEXT)
+    await phone.importSelection()
+    await phone.pressButton('Done')
+    await shareEvents(phone, SERIES_TEXT)
+    await phone.pressButton(/^Next/)
+    await phone.pressButton(/^Family/)
+    await phone.captureState('summary-blocked', 'was interrupted')
   },
 
   'calendar-loading': async phone => {

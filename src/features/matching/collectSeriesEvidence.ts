@@ -80,7 +80,7 @@ const getSeriesEvidence = (
       absentRows.push({ ...buildAbsentRow(override, 'cancelled'), isOlder: evidence.isOlder })
     } else if (!occurrence) {
       if (importedSeries) absentRows.push(buildAbsentRow(override, 'missing'))
-    } else if (importedSeries && isFromFullFile(override) && isUnedited(override)) {
+    } else if (isFromFullFile(override) && isUnedited(override)) {
       seriesContext.revertedOverrides.push(...override.linkedEvents)
     } else {
       seriesContext.detachedStarts.push(occurrence.start)

@@ -13,6 +13,7 @@ import { getEventKind } from './eventKind'
 import { isOnDevice, listImportedEvents, type ImportedEvent } from './importedEvents'
 import { listOrphanedOverrides } from './listOrphanedOverrides'
 import { loadDeviceContent } from './loadDeviceContent'
+import { markBlockedRows } from './markBlockedRows'
 import { hasConfirmedUid, pairByCounterUid, type ConfirmedEvents } from './pairByCounterUid'
 import { pairByIdentity } from './pairByIdentity'
 import { addPair, createPairing, removePair, type Pairing } from './pairing'
@@ -154,8 +155,9 @@ export const matchEvents = async (
     slicer,
   )
   const events = await reviewNewRows(matchedRows, { removedLinks, goneLinks }, calendar, slicer)
+  const protectedEvents = await protectEditedOccurrences(events, calendar, slicer)
   return {
-    events: await protectEditedOccurrences(events, calendar, slicer),
+    events: await markBlockedRows(protectedEvents, schedules, history),
     schedule: describeSchedule(recognition?.schedule),
     isHistoryUnreadable: schedules.some(schedule => schedule.isIncomplete),
   }

@@ -39,7 +39,7 @@ const UNREADABLE_HISTORY_ITEM: CheckItem = {
 }
 
 const isSkipNotice = ({ type }: PlanNotice) =>
-  type === 'alreadyInCalendar' || type === 'noOccurrences'
+  type === 'alreadyInCalendar' || type === 'noOccurrences' || type === 'blocked'
 
 const listFileItems = (session: ImportSession): CheckItem[] => [
   ...(session.isHistoryUnreadable ? [UNREADABLE_HISTORY_ITEM] : []),

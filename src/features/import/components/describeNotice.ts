@@ -44,6 +44,12 @@ export const describeNotice = (
         tone: notice.omitsEarlierDates || notice.omitsLaterDates ? 'warning' : 'accent',
         message: describeExpansion(notice),
       }
+    case 'overridesReverted':
+      return {
+        icon: 'swap-horizontal',
+        tone: 'changed',
+        message: 'Dates that an earlier file changed go back to how this file has them.',
+      }
     case 'privacyNotKept':
       return {
         icon: 'eye-outline',
@@ -64,6 +70,13 @@ export const describeNotice = (
         icon: 'content-copy',
         tone: 'neutral',
         message: `Already in ${targetCalendar.title}, so it will be skipped.`,
+      }
+    case 'blocked':
+      return {
+        icon: 'history',
+        tone: 'warning',
+        message:
+          'An earlier change to it was interrupted, so it will be skipped. Finish that in History, then open this file again.',
       }
     case 'noOccurrences':
       return {

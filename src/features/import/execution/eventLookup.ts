@@ -45,7 +45,10 @@ export const classifyAbsence = async (
   snapshot: EventSnapshot,
 ): Promise<LinkFailure> => {
   if (id === null) return 'missing'
-  const laterLink = (await run.loadOtherImports()).laterLinks.get(eventKey)
+  const { laterLinks, unresolvedLinks } = await run.loadOtherImports()
+  // An unresolved replacement may have given the event another id.
+  if (unresolvedLinks.some(link => link.eventKey === eventKey)) return 'edited'
+  const laterLink = laterLinks.get(eventKey)
   if (laterLink?.writtenSnapshot) {
     if (await findCurrentEvent(run, laterLink, laterLink.writtenSnapshot)) return 'edited'
   }

@@ -1,3 +1,4 @@
+import { readUnresolvedLinks } from '@/features/history/unresolvedWrites'
 import { readRemovedLinks } from '@/features/matching/removedLinks'
 import type { HistoryStore } from '@/services/history/HistoryStore'
 import type { ImportedEventLink, ImportRecord } from '@/types/history'
@@ -15,6 +16,7 @@ export interface OtherImports {
   newestRecordId: string
   /** Events that the record deleted and whose creation has been undone since. */
   undoneEventKeys: ReadonlySet<string>
+  unresolvedLinks: ImportedEventLink[]
 }
 
 const readUndoneEventKeys = async (
@@ -46,6 +48,7 @@ export const readOtherImports = async (
   })
   const records = await history.listRecordsByCreation()
   const recordIndex = records.findIndex(({ id }) => id === record.id)
+  const otherRecords = records.filter(({ id }) => id !== record.id)
   const laterRecordIds = new Set(records.slice(0, recordIndex).map(({ id }) => id))
 
   const otherLinks = schedules
@@ -70,5 +73,6 @@ export const readOtherImports = async (
     laterLinks: new Map(laterLinks.map(link => [link.eventKey, link])),
     laterDeleteLinks: await readRemovedLinks(laterSchedules, history),
     undoneEventKeys: await readUndoneEventKeys(records.slice(recordIndex + 1), links, history),
+    unresolvedLinks: await readUnresolvedLinks(otherRecords, history),
   }
 }

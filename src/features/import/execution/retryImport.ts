@@ -1,6 +1,7 @@
 import type { DataServices } from '@/services/Services'
 import type { ImportedEventLink, ImportRecord } from '@/types/history'
 import { createRun, type RunOptions } from './createRun'
+import { deferBlockedLinks } from './deferBlockedLinks'
 import { executeRun, type RunResult } from './executeRun'
 import { recoverLinks, writeLinks } from './processLinks'
 import { skipSupersededLinks } from './skipSupersededLinks'
@@ -22,11 +23,12 @@ export const retryImport = async (
 
   return executeRun(run, async () => {
     await recoverLinks(run)
-    await skipSupersededLinks(run, journal.links.filter(isOpen))
+    const blockedIndexes = await deferBlockedLinks(run, journal.links.filter(isOpen))
+    const listOpenLinks = () =>
+      journal.links.filter(link => isOpen(link) && !blockedIndexes.has(link.itemIndex))
+    await skipSupersededLinks(run, listOpenLinks())
     const { newestRecordId } = await run.loadOtherImports()
-    const links = journal.links
-      .filter(isOpen)
-      .map(link => ({ ...link, retriedAfterRecordId: newestRecordId }))
+    const links = listOpenLinks().map(link => ({ ...link, retriedAfterRecordId: newestRecordId }))
     await writeLinks(run, links)
   })
 }

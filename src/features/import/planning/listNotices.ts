@@ -1,4 +1,5 @@
 import { getCalendarId } from '@/features/matching/linkedEvent'
+import { getRowAction } from '@/features/matching/rowAction'
 import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
 import { hasOccurrence } from '@/features/snapshot/findOccurrence'
 import { parseIsoDate } from '@/features/timeZone/isoDate'
@@ -32,6 +33,7 @@ export const listNotices = (plan: RowPlan, targetCalendarId: string): PlanNotice
   if (skipReason === 'alreadyInCalendar' || skipReason === 'noOccurrences') {
     return [{ ...row, type: skipReason }]
   }
+  if (event.isBlocked && getRowAction(event) !== 'skip') return [{ ...row, type: 'blocked' }]
   if (action === null) return []
 
   const notices: PlanNotice[] = []
@@ -45,6 +47,10 @@ export const listNotices = (plan: RowPlan, targetCalendarId: string): PlanNotice
 
   const expansion = summarizeExpansion(plan)
   if (expansion) notices.push({ ...row, type: 'expanded', ...expansion })
+
+  if (action === 'created' && plan.changes[0]?.linkedEvent) {
+    notices.push({ ...row, type: 'overridesReverted' })
+  }
 
   if (action !== 'created') {
     for (const calendarId of new Set(event.match?.linkedEvents.map(getCalendarId))) {

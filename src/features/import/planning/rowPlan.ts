@@ -48,6 +48,9 @@ const planSkip = (skipReason: SkipReason): RowEffect => ({
   expansion: null,
 })
 
+const planNoChange = ({ dupState }: ParsedEvent) =>
+  planSkip(dupState === 'duplicate' ? 'duplicate' : 'changeSkipped')
+
 const planCreate = (event: ParsedEvent, context: PlanContext): RowEffect => {
   const { calendarId, canStoreSeries, now, chosenAlarms } = context
   const expansion = buildEventSnapshots(event, canStoreSeries, now)
@@ -57,15 +60,16 @@ const planCreate = (event: ParsedEvent, context: PlanContext): RowEffect => {
     buildCreation({ calendarId, groupKey }, snapshot, chosenAlarms),
   )
   // A copy shows what the file states, since the imported overrides are in another calendar.
-  const detachedStarts = event.dupState === 'new' ? (event.seriesContext?.detachedStarts ?? []) : []
-  for (const start of detachedStarts) {
+  const seriesContext = event.dupState === 'new' ? event.seriesContext : undefined
+  for (const start of seriesContext?.detachedStarts ?? []) {
     changes = changes
       .map(change => excludeOccurrence(change, { start, series: event }))
       .filter(change => change.writtenSnapshot)
   }
-  return changes.length > 0
-    ? { action: 'created', skipReason: null, changes, expansion }
-    : planSkip('noOccurrences')
+  if (changes.length === 0) return planSkip('noOccurrences')
+  // The deletions come first, so that no interruption shows an occurrence twice.
+  if (seriesContext) changes = seriesContext.revertedOverrides.map(buildDeletion).concat(changes)
+  return { action: 'created', skipReason: null, changes, expansion }
 }
 
 const planUpdate = (event: ParsedEvent, { canStoreSeries, now }: PlanContext): RowEffect => {
@@ -98,6 +102,7 @@ const continuesOutdatedSeries = (event: ParsedEvent, { outdatedSeriesUids }: Pla
 
 /** Plans the row's own device events. `applyOverrides` adds the effect of an override on its series. */
 export const planRow = (event: ParsedEvent, context: PlanContext): RowEffect => {
+  if (event.isBlocked) return planNoChange(event)
   const isCopied = context.copiedRows.has(event)
   switch (getRowAction(event)) {
     case 'create':
@@ -115,6 +120,6 @@ export const planRow = (event: ParsedEvent, context: PlanContext): RowEffect => 
       return planRemoval(event)
     default:
       if (isCopied) return planCreate(event, context)
-      return planSkip(event.dupState === 'duplicate' ? 'duplicate' : 'changeSkipped')
+      return planNoChange(event)
   }
 }
