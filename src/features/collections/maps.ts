@@ -12,17 +12,18 @@ export const getOrCreate = <Key, Value>(
   return value
 }
 
+export const addToGroup = <Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void => {
+  const group = groups.get(key)
+  if (group) group.push(item)
+  else groups.set(key, [item])
+}
+
 /** `Map.groupBy`, which Hermes lacks. */
 export const groupByKey = <Item, Key>(
   items: readonly Item[],
   getKey: (item: Item) => Key,
 ): Map<Key, Item[]> => {
   const groups = new Map<Key, Item[]>()
-  for (const item of items) {
-    const key = getKey(item)
-    const group = groups.get(key)
-    if (group) group.push(item)
-    else groups.set(key, [item])
-  }
+  for (const item of items) addToGroup(groups, getKey(item), item)
   return groups
 }

@@ -1,4 +1,4 @@
-import { getOrCreate } from '@/features/collections/maps'
+import { addToGroup } from '@/features/collections/maps'
 import type { TimeSlicer } from '@/features/scheduling/timeSlicer'
 import { parseIsoDate } from '@/features/timeZone/isoDate'
 import { getDeviceDay, getDeviceInstant } from '@/features/timeZone/localTime'
@@ -54,7 +54,8 @@ export const removePair = <Candidate>(
   pairing.unpairedCandidates.add(candidate)
 }
 
-export const getUidKey = ({ uid, recurrenceId }: EventIdentity): string => `${recurrenceId}\n${uid}`
+export const getUidKey = ({ uid, recurrenceId }: EventIdentity): string =>
+  recurrenceId === null ? uid : `${recurrenceId}\n${uid}`
 
 /** An override is located by the occurrence that it replaces, however far it has moved. */
 export const getOriginalStart = (event: Pairable): IsoDate => event.recurrenceId ?? event.start
@@ -138,7 +139,7 @@ export const pairByKey = async <Candidate>(
     const groups = new Map<string, Item[]>()
     for (const item of items) {
       const key = getKey(item)
-      if (key !== null) getOrCreate(groups, key, () => []).push(item)
+      if (key !== null) addToGroup(groups, key, item)
       if (slicer.isExpired()) await slicer.yieldControl()
     }
     return groups

@@ -36,8 +36,8 @@ export const protectEditedOccurrences = async (
   slicer: TimeSlicer,
 ): Promise<ParsedEvent[]> => {
   const occurrenceIndex = createOccurrenceIndex(calendar)
-  const protectedRows = [...rows]
-  for (const [index, row] of rows.entries()) {
+  const protectedRows = new Map<ParsedEvent, ParsedEvent>()
+  for (const row of rows) {
     const { match, dupState } = row
     if (!match || (dupState !== 'changed' && match.conflictingFields.length === 0)) continue
 
@@ -52,8 +52,8 @@ export const protectEditedOccurrences = async (
         conflictingFields: [...match.conflictingFields, 'exDates'],
       }
     }
-    if (protectedMatch !== match) protectedRows[index] = withdrawDefault(row, protectedMatch)
+    if (protectedMatch !== match) protectedRows.set(row, withdrawDefault(row, protectedMatch))
     if (slicer.isExpired()) await slicer.yieldControl()
   }
-  return protectedRows
+  return protectedRows.size === 0 ? rows : rows.map(row => protectedRows.get(row) ?? row)
 }

@@ -35,8 +35,8 @@ interface Recognition {
 
 const findBestSchedule = ({ schedules, pairing, seriesPairs }: RecognitionInput) => {
   const pairsByScheduleId = groupByKey(
-    [...new Map([...seriesPairs, ...pairing.pairs])],
-    ([, importedEvent]) => importedEvent.scheduleId,
+    seriesPairs.filter(([row]) => !pairing.pairs.has(row)).concat([...pairing.pairs]),
+    pair => pair[1].scheduleId,
   )
   return schedules
     .map(schedule => ({ schedule, pairs: pairsByScheduleId.get(schedule.id) ?? [] }))
@@ -64,7 +64,7 @@ export const recognizeSchedule = async (
   }
 
   const firstMidnight = getFirstMidnight(rows)
-  const pairedEvents = new Set(pairs.map(([, importedEvent]) => importedEvent))
+  const pairedEvents = new Set(pairs.map(pair => pair[1]))
   const deselections = await pairDeselections(pairing, schedule, confirmedEvents)
   const knownRows = listDeselectedRows(deselections)
   const newRows = [...pairing.unpairedRows].filter(row => !knownRows.has(row))
@@ -98,7 +98,7 @@ export const recognizeSchedule = async (
   if (!isMostlyShared || !hasSufficientEvidence) return null
 
   const [latestDeselections] = deselections
-  if (latestDeselections) {
+  if (latestDeselections?.unpairedCandidates.size) {
     const importedRows = [...pairing.pairs.keys(), ...moves.pairs.keys()]
     const remainingRows = { importedRows, newRows: moves.unpairedRows }
     await pairRemainingDeselections(latestDeselections, remainingRows, firstMidnight)

@@ -15,11 +15,12 @@ export const shareSnapshots = (row: ParsedEvent, linkedEvents: LinkedEvent[]): v
 
   for (const linked of linkedEvents) {
     const { link, deviceEvent } = linked
-    linked.link = {
-      ...link,
-      fileSnapshot: shareSnapshot(link.fileSnapshot),
-      writtenSnapshot: link.writtenSnapshot && shareSnapshot(link.writtenSnapshot),
-    }
+    const fileSnapshot = shareSnapshot(link.fileSnapshot)
+    const writtenSnapshot =
+      link.writtenSnapshot === link.fileSnapshot
+        ? fileSnapshot
+        : link.writtenSnapshot && shareSnapshot(link.writtenSnapshot)
+    linked.link = { ...link, fileSnapshot, writtenSnapshot }
     linked.deviceEvent = deviceEvent && {
       ...deviceEvent,
       snapshot: shareSnapshot(deviceEvent.snapshot),

@@ -1,7 +1,7 @@
 import { memoizeFunction } from '@/features/collections/memoizeFunction'
 import { formatList } from '@/features/formatting/countFormat'
 import type { FileEvent } from '@/types/event'
-import { findLinkCandidates, isLink, normalizeHost, type LinkCandidate } from './linkCandidates'
+import { findLinkCandidates, isLink, type LinkCandidate } from './linkCandidates'
 
 type EventText = Pick<FileEvent, 'title' | 'location' | 'description' | 'url'>
 
@@ -55,6 +55,8 @@ const isMostlyNonLetters = (title: string) => {
   return countCharacters(nonLetters) * 2 > countCharacters(characters)
 }
 
+const isShortened = (candidate: LinkCandidate) => SHORTENER_HOSTS.has(candidate.normalizedHost)
+
 const hasTooManyLinks = (candidates: LinkCandidate[]) => {
   if (candidates.length <= MAX_LINK_COUNT) return false
   const withScheme = candidates.filter(candidate => candidate.hasScheme)
@@ -91,9 +93,7 @@ const detectLinkWarnings = ({ title, location, description, url }: EventText) =>
   const candidates = findLinkCandidates([title, location, url].join('\n')).concat(
     findLinkCandidates(description ?? ''),
   )
-  const shortenerHost = candidates
-    .map(candidate => normalizeHost(candidate.host))
-    .find(host => SHORTENER_HOSTS.has(host))
+  const shortenerHost = candidates.find(isShortened)?.normalizedHost
 
   if (hasTooManyLinks(candidates)) warnings.push(`The event has more than ${MAX_LINK_COUNT} links.`)
   if (shortenerHost) warnings.push(`A shortened link (${shortenerHost}) hides where it leads.`)

@@ -3,7 +3,9 @@ import { test as isLinkable } from 'linkifyjs'
 /** Text shaped like a host name with an optional path. `isLink` decides whether it is a link. */
 export interface LinkCandidate {
   host: string
-  /** Lower-case host without `www.`, followed by the path: equal for two spellings of one URL. */
+  /** Lower-case and without `www.`. */
+  normalizedHost: string
+  /** `normalizedHost` followed by the path: equal for two spellings of one URL. */
   address: string
   hasScheme: boolean
 }
@@ -11,7 +13,7 @@ export interface LinkCandidate {
 // The range covers the alphabets of international domain names, and excludes CJK text, which
 // touches a link without a space.
 const LABEL = '[\\w\\u00c0-\\u1fff-]{1,63}'
-const PATH = '[/?#:][^\\s<>"\\u2000-\\uffff]{0,2048}'
+const PATH = '[/?#:][^\\s<>"\\u2000-\\uffff]*'
 // Applied at the first dot of a host: the lookbehind captures the label before that dot.
 const CANDIDATE_PATTERN = new RegExp(`(?<=(${LABEL}))((?:\\.${LABEL}){1,16})(${PATH})?`, 'y')
 /** Bounds the memory that one crafted text can take. */
@@ -36,7 +38,7 @@ const trimPunctuation = (path: string) => {
   return path.slice(0, length)
 }
 
-export const normalizeHost = (host: string): string => {
+const normalizeHost = (host: string): string => {
   const lowerCaseHost = host.toLowerCase()
   return lowerCaseHost.startsWith('www.') ? lowerCaseHost.slice('www.'.length) : lowerCaseHost
 }
@@ -61,7 +63,8 @@ export const findLinkCandidates = (text: string): LinkCandidate[] => {
     const isEmailAddress = path === '' && (text[startIndex - 1] === '@' || text[index] === '@')
     if (isEmailAddress) continue
     const hasScheme = text.endsWith('://', startIndex)
-    candidates.push({ host, address: normalizeHost(host) + path, hasScheme })
+    const normalizedHost = normalizeHost(host)
+    candidates.push({ host, normalizedHost, address: normalizedHost + path, hasScheme })
     if (candidates.length === MAX_CANDIDATE_COUNT) break
   }
   return candidates

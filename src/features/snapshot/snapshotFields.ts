@@ -1,7 +1,12 @@
 import type { EventSnapshot, SnapshotField } from '@/types/snapshot'
 
-const areListsEqual = (left: readonly unknown[], right: readonly unknown[]) =>
-  left.length === right.length && left.every((value, index) => value === right[index])
+const areListsEqual = (left: readonly unknown[], right: readonly unknown[]) => {
+  if (left.length !== right.length) return false
+  for (let index = 0; index < left.length; index++) {
+    if (left[index] !== right[index]) return false
+  }
+  return true
+}
 
 // The zone of a single event does not affect its instants, so it counts only between series.
 const areTimesEqual = (left: EventSnapshot, right: EventSnapshot) =>

@@ -33,6 +33,13 @@ export const buildHashList = (
 export const readLinkIndex = (database: Database, recordId: string) =>
   database.readValue(getRecordKey(recordId, 'index'), linkIndexSchema)
 
+/** What the steps of one query share. */
+export interface ReadContext {
+  /** Reads the index of a record at most once. */
+  readIndex: (recordId: string) => Promise<LinkIndex | undefined>
+  slicer: TimeSlicer
+}
+
 /**
  * Returns a predicate: the record may have a link that matches `query`. Integers parse several
  * times faster than strings, so a record's index is read only after one of its hashes has matched.
@@ -41,7 +48,7 @@ export const readLinkIndex = (database: Database, recordId: string) =>
 export const createRecordMatcher = async (
   database: Database,
   { uids, fingerprints }: ScheduleQuery,
-  slicer: TimeSlicer,
+  { readIndex, slicer }: ReadContext,
 ) => {
   const fingerprintPrefixes = new Set(Array.from(fingerprints, getFingerprintPrefix))
   const queryHashes = new Set(await buildHashList({ uids, fingerprintPrefixes }, slicer))
@@ -49,7 +56,7 @@ export const createRecordMatcher = async (
   return async (recordId: string) => {
     const hashes = await database.readValue(getRecordKey(recordId, 'hashes'), hashListSchema)
     if (hashes && !hashes.some(hash => queryHashes.has(hash))) return false
-    const index = await readLinkIndex(database, recordId)
+    const index = await readIndex(recordId)
     return (
       !index ||
       index.uids.some(uid => uids.has(uid)) ||

@@ -1,5 +1,6 @@
+import { memoizeFunction } from '@/features/collections/memoizeFunction'
 import { isApplied, isUnresolvedCreate } from '@/features/history/linkState'
-import { createTimeSlicer, type TimeSlicer } from '@/features/scheduling/timeSlicer'
+import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
 import type {
   DeselectedEvent,
   ImportedEventLink,
@@ -8,18 +9,22 @@ import type {
 } from '@/types/history'
 import type { ScheduleQuery, StoredSchedule } from '../HistoryStore'
 import type { Database } from './createDatabase'
-import { createRecordMatcher, readLinkIndex } from './linkIndex'
+import { createRecordMatcher, readLinkIndex, type ReadContext } from './linkIndex'
 import { readLinks } from './linkStorage'
 import { deselectedEventSchema } from './schemas'
 import { getRecordKey } from './storageKeys'
 
 /** Reads a link of an older record only when no newer record has written its event. */
-const readLatestLinks = async (database: Database, records: ImportRecord[], slicer: TimeSlicer) => {
+const readLatestLinks = async (
+  database: Database,
+  records: ImportRecord[],
+  { readIndex, slicer }: ReadContext,
+) => {
   const latestLinks = new Map<string, ImportedEventLink>()
   const laterAttempts = new Map<string, WriteAttempt>()
   let isIncomplete = false
   for (const record of records) {
-    const linkIndex = await readLinkIndex(database, record.id)
+    const linkIndex = await readIndex(record.id)
     const indexes: number[] = []
     linkIndex?.eventKeys.forEach((eventKey, index) => {
       if (!latestLinks.has(eventKey)) indexes.push(index)
@@ -53,7 +58,8 @@ export const readSchedules = async (
 ): Promise<StoredSchedule[]> => {
   if (activeRecords.length === 0) return []
   const slicer = createTimeSlicer()
-  const mayMatchRecord = await createRecordMatcher(database, query, slicer)
+  const readIndex = memoizeFunction((recordId: string) => readLinkIndex(database, recordId))
+  const mayMatchRecord = await createRecordMatcher(database, query, { readIndex, slicer })
   const scheduleIds = new Set<string>()
   for (const { id, scheduleId } of activeRecords) {
     if (!scheduleIds.has(scheduleId) && (await mayMatchRecord(id))) scheduleIds.add(scheduleId)
@@ -63,7 +69,7 @@ export const readSchedules = async (
   const schedules: StoredSchedule[] = []
   for (const id of scheduleIds) {
     const records = activeRecords.filter(record => record.scheduleId === id)
-    const { links, isIncomplete } = await readLatestLinks(database, records, slicer)
+    const { links, isIncomplete } = await readLatestLinks(database, records, { readIndex, slicer })
     const deselectedEvents: DeselectedEvent[][] = []
     for (const record of records) {
       deselectedEvents.push((await readDeselectedEvents(database, record.id)) ?? [])
