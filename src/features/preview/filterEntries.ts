@@ -1,21 +1,23 @@
-import type { ParsedEvent } from '@/types/event'
-import { getEventCategory } from './eventCategory'
 import type { PreviewEntry } from './previewEntry'
 
 const FILTERS = ['all', 'new', 'changed', 'duplicate', 'warning', 'cancelled', 'past'] as const
 
 export type PreviewFilter = (typeof FILTERS)[number]
 
-const matchesFilter = (event: ParsedEvent, filter: PreviewFilter, pastIds: ReadonlySet<string>) => {
+const matchesFilter = (
+  entry: PreviewEntry,
+  filter: PreviewFilter,
+  pastIds: ReadonlySet<string>,
+) => {
   switch (filter) {
     case 'all':
       return true
     case 'warning':
-      return event.warnings.length > 0
+      return entry.hasWarning
     case 'past':
-      return pastIds.has(event.id)
+      return pastIds.has(entry.event.id)
     default:
-      return getEventCategory(event) === filter
+      return entry.category === filter
   }
 }
 
@@ -23,18 +25,18 @@ export const filterEntries = (
   entries: readonly PreviewEntry[],
   filter: PreviewFilter,
   pastIds: ReadonlySet<string>,
-): PreviewEntry[] => entries.filter(entry => matchesFilter(entry.event, filter, pastIds))
+): PreviewEntry[] => entries.filter(entry => matchesFilter(entry, filter, pastIds))
 
 export const countEntriesByFilter = (
   entries: readonly PreviewEntry[],
   pastIds: ReadonlySet<string>,
 ): Record<PreviewFilter, number> => {
   const counts = { new: 0, changed: 0, duplicate: 0, warning: 0, cancelled: 0, past: 0 }
-  for (const { event } of entries) {
-    const category = getEventCategory(event)
+  for (const entry of entries) {
+    const { category } = entry
     if (category !== 'missing') counts[category] += 1
-    if (matchesFilter(event, 'warning', pastIds)) counts.warning += 1
-    if (matchesFilter(event, 'past', pastIds)) counts.past += 1
+    if (matchesFilter(entry, 'warning', pastIds)) counts.warning += 1
+    if (matchesFilter(entry, 'past', pastIds)) counts.past += 1
   }
   return { all: entries.length, ...counts }
 }

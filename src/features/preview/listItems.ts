@@ -48,8 +48,8 @@ export const buildListItems = (
   entries: readonly PreviewEntry[],
   order: SortOrder,
 ): PreviewListItem[] => {
-  const fileEntries = entries.filter(entry => entry.event.status !== 'missing')
-  const missingEntries = entries.filter(entry => entry.event.status === 'missing')
+  const fileEntries = entries.filter(entry => entry.category !== 'missing')
+  const missingEntries = entries.filter(entry => entry.category === 'missing')
   const fileItems =
     order === 'date' ? buildDayItems(fileEntries) : buildGroupItems(fileEntries, null)
   return fileItems.concat(buildMissingItems(missingEntries))

@@ -1,21 +1,26 @@
 import { getDeviceDay, getDeviceInstant } from '@/features/timeZone/localTime'
 import type { DeviceOccurrence } from '@/types/device'
 import type { Occurrence, ParsedEvent } from '@/types/event'
+import { getEventCategory, type EventCategory } from './eventCategory'
 
-/** One occurrence of an event, with the device-zone values that sorting and grouping read. */
+/** One occurrence of an event, with the values that filtering, sorting and grouping read. */
 export interface PreviewEntry {
   /** The event with its default choices. */
   event: ParsedEvent
   /** `event` itself when the entry stands for all of its occurrences. */
   occurrence: Occurrence
+  category: EventCategory
+  hasWarning: boolean
   startInstant: number
-  /** `YYYY-MM-DD`. */
+  /** `YYYY-MM-DD` in the device zone. */
   startDay: string
 }
 
 export const createEntry = (event: ParsedEvent, occurrence: Occurrence): PreviewEntry => ({
   event,
   occurrence,
+  category: getEventCategory(event),
+  hasWarning: event.warnings.length > 0,
   startInstant: getDeviceInstant(occurrence.start),
   startDay: getDeviceDay(occurrence.start),
 })
