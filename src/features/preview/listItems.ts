@@ -17,7 +17,7 @@ export const buildGroupItems = (
 ): PreviewListItem[] =>
   entries.map((entry, index) => ({
     type: 'event',
-    key: `event:${entry.event.id}`,
+    key: entry.key,
     entry,
     isFirst: index === 0,
     isLast: index === entries.length - 1,

@@ -5,6 +5,8 @@ import { getEventCategory, type EventCategory } from './eventCategory'
 
 /** One occurrence of an event, with the values that filtering, sorting and grouping read. */
 export interface PreviewEntry {
+  /** Identifies the entry's row in a list. */
+  key: string
   /** The event with its default choices. */
   event: ParsedEvent
   /** `event` itself when the entry stands for all of its occurrences. */
@@ -17,6 +19,7 @@ export interface PreviewEntry {
 }
 
 export const createEntry = (event: ParsedEvent, occurrence: Occurrence): PreviewEntry => ({
+  key: `event:${event.id}`,
   event,
   occurrence,
   category: getEventCategory(event),

@@ -1,5 +1,5 @@
 import { convertDeviceTime, createPreviewEntries, listEntryIds } from '@test/factories/preview'
-import { sortEntries } from './sortEntries'
+import { sortEntriesByDate, sortEntriesByName } from './sortEntries'
 
 it('sorts an all-day event at the start of its day in the device zone', () => {
   const entries = createPreviewEntries(
@@ -8,7 +8,7 @@ it('sorts an all-day event at the start of its day in the device zone', () => {
     { id: 'previousDay', start: convertDeviceTime('2027-03-05T23:30') },
   )
 
-  expect(listEntryIds(sortEntries(entries, 'date'))).toEqual(['previousDay', 'allDay', 'midnight'])
+  expect(listEntryIds(sortEntriesByDate(entries))).toEqual(['previousDay', 'allDay', 'midnight'])
 })
 
 it.each([
@@ -17,7 +17,7 @@ it.each([
 ])('sorts names %s', (_, expectedTitles) => {
   const entries = createPreviewEntries(...expectedTitles.map(title => ({ id: title, title })))
 
-  expect(listEntryIds(sortEntries(entries.reverse(), 'name'))).toEqual(expectedTitles)
+  expect(listEntryIds(sortEntriesByName(entries.reverse()))).toEqual(expectedTitles)
 })
 
 it('sorts equal names by date', () => {
@@ -26,7 +26,7 @@ it('sorts equal names by date', () => {
     { id: 'earlier', start: '2027-03-06T09:00:00Z' },
   )
 
-  expect(listEntryIds(sortEntries(entries, 'name'))).toEqual(['earlier', 'later'])
+  expect(listEntryIds(sortEntriesByName(sortEntriesByDate(entries)))).toEqual(['earlier', 'later'])
 })
 
 it('sorts names that differ only in case by date', () => {
@@ -36,5 +36,9 @@ it('sorts names that differ only in case by date', () => {
     { id: 'first', title: 'Yoga', start: '2027-03-06T09:00:00Z' },
   )
 
-  expect(listEntryIds(sortEntries(entries, 'name'))).toEqual(['first', 'second', 'third'])
+  expect(listEntryIds(sortEntriesByName(sortEntriesByDate(entries)))).toEqual([
+    'first',
+    'second',
+    'third',
+  ])
 })

@@ -1,3 +1,4 @@
+import { mergeSort } from '@/features/collections/mergeSort'
 import { sortByKey } from '@/features/collections/sortByKey'
 import type { PreviewEntry } from './previewEntry'
 
@@ -13,7 +14,9 @@ const getDateKey = ({ startInstant, event }: PreviewEntry) =>
 
 /** Collates each distinct title once. Titles that collate as equal have the same rank. */
 const rankTitles = (entries: readonly PreviewEntry[]) => {
-  const titles = [...new Set(entries.map(entry => entry.event.title))].sort(compareTitles)
+  const distinctTitles = [...new Set(entries.map(entry => entry.event.title))]
+  // Each collation crosses into platform code, and code unit order is mostly right already.
+  const titles = mergeSort(distinctTitles.sort(), compareTitles)
   const rankByTitle = new Map<string, number>()
   let rank = 0
   let previousTitle = ''
@@ -25,11 +28,11 @@ const rankTitles = (entries: readonly PreviewEntry[]) => {
   return rankByTitle
 }
 
-/** Entries with equal names are in date order. */
-export const sortEntries = (entries: readonly PreviewEntry[], order: SortOrder): PreviewEntry[] => {
-  const entriesInDateOrder = sortByKey(entries, getDateKey)
-  if (order === 'date') return entriesInDateOrder
+export const sortEntriesByDate = (entries: readonly PreviewEntry[]): PreviewEntry[] =>
+  sortByKey(entries, getDateKey)
 
+/** Entries with equal names keep their order. */
+export const sortEntriesByName = (entries: readonly PreviewEntry[]): PreviewEntry[] => {
   const rankByTitle = rankTitles(entries)
-  return sortByKey(entriesInDateOrder, entry => rankByTitle.get(entry.event.title) ?? 0)
+  return sortByKey(entries, entry => rankByTitle.get(entry.event.title) ?? 0)
 }

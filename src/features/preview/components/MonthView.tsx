@@ -14,7 +14,7 @@ import { useMonthEntries } from '../hooks/useMonthEntries'
 import type { PreviewListState } from '../hooks/usePreviewList'
 import { buildGroupItems } from '../listItems'
 import { findInitialMonth } from '../monthEntries'
-import { sortEntries } from '../sortEntries'
+import { sortEntriesByDate } from '../sortEntries'
 import { DeviceDayGroup } from './DeviceDayGroup'
 import { EntryList } from './EntryList'
 import { MonthCard } from './MonthCard'
@@ -35,7 +35,7 @@ export const MonthView = ({ events, list, onOpenEvent }: MonthViewProps) => {
     today,
   )
   const items = useMemo(
-    () => buildGroupItems(sortEntries(entriesByDay?.get(selectedDay) ?? [], 'date'), selectedDay),
+    () => buildGroupItems(sortEntriesByDate(entriesByDay?.get(selectedDay) ?? []), selectedDay),
     [entriesByDay, selectedDay],
   )
 

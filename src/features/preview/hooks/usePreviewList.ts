@@ -10,7 +10,7 @@ import {
 } from '../filterEntries'
 import { createEntries, type PreviewEntry } from '../previewEntry'
 import { buildSearchIndex, searchEvents } from '../searchEvents'
-import { sortEntries, type SortOrder } from '../sortEntries'
+import { sortEntriesByDate, sortEntriesByName, type SortOrder } from '../sortEntries'
 import { useSlicedTask } from './useSlicedTask'
 
 const NO_IDS: ReadonlySet<string> = new Set()
@@ -43,7 +43,11 @@ export const usePreviewList = (events: ParsedEvent[]) => {
   )
   const pastIds = useSlicedTask(findPastIds) ?? NO_IDS
   const entries = useMemo(() => createEntries(events), [events])
-  const sortedEntries = useMemo(() => sortEntries(entries, sortOrder), [entries, sortOrder])
+  const entriesByDate = useMemo(() => sortEntriesByDate(entries), [entries])
+  const sortedEntries = useMemo(
+    () => (sortOrder === 'date' ? entriesByDate : sortEntriesByName(entriesByDate)),
+    [entriesByDate, sortOrder],
+  )
   const searchResults = useSearchResults(events, sortedEntries, query)
 
   // The chips depend on the whole file, so that typing changes only their counts.
