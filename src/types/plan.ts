@@ -72,6 +72,10 @@ export interface UndoPlan {
   editedEvents: EventSummary[]
   /** The `itemIndex` of each element of `editedEvents`. */
   editedItemIndexes: number[]
+  /** Series and overrides that are kept until a later import is undone. None is in `editedEvents`. */
+  blockedEvents: EventSummary[]
+  /** The `itemIndex` of each element of `blockedEvents`. */
+  blockedItemIndexes: number[]
 }
 
 /** Progress of an import, retry or undo, in device events. */

@@ -1,5 +1,18 @@
 const RENDER_ERROR_MESSAGE = 'injected render failure'
 
+const createSeriesText = hour =>
+  [
+    'BEGIN:VCALENDAR',
+    'BEGIN:VEVENT',
+    'UID:training-7f3a9c1e52bd@club.example',
+    'SUMMARY:Training',
+    `DTSTART:20270306T${hour}0000Z`,
+    'DURATION:PT1H',
+    'RRULE:FREQ=WEEKLY;COUNT=4',
+    'END:VEVENT',
+    'END:VCALENDAR',
+  ].join('\n')
+
 module.exports = {
   'history-empty': async phone => {
     await phone.captureState('home-empty', 'No imports yet')
@@ -57,6 +70,18 @@ module.exports = {
     await phone.rejectCalls('history.deleteRecord')
     await phone.answerDialog('Delete')
     await phone.captureState('dialog-storage-failed', 'History could not be saved')
+  },
+
+  'history-undo-order': async phone => {
+    for (const [index, hour] of ['09', '11', '14'].entries()) {
+      await phone.shareFile(`training-v${index + 1}.ics`, createSeriesText(hour))
+      await phone.importSelection()
+      await phone.pressButton('Done')
+      await phone.waitForText('Recent')
+    }
+    await phone.pressButton(/^training-v2/)
+    await phone.pressButton('Undo import')
+    await phone.captureState('dialog-undo-later-import', 'later import')
   },
 
   'history-unreadable': async phone => {

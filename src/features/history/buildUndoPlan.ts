@@ -2,6 +2,7 @@ import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
 import type { DataServices } from '@/services/Services'
 import type { ImportRecord } from '@/types/history'
 import type { UndoPlan } from '@/types/plan'
+import { findBlockedItems } from './findBlockedItems'
 import { findLinkedEvents } from './findLinkedEvents'
 import { isEditedSinceWrite } from './isEditedSinceWrite'
 import { isApplied } from './linkState'
@@ -15,6 +16,7 @@ export const buildUndoPlan = async (
   const { items, links } = await history.readRecordContent(record.id)
   const appliedLinks = links.filter(isApplied)
   const events = await findLinkedEvents(appliedLinks, calendar)
+  const blockedIndexes = await findBlockedItems(record, appliedLinks, events, history)
 
   const slicer = createTimeSlicer()
   const occurrences = createOccurrenceIndex(calendar)
@@ -27,7 +29,16 @@ export const buildUndoPlan = async (
     if (slicer.isExpired()) await slicer.yieldControl()
   }
 
-  const editedItemIndexes = [...editedIndexes]
-  const editedEvents = editedItemIndexes.flatMap(itemIndex => items[itemIndex] ?? [])
-  return { record, items, links, editedEvents, editedItemIndexes }
+  const listEvents = (itemIndexes: number[]) => itemIndexes.flatMap(index => items[index] ?? [])
+  const blockedItemIndexes = [...blockedIndexes]
+  const editedItemIndexes = [...editedIndexes].filter(index => !blockedIndexes.has(index))
+  return {
+    record,
+    items,
+    links,
+    editedEvents: listEvents(editedItemIndexes),
+    editedItemIndexes,
+    blockedEvents: listEvents(blockedItemIndexes),
+    blockedItemIndexes,
+  }
 }

@@ -10,6 +10,9 @@ export const listItemIndexes = ({ itemIndex, sharedItemIndexes }: ImportedEventL
 export const isApplied = ({ state }: ImportedEventLink) =>
   state === 'written' || state === 'undoing'
 
+export const isRetryable = ({ state, attempt }: ImportedEventLink) =>
+  (state === 'pending' || state === 'failed') && !attempt
+
 /** Whether the link may have created an event whose id was never stored. */
 export const isUnresolvedCreate = (link: ImportedEventLink) =>
   link.action === 'created' && link.attempt !== undefined && !isApplied(link)

@@ -152,5 +152,7 @@ export const diffEvent = (
 
   const copies = groupByKey(linkedEvents, ({ link }) => getCopyKey(link))
   const changes = [...copies.values()].flatMap(copy => diffCopy(event, copy, options))
-  return changes.concat(event.seriesContext?.revertedOverrides.map(buildDeletion) ?? [])
+  // The deletions come first, so that no interruption shows an override beside its occurrence.
+  const deletions = event.seriesContext?.revertedOverrides.map(buildDeletion) ?? []
+  return deletions.concat(changes)
 }

@@ -49,30 +49,37 @@ const formatEventLines = (events: EventSummary[]) => {
   return lines.join('\n')
 }
 
-export const createUndoDialog = ({ record, editedEvents }: UndoPlan): DialogRequest => {
-  const title = 'Undo this import?'
-  const effect =
+const describeEdited = (events: EventSummary[]) => {
+  const subject = formatCount(events.length, 'event has', 'events have')
+  return `${subject} been edited since:\n${formatEventLines(events)}`
+}
+
+const describeBlocked = (events: EventSummary[]) => {
+  const subject = formatCount(events.length, 'repeating event')
+  const pronoun = events.length === 1 ? 'it' : 'them'
+  return `${subject} will be kept until you undo the later import that changes ${pronoun}:\n${formatEventLines(events)}`
+}
+
+export const createUndoDialog = (plan: UndoPlan): DialogRequest => {
+  const { record, editedEvents, blockedEvents } = plan
+  const paragraphs = [
     record.kind === 'import'
       ? `The events it added will be removed from ${record.calendarTitle}.`
-      : 'The events it added will be removed. Those it changed or removed will be put back.'
+      : 'The events it added will be removed. Those it changed or removed will be put back.',
+  ]
+  if (blockedEvents.length > 0) paragraphs.push(describeBlocked(blockedEvents))
+  if (editedEvents.length > 0) paragraphs.push(describeEdited(editedEvents))
 
-  if (editedEvents.length === 0) {
-    return {
-      title,
-      message: effect,
-      cancelLabel: 'Cancel',
-      actions: [{ id: 'undo', label: 'Undo', isDestructive: true }],
-    }
-  }
-
-  const subject = formatCount(editedEvents.length, 'event has', 'events have')
   return {
-    title,
-    message: `${effect}\n\n${subject} been edited since:\n${formatEventLines(editedEvents)}`,
+    title: 'Undo this import?',
+    message: paragraphs.join('\n\n'),
     cancelLabel: 'Cancel',
-    actions: [
-      { id: INCLUDE_EDITED_ACTION_ID, label: 'Undo all', isDestructive: true },
-      { id: 'undo', label: 'Keep edited' },
-    ],
+    actions:
+      editedEvents.length === 0
+        ? [{ id: 'undo', label: 'Undo', isDestructive: true }]
+        : [
+            { id: INCLUDE_EDITED_ACTION_ID, label: 'Undo all', isDestructive: true },
+            { id: 'undo', label: 'Keep edited' },
+          ],
   }
 }

@@ -63,7 +63,7 @@ const createUidMatcher = async (run: Run, links: ImportedEventLink[], others: Ot
 }
 
 /** Whether two links with the same UID belong to one series in one calendar. */
-const isSameSeries = (link: ImportedEventLink, other: ImportedEventLink) =>
+export const isSameSeries = (link: ImportedEventLink, other: ImportedEventLink) =>
   other.calendarId === link.calendarId &&
   (classifyUid(link) === 'unique' || other.fileSnapshot.title === link.fileSnapshot.title)
 

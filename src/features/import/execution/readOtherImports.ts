@@ -1,22 +1,39 @@
+import { isApplied } from '@/features/history/linkState'
 import { readUnresolvedLinks } from '@/features/history/unresolvedWrites'
-import { readRemovedLinks } from '@/features/matching/removedLinks'
 import type { HistoryStore } from '@/services/history/HistoryStore'
 import type { ImportedEventLink, ImportRecord } from '@/types/history'
+
+export interface LaterImport {
+  record: ImportRecord
+  /** In every state. Null when the record's content is unreadable. */
+  links: ImportedEventLink[] | null
+}
 
 /** What other records have written for the same file events as one record. */
 export interface OtherImports {
   /** The device events for which the record itself has no link. */
   linkByEventId: ReadonlyMap<string | null, ImportedEventLink>
   earlierLinks: ImportedEventLink[]
+  /** Those that are not undone. */
+  laterImports: LaterImport[]
   /** By `eventKey`. */
   laterLinks: ReadonlyMap<string, ImportedEventLink>
   laterDeleteLinks: ImportedEventLink[]
   /** The `earlierLinks` that a retry wrote after the record was planned. */
   retriedLinks: ImportedEventLink[]
   newestRecordId: string
-  /** Events that the record deleted and whose creation has been undone since. */
+  /** Events that the record or a later one deleted, and whose creation has been undone since. */
   undoneEventKeys: ReadonlySet<string>
   unresolvedLinks: ImportedEventLink[]
+}
+
+const readLaterImports = async (records: ImportRecord[], history: HistoryStore) => {
+  const laterImports: LaterImport[] = []
+  for (const record of records) {
+    const content = await history.readRecordContent(record.id).catch(() => null)
+    laterImports.push({ record, links: content?.links ?? null })
+  }
+  return laterImports
 }
 
 const readUndoneEventKeys = async (
@@ -58,10 +75,14 @@ export const readOtherImports = async (
   const earlierLinks = otherLinks.filter(link => !laterRecordIds.has(link.recordId))
   const ownEventKeys = new Set(links.map(link => link.eventKey))
   const unrelatedLinks = otherLinks.filter(link => !ownEventKeys.has(link.eventKey))
-  const laterSchedules = schedules.map(schedule => ({
-    ...schedule,
-    records: schedule.records.filter(({ id }) => laterRecordIds.has(id)),
-  }))
+  const laterImports = await readLaterImports(
+    schedules.flatMap(schedule => schedule.records).filter(({ id }) => laterRecordIds.has(id)),
+    history,
+  )
+  const laterDeleteLinks = laterImports.flatMap(
+    later => later.links?.filter(link => link.action === 'deleted' && isApplied(link)) ?? [],
+  )
+  const earlierRecords = records.slice(recordIndex + 1)
   return {
     linkByEventId: new Map(unrelatedLinks.map(link => [link.calendarEventId, link])),
     earlierLinks,
@@ -70,9 +91,14 @@ export const readOtherImports = async (
         id !== undefined && (id === record.id || laterRecordIds.has(id)),
     ),
     newestRecordId: records[0]?.id ?? record.id,
+    laterImports,
     laterLinks: new Map(laterLinks.map(link => [link.eventKey, link])),
-    laterDeleteLinks: await readRemovedLinks(laterSchedules, history),
-    undoneEventKeys: await readUndoneEventKeys(records.slice(recordIndex + 1), links, history),
+    laterDeleteLinks,
+    undoneEventKeys: await readUndoneEventKeys(
+      earlierRecords,
+      links.concat(laterDeleteLinks),
+      history,
+    ),
     unresolvedLinks: await readUnresolvedLinks(otherRecords, history),
   }
 }

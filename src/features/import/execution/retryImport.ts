@@ -1,13 +1,11 @@
+import { isRetryable } from '@/features/history/linkState'
 import type { DataServices } from '@/services/Services'
-import type { ImportedEventLink, ImportRecord } from '@/types/history'
+import type { ImportRecord } from '@/types/history'
 import { createRun, type RunOptions } from './createRun'
 import { deferBlockedLinks } from './deferBlockedLinks'
 import { executeRun, type RunResult } from './executeRun'
 import { recoverLinks, writeLinks } from './processLinks'
 import { skipSupersededLinks } from './skipSupersededLinks'
-
-const isOpen = ({ state, attempt }: ImportedEventLink) =>
-  (state === 'pending' || state === 'failed') && !attempt
 
 /** Finishes the pending and failed links of an import whose undo has not started. */
 export const retryImport = async (
@@ -23,9 +21,9 @@ export const retryImport = async (
 
   return executeRun(run, async () => {
     await recoverLinks(run)
-    const blockedIndexes = await deferBlockedLinks(run, journal.links.filter(isOpen))
+    const blockedIndexes = await deferBlockedLinks(run, journal.links.filter(isRetryable))
     const listOpenLinks = () =>
-      journal.links.filter(link => isOpen(link) && !blockedIndexes.has(link.itemIndex))
+      journal.links.filter(link => isRetryable(link) && !blockedIndexes.has(link.itemIndex))
     await skipSupersededLinks(run, listOpenLinks())
     const { newestRecordId } = await run.loadOtherImports()
     const links = listOpenLinks().map(link => ({ ...link, retriedAfterRecordId: newestRecordId }))

@@ -1,10 +1,11 @@
 import { isSameText } from '@/features/history/eventIdentity'
 import { getNextChange, listItemIndexes, markSuperseded } from '@/features/history/linkState'
-import { findChangedFields } from '@/features/snapshot/snapshotFields'
 import type { ImportedEventLink } from '@/types/history'
 import type { EventSnapshot } from '@/types/snapshot'
+import { createOverrideMatcher } from './createOverrideMatcher'
 import type { Run } from './createRun'
 import { findOutdatedItems } from './findOutdatedItems'
+import { isObsoleteRestore } from './isObsoleteRestore'
 import { hasLaterWrite } from './laterWrites'
 import type { OtherImports } from './readOtherImports'
 
@@ -35,17 +36,6 @@ const createContentMatcher = (
   }
 }
 
-/** Whether a deleted event came from an import that is now undone, and held no edit of the user. */
-const isObsoleteRestore = (
-  link: ImportedEventLink,
-  snapshot: EventSnapshot,
-  others: OtherImports,
-) =>
-  others.undoneEventKeys.has(link.eventKey) &&
-  findChangedFields(link.fileSnapshot, snapshot).every(
-    field => field === 'alarms' && link.hasChosenReminder,
-  )
-
 /**
  * Closes the links whose write would double an event or roll back a later import. The calendar can
  * change in any way between a run and its retry or undo.
@@ -56,6 +46,7 @@ export const skipSupersededLinks = async (run: Run, links: ImportedEventLink[]) 
   // An equal event of an earlier import existed beside the event that an undo restores.
   const ignoredLinks = run.direction === 'undo' ? others.earlierLinks : []
   const hasEqualEvent = createContentMatcher(run, others, ignoredLinks)
+  const hasOverrideConflict = createOverrideMatcher(others)
   // The other version decides the whole file event, so its updates and deletes are outdated too.
   const outdatedItemIndexes = await findOutdatedItems(run, links, others)
 
@@ -65,7 +56,9 @@ export const skipSupersededLinks = async (run: Run, links: ImportedEventLink[]) 
     const { before, after } = getNextChange(link)
     const isOutdated =
       after && !before
-        ? isObsoleteRestore(link, after, others) || (await hasEqualEvent(link, after))
+        ? isObsoleteRestore(link, others) ||
+          hasOverrideConflict(link) ||
+          (await hasEqualEvent(link, after))
         : await hasLaterWrite(run, link)
     // The series keeps its occurrences, so the following links must not add them again.
     if (isOutdated && before?.rrule) {
