@@ -14,7 +14,7 @@ import {
   SERIES_FORMS,
 } from './scheduleEvents'
 
-const GUEST = 'sam@family.example'
+const GUEST = 'guest@family.example'
 const GAME = createEvent('Northside', 6)
 const CANCELLED_GAME = { ...GAME, status: 'cancelled' }
 const SERIES = createSeries()

@@ -71,7 +71,7 @@ module.exports = {
     await phone.importSample('Fixtures')
     await phone.evaluateServices(({ calendar }) => {
       for (const { id } of calendar.listStoredEvents()) {
-        calendar.user.addGuest(id, 'sam@example.com')
+        calendar.user.addGuest(id, 'guest@example.com')
       }
     })
     await phone.shareSample('Fixtures, revised')

@@ -29,7 +29,7 @@ describe.each(TEST_PLATFORMS)('findEvent on %s', platform => {
   it('reports a guest that the user added', async () => {
     const { gateway, event, user } = await createDeviceWithEvent(platform, {})
 
-    user.addGuest(event.id, 'sam@family.example')
+    user.addGuest(event.id, 'guest@family.example')
 
     expect(await gateway.findEvent(event)).toEqual({ ...event, hasGuests: true })
   })

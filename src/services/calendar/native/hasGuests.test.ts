@@ -1,10 +1,10 @@
 import { hasGuests } from './hasGuests'
 
-const CALENDAR = { source: 'Alex@family.example' }
-const GUEST = { email: 'sam@family.example', relationship: '1' }
+const CALENDAR = { source: 'Owner@family.example' }
+const GUEST = { email: 'guest@family.example', relationship: '1' }
 const OWNERS = [
   ['the organizer on Android', { email: 'club@group.example', relationship: '2' }],
-  ["the calendar's account on Android", { email: 'alex@family.example', relationship: '1' }],
+  ["the calendar's account on Android", { email: 'owner@family.example', relationship: '1' }],
   ['the owner on iOS', { email: '', isOwner: true }],
 ]
 
