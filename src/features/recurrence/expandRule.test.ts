@@ -173,3 +173,17 @@ describe('expandRule on generated rules', () => {
     fc.assert(property, PARAMETERS)
   })
 })
+
+it('gives a week that spans two years the same days in one search as in a search of its year', () => {
+  const rule = 'FREQ=WEEKLY;BYYEARDAY=364,2;BYSETPOS=1,4'
+  const listYears = (firstYear, yearCount) =>
+    listTimes(rule, '2020-01-02T09:00', {
+      from: Date.UTC(firstYear, 0),
+      to: Date.UTC(firstYear + yearCount, 0),
+      limit: 100,
+    })
+
+  const expectedTimes = Array.from({ length: 30 }, (_, index) => listYears(2020 + index, 1)).flat()
+
+  expect(listYears(2020, 30)).toEqual(expectedTimes)
+})

@@ -42,7 +42,11 @@ const createPeriodLister = (parts: RuleParts, localStart: number): PeriodLister 
     }
     return groupByKey(days, day => getPeriodIndex(parts, day)).values()
   }
-  return { listPeriods, getYearKey: year => listDays(year).key }
+  const getYearKey = (year: number) =>
+    parts.frequency === 'WEEKLY'
+      ? [year - 1, year, year + 1].map(nearYear => listDays(nearYear).key).join()
+      : listDays(year).key
+  return { listPeriods, getYearKey }
 }
 
 const selectDayTimes = (parts: RuleParts, periods: Iterable<number[]>, times: number[]) => {
