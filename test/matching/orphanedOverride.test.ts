@@ -1,3 +1,4 @@
+import { PERSONAL_CALENDAR } from '@test/fakes/calendar/defaultCalendars'
 import { createRunActions } from '@test/fault-injection/createRunDriver'
 import { chooseRows, createDriverWithImport } from './createImportDriver'
 import {
@@ -48,6 +49,15 @@ describe.each(SERIES_FORMS)('a file that restores %s without its orphaned overri
     await driver.importFile([SERIES], chooseRows([{ selected: false }]))
 
     expect(driver.listStarts()).toEqual(getStarts(9))
+  })
+
+  it('keeps the override when the series is added to another calendar', async () => {
+    const driver = await orphanOverride()
+
+    await driver.importFile([SERIES], { calendar: PERSONAL_CALENDAR })
+
+    expect(driver.listStarts()).toEqual(getStarts(9))
+    expect(driver.listStarts(PERSONAL_CALENDAR)).toEqual(getStarts(1, 8, 15, 22))
   })
 
   it('keeps an override that the user edited', async () => {

@@ -1,7 +1,7 @@
 import { buildCreation, buildDeletion, type DeviceChange } from '@/features/matching/deviceChange'
 import { diffEvent } from '@/features/matching/diffEvent'
 import { getEventKind } from '@/features/matching/eventKind'
-import { createCopyKey, isOverriddenSeries } from '@/features/matching/linkedEvent'
+import { createCopyKey, getCalendarId, isOverriddenSeries } from '@/features/matching/linkedEvent'
 import { getRowAction } from '@/features/matching/rowAction'
 import { excludeOccurrence } from '@/features/matching/seriesOccurrences'
 import { buildEventSnapshots, type EventSnapshots } from '@/features/snapshot/buildEventSnapshots'
@@ -67,8 +67,13 @@ const planCreate = (event: ParsedEvent, context: PlanContext): RowEffect => {
       .filter(change => change.writtenSnapshot)
   }
   if (changes.length === 0) return planSkip('noOccurrences')
-  // The deletions come first, so that no interruption shows an occurrence twice.
-  if (seriesContext) changes = seriesContext.revertedOverrides.map(buildDeletion).concat(changes)
+  if (seriesContext) {
+    const overrides = seriesContext.revertedOverrides.filter(
+      linked => getCalendarId(linked) === calendarId,
+    )
+    // The deletions come first, so that no interruption shows an occurrence twice.
+    changes = overrides.map(buildDeletion).concat(changes)
+  }
   return { action: 'created', skipReason: null, changes, expansion }
 }
 
