@@ -20,6 +20,7 @@ const WITH_EXCLUSION = [createSeries({ exDates: [getStart(8)] })]
 const WITH_OVERRIDE = combineSeries(createSeries(), createOverride(8))
 const WITH_TWO_OVERRIDES = combineSeries(createSeries(), createOverride(8), createOverride(15))
 const CANCELLED_SERIES = [createSeries({ status: 'cancelled' })]
+const AFTERNOON_SERIES = [createSeries(getTime(1, 14))]
 
 const setFields = (events, fields) => events.map(event => ({ ...event, ...fields }))
 
@@ -192,6 +193,41 @@ describe.each(NATIVE_PLATFORMS)('on %s', platform => {
 
       expect(findSchedules).not.toHaveBeenCalled()
       expect(readRecordContent.mock.calls).toEqual([[driver.records[1].id]])
+    })
+  })
+
+  describe('the undo of a time change, before a later change of the location', () => {
+    const RELOCATED_SERIES = setFields(AFTERNOON_SERIES, { location: 'Pitch 2' })
+
+    it('restores the time with includeEdited', async () => {
+      const driver = await importVersions(SERIES, AFTERNOON_SERIES, RELOCATED_SERIES)
+
+      await driver.runUndo(driver.records[1], { includeEdited: true })
+
+      expect(driver.listStarts()).toEqual(getStarts(1, 8, 15, 22))
+    })
+
+    it('restores the time when the later write failed', async () => {
+      const driver = await importVersions(SERIES, AFTERNOON_SERIES)
+      jest
+        .spyOn(driver.calendar, 'updateEvent')
+        .mockRejectedValueOnce(new Error('injected failure'))
+      const later = await driver.importFile(RELOCATED_SERIES)
+
+      await driver.runUndo(driver.records[1])
+
+      expect(later.record.counts.failed).toBe(1)
+      expect(driver.listStarts()).toEqual(getStarts(1, 8, 15, 22))
+    })
+
+    it('leaves one series after the later import is retried', async () => {
+      const driver = await importVersions(SERIES, AFTERNOON_SERIES)
+      const cancelledRecord = await driver.cancelImport(RELOCATED_SERIES, 0)
+      await driver.runUndo(driver.records[1])
+
+      await driver.runRetry(cancelledRecord)
+
+      expect(driver.listStarts()).toEqual(getStarts(1, 8, 15, 22))
     })
   })
 

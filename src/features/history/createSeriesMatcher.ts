@@ -4,6 +4,7 @@ import { getLinkKind } from '@/features/matching/eventKind'
 import { getCopyKey } from '@/features/matching/linkedEvent'
 import type { TimeSlicer } from '@/features/scheduling/timeSlicer'
 import type { ImportedEventLink, ImportRecord } from '@/types/history'
+import { changesDates } from './dateChanges'
 import { isApplied, isRetryable } from './linkState'
 
 const isSeriesPart = (link: ImportedEventLink) =>
@@ -21,8 +22,8 @@ const isActive = (link: ImportedEventLink, record: ImportRecord) =>
   isApplied(link) || link.attempt !== undefined || (isRetryable(link) && !record.undoCounts)
 
 /**
- * Returns a predicate on the links of one UID in `record`: `laterRecord` has an active link to the
- * same file event, and that is a series in either record.
+ * Returns a predicate on the links of one UID in `record`: `laterRecord` has an active link that
+ * changes the dates of the same file event, and that is a series in either record.
  */
 export const createSeriesMatcher = async (
   record: ImportRecord,
@@ -35,11 +36,12 @@ export const createSeriesMatcher = async (
   const laterKeys = new Set<string>()
   const laterSeriesKeys = new Set<string>()
   for (const link of laterLinks.filter(laterLink => isActive(laterLink, laterRecord))) {
+    if (slicer.isExpired()) await slicer.yieldControl()
+    if (!changesDates(link)) continue
     for (const key of listSeriesKeys(link, laterRecord)) {
       laterKeys.add(key)
       if (isSeriesPart(link)) laterSeriesKeys.add(key)
     }
-    if (slicer.isExpired()) await slicer.yieldControl()
   }
   return (links: ImportedEventLink[]) => {
     const keys = links.some(isSeriesPart) ? laterKeys : laterSeriesKeys

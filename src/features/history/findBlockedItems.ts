@@ -2,26 +2,17 @@ import { groupByKey } from '@/features/collections/maps'
 import { isObsoleteRestore } from '@/features/import/execution/isObsoleteRestore'
 import { type OtherImports, readOtherImports } from '@/features/import/execution/readOtherImports'
 import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
-import { findChangedFields } from '@/features/snapshot/snapshotFields'
 import type { HistoryStore } from '@/services/history/HistoryStore'
 import type { DeviceEvent } from '@/types/device'
 import type { ImportedEventLink, ImportRecord } from '@/types/history'
-import type { SnapshotField } from '@/types/snapshot'
 import { createSeriesMatcher } from './createSeriesMatcher'
+import { replacesDates } from './dateChanges'
 import { listItemIndexes } from './linkState'
-
-const DATE_FIELDS: SnapshotField[] = ['time', 'rrule', 'exDates']
 
 const hasLaterRecord = async (record: ImportRecord, history: HistoryStore) => {
   const records = await history.listRecordsByCreation()
   return records.find(({ status }) => status !== 'undone')?.id !== record.id
 }
-
-/** Whether `link` deleted its event or changed its dates. */
-const replacesDates = ({ previousSnapshot, writtenSnapshot }: ImportedEventLink) =>
-  previousSnapshot !== null &&
-  (writtenSnapshot === null ||
-    findChangedFields(previousSnapshot, writtenSnapshot).some(field => DATE_FIELDS.includes(field)))
 
 /** Returns the keys of the events that an undo of their delete would create again. */
 const listRestorableKeys = (appliedLinks: ImportedEventLink[], others: OtherImports) =>
