@@ -93,6 +93,29 @@ describe('after an unresolved replacement on iOS', () => {
     expect(plan.operations).toEqual([])
   })
 
+  it.each([
+    ['an earlier event', createEvent('Training', -40)],
+    ['a later event', createEvent('Training', 90)],
+    ['a later series', createEvent('Training', 90, { rrule: 'FREQ=WEEKLY' })],
+  ])('the plan adds %s with that title and another UID', async (_, event) => {
+    const driver = await interruptReplacement()
+
+    const plan = await driver.planFile([createSeriesAt(14), event])
+
+    expect(plan.items).toMatchObject([{ action: null }, { action: 'created' }])
+  })
+
+  it.each([
+    ['an event on a nearby day', createEvent('Training', 24)],
+    ['an overlapping series', createEvent('Training', -40, { rrule: 'FREQ=WEEKLY' })],
+  ])('the plan skips %s with that title and another UID', async (_, event) => {
+    const driver = await interruptReplacement()
+
+    const plan = await driver.planFile([createSeriesAt(14), event])
+
+    expect(plan.notices).toMatchObject([{ type: 'blocked' }, { type: 'blocked' }])
+  })
+
   it('the undo of the first import can be finished later', async () => {
     const driver = await interruptReplacement()
     const { record } = await driver.runUndo(driver.firstRecord)
@@ -116,6 +139,17 @@ describe.each(NATIVE_PLATFORMS)('on %s, while a write is unresolved', platform =
     await driver.finishRecords()
 
     expect(driver.listStarts()).toEqual(getStarts(1, 8, 15, 22))
+  })
+
+  it('a retry adds an event with that title on an unrelated date', async () => {
+    const driver = createDriver(platform)
+    const plan = await driver.planFile([createEvent('Training', 90)])
+    const { record } = await driver.runPlan(plan, { cancelAfter: 0 })
+    await driver.leaveUnresolvedWrite('createEvent', () => driver.importFile([SERIES]))
+
+    await driver.runRetry(record)
+
+    expect(driver.listStarts()).toEqual(getStarts(1, 8, 15, 22, 90))
   })
 
   it('a newer file adds no override beside an updated series', async () => {

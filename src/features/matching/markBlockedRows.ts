@@ -15,8 +15,11 @@ export const markBlockedRows = async (
   const unresolvedLinks = await readUnresolvedLinks(records, history)
   if (unresolvedLinks.length === 0) return rows
 
-  const blockedUids = new Set(
-    rows.filter(row => isBlockedByLinks(row, unresolvedLinks)).map(row => row.uid),
-  )
+  const isBlocked = (row: ParsedEvent) => {
+    const { uid, title, match } = row
+    const eventKeys = match?.linkedEvents.map(({ link }) => link.eventKey) ?? []
+    return isBlockedByLinks({ uid, title, eventKeys, schedules: [row] }, unresolvedLinks)
+  }
+  const blockedUids = new Set(rows.filter(isBlocked).map(row => row.uid))
   return rows.map(row => (blockedUids.has(row.uid) ? { ...row, isBlocked: true } : row))
 }

@@ -1,5 +1,5 @@
 import { listItemIndexes, markFailed } from '@/features/history/linkState'
-import { isBlockedByLinks } from '@/features/history/unresolvedWrites'
+import { isBlockedByLinks, listLinkSchedules } from '@/features/history/unresolvedWrites'
 import type { ImportedEventLink } from '@/types/history'
 import type { Run } from './createRun'
 
@@ -14,8 +14,12 @@ export const deferBlockedLinks = async (
   const { unresolvedLinks } = await run.loadOtherImports()
   if (unresolvedLinks.length === 0) return new Set()
 
-  const isBlocked = ({ uid, fileSnapshot: { title } }: ImportedEventLink) =>
-    isBlockedByLinks({ uid, title }, unresolvedLinks)
+  const isBlocked = (link: ImportedEventLink) => {
+    const { uid, eventKey, fileSnapshot } = link
+    const schedules = listLinkSchedules(link)
+    const event = { uid, title: fileSnapshot.title, eventKeys: [eventKey], schedules }
+    return isBlockedByLinks(event, unresolvedLinks)
+  }
   const blockedIndexes = new Set(links.filter(isBlocked).flatMap(listItemIndexes))
   for (const link of links) {
     if (blockedIndexes.has(link.itemIndex)) await run.journal.saveLink(markFailed(link, 'edited'))
