@@ -3,8 +3,11 @@ import type { EventSnapshot, SnapshotField } from './snapshot'
 
 export type WriteAction = 'created' | 'updated' | 'deleted'
 
-/** Why one write, or its undo, did not happen. */
-export type WriteError = 'rejected' | 'missing' | 'readOnly' | 'edited'
+/**
+ * Why one write, or its undo, did not happen. `blocked`: another import must be finished or undone
+ * first. `duplicated`: a replacement and its original both exist, and both have edits.
+ */
+export type WriteError = 'rejected' | 'missing' | 'readOnly' | 'edited' | 'blocked' | 'duplicated'
 
 /** Why a run ended before its last operation, other than by Cancel. */
 export type StopReason = 'interrupted' | 'permissionDenied' | 'calendarMissing' | 'storageFailed'

@@ -1,3 +1,4 @@
+import { describeOutcome } from '@/features/history/components/describeOutcome'
 import { NATIVE_PLATFORMS } from '@test/fakes/calendar/createTestDevice'
 import { createImportDriver } from '@test/matching/createImportDriver'
 import {
@@ -139,6 +140,19 @@ describe.each(NATIVE_PLATFORMS)('on %s, while a write is unresolved', platform =
     await driver.finishRecords()
 
     expect(driver.listStarts()).toEqual(getStarts(1, 8, 15, 22))
+  })
+
+  it('a deferred retry names the other import as the reason', async () => {
+    const driver = createDriver(platform)
+    const { record } = await driver.runPlan(await driver.planFile([SERIES]), { cancelAfter: 0 })
+    await driver.leaveUnresolvedWrite('createEvent', () => driver.importFile([SERIES]))
+
+    const { outcomes } = await driver.runRetry(record)
+
+    expect(outcomes.map(describeOutcome)).toEqual([
+      'Another import of it was interrupted. Finish that one first.',
+    ])
+    expect(await driver.readLinks(record)).toMatchObject([{ error: 'blocked' }])
   })
 
   it('a retry adds an event with that title on an unrelated date', async () => {

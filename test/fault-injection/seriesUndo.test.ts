@@ -1,4 +1,5 @@
 import { buildUndoPlan } from '@/features/history/buildUndoPlan'
+import { describeOutcome } from '@/features/history/components/describeOutcome'
 import { NATIVE_PLATFORMS } from '@test/fakes/calendar/createTestDevice'
 import { WORK_CALENDAR } from '@test/fakes/calendar/defaultCalendars'
 import { createImportDriver } from '@test/matching/createImportDriver'
@@ -102,6 +103,16 @@ describe.each(NATIVE_PLATFORMS)('on %s', platform => {
       await driver.runRetry(cancelledRecord)
 
       expect(driver.listStarts()).toEqual(getStarts(1, 9, 15, 22))
+    })
+
+    it('names the later import as the reason for keeping the series', async () => {
+      const { records, runUndo } = await importVersions(SERIES, WITH_EXCLUSION, WITH_OVERRIDE)
+
+      const { outcomes } = await runUndo(records[1])
+
+      expect(outcomes.map(describeOutcome)).toEqual([
+        'Another import also changes it. Undo that one first.',
+      ])
     })
 
     it('keeps the series when the later import is unreadable', async () => {

@@ -46,7 +46,9 @@ export const markSucceeded = (
 /** For an attempt that is known to have had no effect. A failed link stays failed. */
 export const markNotStarted = (link: ImportedEventLink): ImportedEventLink => {
   const unwrittenState = link.state === 'failed' ? 'failed' : 'pending'
-  return { ...link, state: isApplied(link) ? 'written' : unwrittenState, attempt: undefined }
+  // Without the replacement, only the edited original remains.
+  const error = link.error === 'duplicated' ? 'edited' : link.error
+  return { ...link, state: isApplied(link) ? 'written' : unwrittenState, error, attempt: undefined }
 }
 
 /** For a write that a later import or the user has made unnecessary. */

@@ -49,7 +49,8 @@ export const undoImport = async (
       if (!keptIndexes.has(link.itemIndex)) {
         links.push(link)
       } else if (reportedIndexes.has(link.itemIndex)) {
-        await journal.saveLink(markFailed(link, 'edited'))
+        const failure = blockedIndexes.has(link.itemIndex) ? 'blocked' : 'edited'
+        await journal.saveLink(markFailed(link, failure))
       }
       if (run.slicer.isExpired()) await run.slicer.yieldControl()
       if (options.signal.aborted) return

@@ -9,6 +9,13 @@ const ERROR_MESSAGES: Record<WriteError, string> = {
   missing: 'It was no longer in the calendar.',
   readOnly: 'Its calendar is read-only.',
   edited: 'It was edited in the meantime.',
+  blocked: 'Another import of it was interrupted. Finish that one first.',
+  duplicated: 'It is in your calendar twice. Delete one copy in your calendar app, then try again.',
+}
+
+const UNDO_ERROR_MESSAGES: Record<WriteError, string> = {
+  ...ERROR_MESSAGES,
+  blocked: 'Another import also changes it. Undo that one first.',
 }
 
 const SKIP_LABELS: Record<SkipReason, string> = {
@@ -32,5 +39,5 @@ const listDetails = (outcome: EventOutcome): string[] => {
 /** The second line of an outcome row: its error, or its date and details. */
 export const describeOutcome = (outcome: EventOutcome): string =>
   outcome.error
-    ? ERROR_MESSAGES[outcome.error]
+    ? (outcome.status === 'kept' ? UNDO_ERROR_MESSAGES : ERROR_MESSAGES)[outcome.error]
     : [formatShortDay(outcome.start), ...listDetails(outcome)].join(' · ')

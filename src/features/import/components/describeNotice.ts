@@ -76,7 +76,7 @@ export const describeNotice = (
         icon: 'history',
         tone: 'warning',
         message:
-          'An earlier change to it was interrupted, so it will be skipped. Finish that in History, then open this file again.',
+          'An earlier change to it was interrupted, so it will be skipped. If your calendar app shows it twice, delete one copy. Finish the change in History, then open this file again.',
       }
     case 'noOccurrences':
       return {

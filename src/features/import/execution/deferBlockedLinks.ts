@@ -22,7 +22,7 @@ export const deferBlockedLinks = async (
   }
   const blockedIndexes = new Set(links.filter(isBlocked).flatMap(listItemIndexes))
   for (const link of links) {
-    if (blockedIndexes.has(link.itemIndex)) await run.journal.saveLink(markFailed(link, 'edited'))
+    if (blockedIndexes.has(link.itemIndex)) await run.journal.saveLink(markFailed(link, 'blocked'))
   }
   return blockedIndexes
 }

@@ -47,7 +47,7 @@ export const classifyAbsence = async (
   if (id === null) return 'missing'
   const { laterLinks, unresolvedLinks } = await run.loadOtherImports()
   // An unresolved replacement may have given the event another id.
-  if (unresolvedLinks.some(link => link.eventKey === eventKey)) return 'edited'
+  if (unresolvedLinks.some(link => link.eventKey === eventKey)) return 'blocked'
   const laterLink = laterLinks.get(eventKey)
   if (laterLink?.writtenSnapshot) {
     if (await findCurrentEvent(run, laterLink, laterLink.writtenSnapshot)) return 'edited'

@@ -90,7 +90,7 @@ const recoverCreate = async (
   if (before && (isOriginalEdited || (await hasLaterWrite(run, link)))) {
     // The original has changed since, so the replacement is outdated.
     if (!hasContent(created, after) || created.hasGuests) {
-      throw new LinkError('edited', `Both event id ${created.id} and its original were edited`)
+      throw new LinkError('duplicated', `Both event id ${created.id} and its original were edited`)
     }
     await calendar.deleteEvent(created)
     return null

@@ -123,7 +123,9 @@ export type LinkPage = v.InferOutput<typeof linkPageSchema>
 /** The part of a link that a run changes. Each delta is relative to the link's `fileSnapshot`. */
 export const linkStateSchema = v.object({
   state: v.picklist(['pending', 'writing', 'written', 'failed', 'undoing', 'undone', 'superseded']),
-  error: v.nullable(v.picklist(['rejected', 'missing', 'readOnly', 'edited'])),
+  error: v.nullable(
+    v.picklist(['rejected', 'missing', 'readOnly', 'edited', 'blocked', 'duplicated']),
+  ),
   calendarId: v.string(),
   calendarEventId: nullableString,
   retriedAfterRecordId: v.optional(v.string()),
