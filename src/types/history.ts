@@ -12,9 +12,12 @@ export type WriteError = 'rejected' | 'missing' | 'readOnly' | 'edited' | 'block
 /** Why a run ended before its last operation, other than by Cancel. */
 export type StopReason = 'interrupted' | 'permissionDenied' | 'calendarMissing' | 'storageFailed'
 
-/** `superseded`: a later import or the user added, changed or removed the event before the write. */
+/**
+ * `superseded`: a later import or the user added, changed or removed the event before the write.
+ * `blocked`: an earlier write to the event is unresolved.
+ */
 export type SkipReason =
-  'duplicate' | 'changeSkipped' | 'alreadyInCalendar' | 'noOccurrences' | 'superseded'
+  'duplicate' | 'changeSkipped' | 'alreadyInCalendar' | 'noOccurrences' | 'superseded' | 'blocked'
 
 /** Counts of file events. A series written as several device events counts once. */
 export interface ImportCounts {

@@ -86,6 +86,18 @@ describe('after an unresolved replacement on iOS', () => {
     expect(plan.notices).toMatchObject([{ type: 'blocked', title: 'Training' }])
   })
 
+  it('the result names the unfinished change as the reason for the skip', async () => {
+    const driver = await interruptReplacement()
+
+    const { record, outcomes } = await driver.importFile([createSeriesAt(14)])
+
+    const { items } = await driver.history.readRecordContent(record.id)
+    expect(items).toMatchObject([{ skipReason: 'blocked' }])
+    expect(outcomes.map(describeOutcome)).toEqual([
+      expect.stringContaining('earlier change not finished'),
+    ])
+  })
+
   it('the plan skips that event under a regenerated UID', async () => {
     const driver = await interruptReplacement()
 

@@ -24,6 +24,7 @@ const SKIP_LABELS: Record<SkipReason, string> = {
   alreadyInCalendar: 'already in the calendar',
   superseded: 'no longer needed',
   noOccurrences: 'no dates to add',
+  blocked: 'earlier change not finished',
 }
 
 const listDetails = (outcome: EventOutcome): string[] => {

@@ -107,7 +107,9 @@ const continuesOutdatedSeries = (event: ParsedEvent, { outdatedSeriesUids }: Pla
 
 /** Plans the row's own device events. `applyOverrides` adds the effect of an override on its series. */
 export const planRow = (event: ParsedEvent, context: PlanContext): RowEffect => {
-  if (event.isBlocked) return planNoChange(event)
+  if (event.isBlocked) {
+    return getRowAction(event) === 'skip' ? planNoChange(event) : planSkip('blocked')
+  }
   const isCopied = context.copiedRows.has(event)
   switch (getRowAction(event)) {
     case 'create':

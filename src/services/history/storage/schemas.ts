@@ -73,7 +73,14 @@ export const itemSchema: v.GenericSchema<PlanItem> = v.object({
   rrule: nullableString,
   action: v.nullable(actionSchema),
   skipReason: v.nullable(
-    v.picklist(['duplicate', 'changeSkipped', 'alreadyInCalendar', 'noOccurrences', 'superseded']),
+    v.picklist([
+      'duplicate',
+      'changeSkipped',
+      'alreadyInCalendar',
+      'noOccurrences',
+      'superseded',
+      'blocked',
+    ]),
   ),
   changedFields: v.array(
     v.picklist(['title', 'time', 'location', 'notes', 'url', 'rrule', 'exDates', 'alarms']),
