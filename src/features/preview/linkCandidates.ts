@@ -13,7 +13,7 @@ export interface LinkCandidate {
 // The range covers the alphabets of international domain names, and excludes CJK text, which
 // touches a link without a space.
 const LABEL = '[\\w\\u00c0-\\u1fff-]{1,63}'
-const PATH = '[/?#:][^\\s<>"\\u2000-\\uffff]*'
+const PATH = '[/?#:][^\\s<>"\\u2000-\\uffff]{0,2048}'
 // Applied at the first dot of a host: the lookbehind captures the label before that dot.
 const CANDIDATE_PATTERN = new RegExp(`(?<=(${LABEL}))((?:\\.${LABEL}){1,16})(${PATH})?`, 'y')
 /** Bounds the memory that one crafted text can take. */
