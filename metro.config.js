@@ -10,7 +10,8 @@ const listFilePaths = directory =>
     .map(filePath => path.join(directory, filePath))
 
 // An inlined require is a module lookup at each use of an import, which is costly in a loop over
-// 5,000 events. The store and the components keep inlining, so this logic still loads on first use.
+// 5,000 events. The store and the components keep inlining, so feature logic loads on first use.
+// History storage loads at launch, when Home reads it.
 const logicFilePaths = LOGIC_DIRECTORIES.flatMap(listFilePaths)
   .filter(filePath => filePath.endsWith('.ts') && !/components|hooks/.test(filePath))
   .map(filePath => path.join(__dirname, filePath))

@@ -34,8 +34,8 @@ export const findBlockedItems = async (
 ): Promise<ReadonlySet<number>> => {
   const blockedIndexes = new Set<number>()
   // The undo of a record of kind `import` only deletes.
-  if (record.kind === 'import' || !(await hasLaterRecord(record, history))) return blockedIndexes
-  if (!appliedLinks.some(replacesDates)) return blockedIndexes
+  if (record.kind === 'import' || !appliedLinks.some(replacesDates)) return blockedIndexes
+  if (!(await hasLaterRecord(record, history))) return blockedIndexes
 
   const others = await readOtherImports(record, appliedLinks, history)
   const restorableKeys = new Set(listRestorableKeys(appliedLinks, others))

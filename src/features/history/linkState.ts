@@ -10,6 +10,9 @@ export const listItemIndexes = ({ itemIndex, sharedItemIndexes }: ImportedEventL
 export const isApplied = ({ state }: ImportedEventLink) =>
   state === 'written' || state === 'undoing'
 
+export const isAppliedDelete = (link: ImportedEventLink) =>
+  link.action === 'deleted' && isApplied(link)
+
 export const isRetryable = ({ state, attempt }: ImportedEventLink) =>
   (state === 'pending' || state === 'failed') && !attempt
 

@@ -1,4 +1,4 @@
-import { getOrCreate, groupByKey } from '@/features/collections/maps'
+import { addToGroup, getOrCreate, groupByKey } from '@/features/collections/maps'
 import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
 import { createTimeSlicer } from '@/features/scheduling/timeSlicer'
 import { DAY_MS, formatIsoInstant } from '@/features/timeZone/isoDate'
@@ -42,14 +42,12 @@ interface PeriodIndex {
   byStartAndTitle: Map<IsoDate, OccurrenceGroups>
 }
 
-const createGroup = (): DeviceOccurrence[] => []
-
 const buildGroups = async (index: PeriodIndex, field: 'eventId' | 'start') => {
   const groups: OccurrenceGroups = new Map()
   const slicer = createTimeSlicer()
   for (const occurrence of index.occurrences) {
     if (!occurrence.start.startsWith(index.prefix)) continue
-    getOrCreate(groups, occurrence[field], createGroup).push(occurrence)
+    addToGroup(groups, occurrence[field], occurrence)
     if (slicer.isExpired()) await slicer.yieldControl()
   }
   index.groupsByField[field] = groups

@@ -4,6 +4,7 @@ import { parseIsoDate } from '@/features/timeZone/isoDate'
 import type { HistoryStore } from '@/services/history/HistoryStore'
 import type { EventSchedule } from '@/types/event'
 import type { ImportedEventLink, ImportRecord } from '@/types/history'
+import { readRecordLinks } from './readRecordLinks'
 
 /**
  * Returns the links of `records` that may have created or changed an event and that recovery has
@@ -13,12 +14,12 @@ export const readUnresolvedLinks = async (
   records: ImportRecord[],
   history: HistoryStore,
 ): Promise<ImportedEventLink[]> => {
-  const contents = await Promise.all(
+  const linkLists = await Promise.all(
     records
       .filter(record => record.hasUnresolvedWrite)
-      .map(({ id }) => history.readRecordContent(id).catch(() => null)),
+      .map(record => readRecordLinks(record, history)),
   )
-  return contents.flatMap(content => content?.links.filter(link => link.attempt?.after) ?? [])
+  return linkLists.flatMap(links => links?.filter(link => link.attempt?.after) ?? [])
 }
 
 interface BlockableEvent {

@@ -4,7 +4,11 @@ import {
   buildSnapshot,
   type EventSnapshots,
 } from '@/features/snapshot/buildEventSnapshots'
-import type { mergeSnapshots, SnapshotVersions } from '@/features/snapshot/mergeSnapshots'
+import {
+  mergeSnapshots,
+  overwriteSnapshot,
+  type SnapshotVersions,
+} from '@/features/snapshot/mergeSnapshots'
 import { parseIsoDate } from '@/features/timeZone/isoDate'
 import type { CalendarGateway } from '@/services/calendar/CalendarGateway'
 import type { IsoDate, ParsedEvent } from '@/types/event'
@@ -28,6 +32,10 @@ export interface DiffOptions {
   now: number
   mergeVersions: typeof mergeSnapshots
 }
+
+/** Updating a duplicate rewrites the file's values. Updating a changed row keeps the user's edits. */
+export const getMergeFunction = ({ dupState }: ParsedEvent): DiffOptions['mergeVersions'] =>
+  dupState === 'duplicate' ? overwriteSnapshot : mergeSnapshots
 
 /** Returns the versions of `linked`, reduced to one occurrence when `event` overrides it. */
 export const getRowVersions = (event: ParsedEvent, linked: LinkedEvent): SnapshotVersions => {

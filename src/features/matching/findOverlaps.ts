@@ -1,4 +1,4 @@
-import { getOrCreate } from '@/features/collections/maps'
+import { addToGroup } from '@/features/collections/maps'
 import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
 import { mapInSlices, type TimeSlicer } from '@/features/scheduling/timeSlicer'
 import { DAY_MS, formatIsoInstant, parseIsoDate } from '@/features/timeZone/isoDate'
@@ -61,7 +61,7 @@ const loadBusyIndex = async (calendar: CalendarGateway, range: Span, slicer: Tim
     if (!occurrence.isBusy || occurrence.allDay) return
     const entry = { ...getSpan(occurrence), occurrence }
     for (const dayIndex of listDayIndexes(entry, range)) {
-      getOrCreate(busyIndex, dayIndex, () => []).push(entry)
+      addToGroup(busyIndex, dayIndex, entry)
     }
   }
   await mapInSlices(await calendar.listOccurrences(query), addOccurrence, slicer)

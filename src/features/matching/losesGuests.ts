@@ -1,11 +1,10 @@
 import { discardsGuests } from '@/features/history/discardsGuests'
-import { mergeSnapshots, overwriteSnapshot } from '@/features/snapshot/mergeSnapshots'
 import type { CalendarGateway } from '@/services/calendar/CalendarGateway'
 import type { ParsedEvent } from '@/types/event'
 import type { EventMatch, LinkedEvent } from '@/types/match'
 
 import { buildDeletion, buildEmptyUpdate, type DeviceChange } from './deviceChange'
-import { diffEvent } from './diffEvent'
+import { diffEvent, getMergeFunction } from './diffEvent'
 import { isOverriddenSeries } from './linkedEvent'
 import { getOriginalStart } from './pairing'
 import { excludeOccurrence, restoreOccurrence } from './seriesOccurrences'
@@ -41,7 +40,7 @@ export const losesGuests = (
   // An override turns the occurrence into a new single event, which has no guests.
   if (linkedEvents.some(linked => hasGuests(linked) && isOverriddenSeries(row, linked))) return true
 
-  const mergeVersions = row.dupState === 'duplicate' ? overwriteSnapshot : mergeSnapshots
+  const mergeVersions = getMergeFunction(row)
   const options = { canStoreSeries: calendar.canStoreSeries, now: Date.now(), mergeVersions }
   return diffEvent(row, linkedEvents, options).some(isDiscarding)
 }

@@ -1,5 +1,6 @@
 import { groupByKey } from '@/features/collections/maps'
-import { isApplied } from '@/features/history/linkState'
+import { isAppliedDelete } from '@/features/history/linkState'
+import { readRecordLinks } from '@/features/history/readRecordLinks'
 import type { HistoryStore, StoredSchedule } from '@/services/history/HistoryStore'
 import type { ImportedEventLink } from '@/types/history'
 
@@ -18,13 +19,8 @@ export const readRemovedLinks = async (
   const records = schedules
     .flatMap(schedule => schedule.records.filter(record => record.counts.removed > 0))
     .slice(0, MAX_RECORD_COUNT)
-  // One unreadable record must not prevent matching against the others.
-  const contents = await Promise.all(
-    records.map(({ id }) => history.readRecordContent(id).catch(() => null)),
-  )
-  return contents
-    .flatMap(content => content?.links ?? [])
-    .filter(link => link.action === 'deleted' && isApplied(link))
+  const linkLists = await Promise.all(records.map(record => readRecordLinks(record, history)))
+  return linkLists.flatMap(links => links?.filter(isAppliedDelete) ?? [])
 }
 
 /** Adds to `goneLinks` the occurrences of each paired series that a newer file has cancelled. */

@@ -1,3 +1,4 @@
+import { addToGroup } from '@/features/collections/maps'
 import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
 import type { TimeSlicer } from '@/features/scheduling/timeSlicer'
 import { DAY_MS, formatIsoDay, parseIsoDate } from '@/features/timeZone/isoDate'
@@ -52,9 +53,7 @@ export const buildMonthEntries = async (
   for (const event of events) {
     if (event.status === 'missing') continue
     for (const [day, entry] of mapDaysToEntries(event, from, to)) {
-      const entries = entriesByDay.get(day) ?? []
-      entries.push(entry)
-      entriesByDay.set(day, entries)
+      addToGroup(entriesByDay, day, entry)
     }
     if (slicer.isExpired()) await slicer.yieldControl()
   }

@@ -1,4 +1,4 @@
-import { getOrCreate, groupByKey } from '@/features/collections/maps'
+import { addToGroup, getOrCreate, groupByKey } from '@/features/collections/maps'
 import { DAY_MS } from '@/features/timeZone/isoDate'
 
 import type { RuleParts } from './recurrenceRule'
@@ -25,7 +25,7 @@ const selectPeriodPositions = (parts: RuleParts, periods: Iterable<number[]>, ti
       const day = periodDays[Math.floor(index / times.length)]
       const time = times[index % times.length]
       if (day === undefined || time === undefined) continue
-      getOrCreate(timesByDay, day, () => []).push(time)
+      addToGroup(timesByDay, day, time)
     }
   }
   return timesByDay

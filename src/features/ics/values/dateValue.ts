@@ -31,7 +31,7 @@ export const repairDateParameters = (line: ContentLine): ContentLine => {
 
 /** Some producers append a midnight time to a value that they declare as a date. */
 const isDateWithMidnight = (line: ContentLine): boolean =>
-  line.parameterText !== '' && line.value.includes('T000000') && getValueType(line) === 'DATE'
+  line.value.includes('T000000') && getValueType(line) === 'DATE'
 
 /** Returns null when the value of `line` is malformed. */
 export const parseDateValue = (line: ContentLine, resolveZone: ZoneResolver): DateValue | null => {

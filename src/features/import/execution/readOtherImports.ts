@@ -1,4 +1,5 @@
-import { isApplied } from '@/features/history/linkState'
+import { isAppliedDelete } from '@/features/history/linkState'
+import { readRecordLinks } from '@/features/history/readRecordLinks'
 import { readUnresolvedLinks } from '@/features/history/unresolvedWrites'
 import type { HistoryStore } from '@/services/history/HistoryStore'
 import type { ImportedEventLink, ImportRecord } from '@/types/history'
@@ -30,8 +31,7 @@ export interface OtherImports {
 const readLaterImports = async (records: ImportRecord[], history: HistoryStore) => {
   const laterImports: LaterImport[] = []
   for (const record of records) {
-    const content = await history.readRecordContent(record.id).catch(() => null)
-    laterImports.push({ record, links: content?.links ?? null })
+    laterImports.push({ record, links: await readRecordLinks(record, history) })
   }
   return laterImports
 }
@@ -43,11 +43,12 @@ const readUndoneEventKeys = async (
 ) => {
   const deleteLinks = links.filter(link => link.action === 'deleted')
   const eventKeys = new Set<string>()
-  for (const { id, undoCounts } of earlierRecords) {
+  for (const record of earlierRecords) {
+    const { id, undoCounts } = record
     // An `eventKey` starts with the id of the record that created the event.
     if (!undoCounts || !deleteLinks.some(link => link.eventKey.startsWith(id))) continue
-    const content = await history.readRecordContent(id).catch(() => null)
-    for (const { action, state, eventKey } of content?.links ?? []) {
+    const earlierLinks = await readRecordLinks(record, history)
+    for (const { action, state, eventKey } of earlierLinks ?? []) {
       if (action === 'created' && state === 'undone') eventKeys.add(eventKey)
     }
   }
@@ -79,9 +80,7 @@ export const readOtherImports = async (
     schedules.flatMap(schedule => schedule.records).filter(({ id }) => laterRecordIds.has(id)),
     history,
   )
-  const laterDeleteLinks = laterImports.flatMap(
-    later => later.links?.filter(link => link.action === 'deleted' && isApplied(link)) ?? [],
-  )
+  const laterDeleteLinks = laterImports.flatMap(later => later.links?.filter(isAppliedDelete) ?? [])
   const earlierRecords = records.slice(recordIndex + 1)
   return {
     linkByEventId: new Map(unrelatedLinks.map(link => [link.calendarEventId, link])),

@@ -1,4 +1,4 @@
-import { getOrCreate } from '@/features/collections/maps'
+import { addToGroup } from '@/features/collections/maps'
 import { getTitleAndTimeKey, normalizeTitle } from '@/features/matching/fingerprint'
 import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
 import { isSeries } from '@/features/recurrence/isSeries'
@@ -82,7 +82,7 @@ export const findExistingRows = async (
   const titles = new Set<string>()
   const addOccurrence = (occurrence: DeviceOccurrence) => {
     if (linkedEventIds.has(occurrence.eventId)) return
-    getOrCreate(index, getTitleAndTimeKey(occurrence), () => []).push(occurrence)
+    addToGroup(index, getTitleAndTimeKey(occurrence), occurrence)
     titles.add(normalizeTitle(occurrence.title))
   }
   for (const { from, to } of mergeRanges(await mapInSlices(rows, getQueryRange, slicer))) {

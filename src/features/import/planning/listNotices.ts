@@ -1,5 +1,4 @@
 import { getCalendarId } from '@/features/matching/linkedEvent'
-import { getRowAction } from '@/features/matching/rowAction'
 import { expandOccurrences } from '@/features/recurrence/expandOccurrences'
 import { hasOccurrence } from '@/features/snapshot/findOccurrence'
 import { parseIsoDate } from '@/features/timeZone/isoDate'
@@ -30,10 +29,13 @@ const summarizeExpansion = ({ event, action, changes, expansion }: RowPlan) => {
 export const listNotices = (plan: RowPlan, targetCalendarId: string): PlanNotice[] => {
   const { event, action, skipReason } = plan
   const row = { eventId: event.id, title: event.title }
-  if (skipReason === 'alreadyInCalendar' || skipReason === 'noOccurrences') {
+  if (
+    skipReason === 'alreadyInCalendar' ||
+    skipReason === 'noOccurrences' ||
+    skipReason === 'blocked'
+  ) {
     return [{ ...row, type: skipReason }]
   }
-  if (event.isBlocked && getRowAction(event) !== 'skip') return [{ ...row, type: 'blocked' }]
   if (action === null) return []
 
   const notices: PlanNotice[] = []

@@ -1,11 +1,10 @@
 import { buildCreation, buildDeletion, type DeviceChange } from '@/features/matching/deviceChange'
-import { diffEvent } from '@/features/matching/diffEvent'
+import { diffEvent, getMergeFunction } from '@/features/matching/diffEvent'
 import { getEventKind } from '@/features/matching/eventKind'
 import { createCopyKey, getCalendarId, isOverriddenSeries } from '@/features/matching/linkedEvent'
 import { getRowAction } from '@/features/matching/rowAction'
 import { excludeOccurrence } from '@/features/matching/seriesOccurrences'
 import { buildEventSnapshots, type EventSnapshots } from '@/features/snapshot/buildEventSnapshots'
-import { mergeSnapshots, overwriteSnapshot } from '@/features/snapshot/mergeSnapshots'
 import type { CalendarGateway } from '@/services/calendar/CalendarGateway'
 import type { ParsedEvent } from '@/types/event'
 import type { SkipReason, WriteAction } from '@/types/history'
@@ -78,7 +77,7 @@ const planCreate = (event: ParsedEvent, context: PlanContext): RowEffect => {
 }
 
 const planUpdate = (event: ParsedEvent, { canStoreSeries, now }: PlanContext): RowEffect => {
-  const mergeVersions = event.dupState === 'duplicate' ? overwriteSnapshot : mergeSnapshots
+  const mergeVersions = getMergeFunction(event)
   const linkedEvents = event.match?.linkedEvents ?? []
   const allChanges = diffEvent(event, linkedEvents, { canStoreSeries, now, mergeVersions })
   const changes = allChanges.filter(

@@ -11,4 +11,4 @@ const isOwner = (attendee: NativeAttendee, accountName: string | null | undefine
 
 /** An account can list its owner as an attendee without any action by the user. */
 export const hasGuests = ({ attendees, calendar }: NativeEvent): boolean =>
-  attendees.length > 0 && attendees.some(attendee => !isOwner(attendee, calendar?.source))
+  attendees.some(attendee => !isOwner(attendee, calendar?.source))
