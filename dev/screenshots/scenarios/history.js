@@ -1,3 +1,4 @@
+const AT_END = { isScrolledToEnd: true }
 const RENDER_ERROR_MESSAGE = 'injected render failure'
 
 const createSeriesText = hour =>
@@ -82,6 +83,28 @@ module.exports = {
     await phone.pressButton(/^training-v2/)
     await phone.pressButton('Undo import')
     await phone.captureState('dialog-undo-later-import', 'later import')
+    await phone.page.getByRole('button', { name: 'Undo', exact: true }).click()
+    await phone.captureState('result-undo-blocked', 'Undo that one first', AT_END)
+  },
+
+  'history-blocked': async phone => {
+    await phone.importSample('Trip')
+    await phone.evaluateServices(({ history }) => {
+      const { readRecordContent } = history
+      history.readRecordContent = async recordId => {
+        const { items, links, ...content } = await readRecordContent(recordId)
+        return {
+          ...content,
+          items: [items[0], items[1], { ...items[2], action: null, skipReason: 'blocked' }],
+          links: [
+            { ...links[0], state: 'failed', error: 'blocked' },
+            { ...links[1], state: 'failed', error: 'duplicated' },
+          ],
+        }
+      }
+    })
+    await phone.pressButton(/\.ics/)
+    await phone.captureState('history-detail-blocked', 'Finish that one first', AT_END)
   },
 
   'history-unreadable': async phone => {

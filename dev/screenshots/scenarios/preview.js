@@ -67,6 +67,16 @@ module.exports = {
     await captureEventDetail(phone, 'detail-renamed', /^Rovers v Hillcrest/)
   },
 
+  'preview-skip-rule': async phone => {
+    const rule = 'RRULE:RSCALE=GREGORIAN;FREQ=MONTHLY;SKIP=BACKWARD'
+    const event = `UID:rent\nSUMMARY:Rent\nDTSTART;VALUE=DATE:20270331\n${rule}`
+    await phone.shareFile(
+      'rent.ics',
+      `BEGIN:VCALENDAR\nBEGIN:VEVENT\n${event}\nEND:VEVENT\nEND:VCALENDAR`,
+    )
+    await captureEventDetail(phone, 'detail-skip-rule', /^Rent/)
+  },
+
   'preview-guests': async phone => {
     await phone.importSample('Fixtures')
     await phone.evaluateServices(({ calendar }) => {
